@@ -1,0 +1,34 @@
+import brandFont from '@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Brands.ttf';
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { loadAsync } from 'expo-font';
+import { indexedDBLocalPersistence } from 'firebase/auth';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { watchConnectivity } from '../../native/connectivity';
+import { createRuntime } from '../../src/data/runtime';
+import { devAppSettings, standInProviderSignIn } from '../appSettings';
+import { browserReturnUrlOf, portsFrom } from '../ports';
+import { framedConsentBrowser } from './consentBrowser';
+import { indexedDbStorage } from './storage';
+
+const ports = portsFrom(Number(location.port));
+
+const runtime = createRuntime({
+  settings: devAppSettings(ports, browserReturnUrlOf(ports)),
+  device: {
+    storage: indexedDbStorage,
+    authPersistence: indexedDBLocalPersistence,
+    watchConnectivity,
+    providerSignIn: standInProviderSignIn(
+      navigator.userAgent.includes('Android') ? 'google' : 'apple',
+    ),
+    consentBrowser: framedConsentBrowser,
+  },
+});
+
+// On a phone the icon packages load their own fonts.
+void loadAsync({ Ionicons: iconFont, 'FontAwesome6Brands-Regular': brandFont });
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App runtime={runtime} />,
+);

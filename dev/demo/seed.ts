@@ -1,0 +1,49 @@
+import { getAuth } from 'firebase-admin/auth';
+import {
+  adminApp,
+  createActor,
+  DEMO_PASSWORD,
+  emulatedBackend,
+} from '../actors';
+import type { Ports } from '../ports';
+import { remoteControls } from '../standIns/remote';
+import { FRAME_AND_FIELD } from './audience';
+import { seedPlatformAccount } from './platformAccounts';
+
+export const DEMO_GUIDE = `
+Demo logins, all with the password ${DEMO_PASSWORD}
+  maya@demo.test  Pro, with three accounts connected
+  sam@demo.test   Starter, with nothing connected
+Handles to connect: frameandfield.test (Bluesky), @maya@lens.example (Mastodon)
+`;
+
+/** Fills an empty stack through the real API, and leaves one with data alone. */
+export async function seedDemo(ports: Ports): Promise<void> {
+  if ((await getAuth(adminApp()).listUsers(1)).users.length > 0) {
+    return;
+  }
+  const standIns = remoteControls(ports);
+  const backend = emulatedBackend();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+  const maya = await createActor(backend, {
+    email: 'maya@demo.test',
+    name: 'Maya Okoro',
+    tier: 'pro',
+    timeZone,
+  });
+  for (const account of FRAME_AND_FIELD) {
+    await seedPlatformAccount(standIns, account);
+    await maya.connect(account.platformKey, account.handle);
+  }
+  await standIns.youtube.addAccount({
+    handle: 'no-channel@demo.test',
+    isMissing: true,
+  });
+  await createActor(backend, {
+    email: 'sam@demo.test',
+    name: 'Sam Reyes',
+    tier: 'starter',
+    timeZone,
+  });
+}

@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import express from 'express';
+import { HOST, originOf } from '../ports';
+import { locator } from '../serverSettings';
+import { blueskyStandIn } from './bluesky';
+import { deskPage } from './deskPage';
+import type { Kit } from './kit';
+import { mastodonStandIn } from './mastodon';
+import { createTraffic } from './traffic';
+import { youtubeStandIn } from './youtube';
+
+const STAND_INS = {
+  youtube: youtubeStandIn,
+  bluesky: blueskyStandIn,
+  mastodon: mastodonStandIn,
+};
+
+export type Controls = {
+  [Name in keyof typeof STAND_INS]: ReturnType<
+    (typeof STAND_INS)[Name]
+  >['control'];
+} & { traffic: ReturnType<typeof createTraffic>['control'] };
+
+type Options = {
+  port: number;
+  pagesUrl: string;
+  now?(): number;
+  saved?: Map<string, unknown>;
+};
+
+/** Serves every outside service on one loopback port, each under `/<its host>/`. */
+export async function startStandIns({
+  port,
+  pagesUrl,
+  now = Date.now,
+  saved = new Map(),
+}: Options) {
+  const app = express().use(
+    express.json({ limit: '50mb' }),
+    express.urlencoded(),
+  );
+  const server = app.listen(port, HOST);
+  // Closing an idle socket just as a client reuses it would be a fault that nobody injected.
+  server.keepAliveTimeout = 0;
+  await once(server, 'listening');
+  const url = originOf((server.address() as AddressInfo).port);
+
+  const traffic = createTraffic();
+  const kit: Kit = {
+    now,
+    watch: traffic.watch,
+    locate: address =>
+      locator({ standInsUrl: url, pagesUrl })(new URL(address)).href,
+    state: <State>(name: string, initial: State) =>
+      saved.set(name, saved.get(name) ?? initial).get(name) as State,
+  };
+  const built = Object.entries(STAND_INS).map(([name, build]) => ({
+    name,
+    ...build(kit),
+  }));
+  const controls = {
+    ...Object.fromEntries(built.map(({ name, control }) => [name, control])),
+    traffic: traffic.control,
+  } as Controls;
+
+  app.post('/control/:name/:method', async ({ params, body }, response) => {
+    const control = controls[
+      params.name as keyof Controls
+    ] as unknown as Record<string, (...args: unknown[]) => unknown>;
+    response.json({ result: await control[params.method]?.(...body) });
+  });
+  app.use(
+    '/computeMetadata',
+    kit.watch(() => 'metadata server'),
+  );
+  app.use(
+    deskPage({
+      YouTube: controls.youtube,
+      Bluesky: controls.bluesky,
+      Mastodon: controls.mastodon,
+    }),
+    ...built.map(({ router }) => router),
+  );
+
+  return { url, controls, close: () => server.close().closeAllConnections() };
+}

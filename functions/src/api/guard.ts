@@ -1,0 +1,86 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import * as v from 'valibot';
+import type { Route } from '../../../src/domain/contract/route';
+import { AppError } from '../../../src/domain/errors';
+import { isSubscribed } from '../../../src/domain/plans';
+import type { Workspace } from '../../../src/domain/records/account';
+import type { Server } from '../server';
+import { recordOf, workspaceRef } from '../store/documents';
+
+const BAD_TOKEN = /^auth\/(argument-error|id-token-|invalid-id-token|user-)/;
+
+async function identify(
+  { auth }: Server,
+  authorization = '',
+): Promise<DecodedIdToken> {
+  try {
+    return await auth.verifyIdToken(
+      authorization.replace(/^Bearer /, ''),
+      true,
+    );
+  } catch (error) {
+    // An outage at Firebase Auth must not read as a dead session.
+    throw BAD_TOKEN.test((error as { code?: string }).code ?? '')
+      ? new AppError('signedOut', 'Sign in to continue.')
+      : error;
+  }
+}
+
+function parseInput(route: Route, body: unknown): unknown {
+  const result = v.safeParse(route.input, body, { abortEarly: true });
+  if (!result.success) {
+    const [issue] = result.issues;
+    throw new AppError(
+      'invalid',
+      `The request’s ${
+        v.getDotPath(issue) ?? 'body'
+      } is not valid. ${issue.message.slice(0, 200)}`,
+    );
+  }
+  return result.output;
+}
+
+async function enterWorkspace(
+  server: Server,
+  route: Route,
+  userId: string,
+  workspaceId: string,
+): Promise<Workspace> {
+  const workspace = recordOf<Workspace>(
+    await workspaceRef(server, workspaceId).get(),
+  );
+  if (!workspace?.memberIds.includes(userId)) {
+    throw new AppError('forbidden', 'You are not a member of this workspace.');
+  }
+  if (route.access === 'owner' && workspace.ownerId !== userId) {
+    throw new AppError('forbidden', 'Only the workspace’s owner can do this.');
+  }
+  if (route.plan && !isSubscribed(workspace.plan, server.clock.now())) {
+    throw new AppError('planRequired', 'This needs an active subscription.');
+  }
+  if (route.plan === 'elite' && workspace.plan.tier !== 'elite') {
+    throw new AppError('eliteRequired', 'This is part of Elite.');
+  }
+  return workspace;
+}
+
+/** The one check of identity, input, membership, role and plan, as the route declares them. */
+export async function guard(
+  server: Server,
+  route: Route,
+  authorization: string | undefined,
+  body: unknown,
+) {
+  const user = await identify(server, authorization);
+  const input = parseInput(route, body);
+  const workspace =
+    route.access === 'user'
+      ? undefined
+      : await enterWorkspace(
+          server,
+          route,
+          user.uid,
+          (input as { workspaceId: string }).workspaceId,
+        );
+  return { user, input, workspace };
+}

@@ -1,0 +1,15 @@
+import type { ROUTES } from '../../../src/domain/contract';
+import { accountHandlers } from '../account/handlers';
+import { connectionHandlers } from '../connections/handlers';
+import { inboxHandlers } from '../inbox/handlers';
+import { sendingHandlers } from '../sending/handlers';
+import { syncHandlers } from '../sync/handlers';
+import type { Handlers } from './handler';
+
+export const HANDLERS: Handlers<typeof ROUTES> = {
+  ...accountHandlers,
+  ...connectionHandlers,
+  ...inboxHandlers,
+  ...sendingHandlers,
+  ...syncHandlers,
+};

@@ -1,0 +1,42 @@
+import type { inboxRoutes } from '../../../src/domain/contract/inbox';
+import type { InboxItem } from '../../../src/domain/records/inboxItem';
+import type { Handlers } from '../api/handler';
+import {
+  collectionRef,
+  ignoreLostRace,
+  requireRecord,
+  stamped,
+} from '../store/documents';
+import { askPlatform } from './askPlatform';
+
+export const inboxHandlers: Handlers<typeof inboxRoutes> = {
+  async 'inbox.markRead'(server, { input }) {
+    const snapshot = await collectionRef(server, input.workspaceId, 'items')
+      .doc(input.itemId)
+      .get();
+    if (snapshot.get('state') === 'new') {
+      await snapshot.ref
+        .update(stamped({ state: 'read' }), {
+          lastUpdateTime: snapshot.updateTime,
+        })
+        .catch(ignoreLostRace);
+    }
+  },
+
+  async 'inbox.context'(server, { input }) {
+    const item = requireRecord<InboxItem>(
+      await collectionRef(server, input.workspaceId, 'items')
+        .doc(input.itemId)
+        .get(),
+      'message',
+    );
+    const messages = await askPlatform(server, item.connectionId, inbox =>
+      inbox.context(item),
+    );
+    return {
+      messages: messages
+        .filter(message => message.externalId !== item.externalId)
+        .sort((a, b) => a.createdAt - b.createdAt),
+    };
+  },
+};

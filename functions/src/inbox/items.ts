@@ -1,0 +1,25 @@
+import { priorityOf } from '../../../src/domain/priority';
+import type { InboxItem } from '../../../src/domain/records/inboxItem';
+import { hashId, type Written } from '../store/documents';
+
+export type StoredItem = InboxItem & {
+  /** External ids of the posts known to answer it, so a sync records each only once. */
+  answerIds?: string[];
+};
+
+export function itemIdOf(connectionId: string, externalId: string): string {
+  return hashId(connectionId, externalId);
+}
+
+export function answeredFields(
+  item: Written<StoredItem>,
+  answerId: string,
+  at: number,
+): Partial<StoredItem> {
+  return {
+    state: 'answered',
+    priority: priorityOf({ ...item, answered: true }, []),
+    answeredAt: Math.min(item.answeredAt ?? at, at),
+    answerIds: [...new Set([...(item.answerIds ?? []), answerId])],
+  };
+}

@@ -1,0 +1,141 @@
+import * as v from 'valibot';
+import { callOut, encodeParams, withQuery } from '../../outbound/http';
+import type { OAuthClient, Server } from '../../server';
+import {
+  codeGrant,
+  requestTokens,
+  startCodeFlow,
+  type TokenEndpoint,
+  type Tokens,
+} from '../codeFlow';
+import type { Counts, PlatformAdapter, Profile } from '../contract';
+import { PlatformError } from '../errors';
+import { failureOf, isOk, WebUrlSchema } from '../responses';
+import { NO_CHANNEL, youtubeClient, type YoutubeClient } from './client';
+import { conversationOf, findReplies, postReply } from './replies';
+import { fetchComments } from './sync';
+
+const SCOPE = 'https://www.googleapis.com/auth/youtube.force-ssl';
+
+type Credentials = Tokens & { channelId: string };
+
+const CountSchema = v.optional(
+  v.pipe(v.string(), v.digits(), v.transform(Number)),
+);
+const ChannelSchema = v.object({
+  id: v.string(),
+  snippet: v.object({
+    title: v.string(),
+    customUrl: v.optional(v.string()),
+    thumbnails: v.optional(
+      v.object({ default: v.optional(v.object({ url: WebUrlSchema })) }),
+    ),
+  }),
+  statistics: v.object({
+    subscriberCount: CountSchema,
+    videoCount: CountSchema,
+    hiddenSubscriberCount: v.optional(v.boolean()),
+  }),
+});
+
+async function ownChannel(client: YoutubeClient): Promise<Profile & Counts> {
+  const {
+    entries: [channel],
+  } = await client.list('channels', ChannelSchema, {
+    part: 'snippet,statistics',
+    mine: true,
+  });
+  if (!channel) {
+    throw new PlatformError('refused', NO_CHANNEL);
+  }
+  const { snippet, statistics } = channel;
+  return {
+    accountId: channel.id,
+    handle: snippet.customUrl ?? snippet.title,
+    name: snippet.title,
+    avatar: snippet.thumbnails?.default?.url,
+    followers: statistics.hiddenSubscriberCount
+      ? null
+      : statistics.subscriberCount ?? null,
+    posts: statistics.videoCount ?? null,
+  };
+}
+
+export function youtubeAdapter(
+  server: Server,
+  { clientId, clientSecret }: OAuthClient,
+): PlatformAdapter<Credentials, { verifier: string }> {
+  const endpoint: TokenEndpoint = {
+    platformName: 'YouTube',
+    url: 'https://oauth2.googleapis.com/token',
+    fields: { client_id: clientId, client_secret: clientSecret },
+  };
+
+  return {
+    sharesGrant: true,
+
+    async beginSignIn() {
+      const { state, verifier, query, challenge } = startCodeFlow(server);
+      const url = withQuery('https://accounts.google.com/o/oauth2/v2/auth', {
+        ...query,
+        ...challenge,
+        client_id: clientId,
+        scope: SCOPE,
+        // Google gives a refresh token only when it has shown the consent screen.
+        access_type: 'offline',
+        prompt: 'consent',
+      });
+      return { url, state, pending: { verifier } };
+    },
+
+    async finishSignIn({ verifier }, returned) {
+      const { tokens, scopes } = await requestTokens(
+        server,
+        endpoint,
+        codeGrant(server, returned, verifier),
+      );
+      if (!scopes.includes(SCOPE)) {
+        throw new PlatformError(
+          'refused',
+          'YouTube access was not granted. Connect again and leave its box ticked.',
+        );
+      }
+      const { accountId } = await ownChannel(
+        youtubeClient(server, endpoint, {
+          credentials: tokens,
+          save: async refreshed => {
+            Object.assign(tokens, refreshed);
+          },
+        }),
+      );
+      return { credentials: { ...tokens, channelId: accountId }, scopes };
+    },
+
+    open(keeper) {
+      const client = youtubeClient(server, endpoint, keeper);
+      const { channelId, refreshToken, accessToken } = keeper.credentials;
+      return {
+        profile: () => ownChannel(client),
+        async revoke() {
+          const response = await callOut(server, {
+            method: 'POST',
+            url: 'https://oauth2.googleapis.com/revoke',
+            body: encodeParams({ token: refreshToken ?? accessToken }),
+          });
+          // 400 means that the token is dead already.
+          if (!isOk(response) && response.status !== 400) {
+            throw failureOf(response, { now: server.clock.now() });
+          }
+        },
+        inbox: {
+          fetchSince: cursor =>
+            fetchComments(client, channelId, cursor, server.clock.now()),
+          context: item => conversationOf(client, item),
+          post: outgoing => postReply(client, outgoing),
+          findPosted: outgoing => findReplies(client, channelId, outgoing),
+          searchesToBeSure: 2,
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+
+export type Environment = Partial<Record<string, string>>;
+
+/** The error names the setting and never its value, which may be a secret. */
+export function readSetting<Schema extends v.GenericSchema>(
+  env: Environment,
+  name: string,
+  schema: Schema,
+  expected: string,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, env[name]?.trim() || undefined);
+  if (!result.success) {
+    throw new Error(`Set ${name} to ${expected}. See docs/deploying.md.`);
+  }
+  return result.output;
+}

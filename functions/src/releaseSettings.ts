@@ -1,0 +1,66 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import * as v from 'valibot';
+import { PUBLIC_HOSTS_ONLY } from './outbound/policy';
+import { readSetting, type Environment } from './readSetting';
+import type { ServerSettings } from './server';
+
+export const SECRET_NAMES = [
+  'TOKEN_KEY',
+  'OAUTH_CLIENTS',
+  'BLUESKY_SIGNING_KEY',
+];
+
+const PublicUrlSchema = v.pipe(
+  v.string(),
+  v.url(),
+  v.startsWith('https://'),
+  v.transform(url => url.replace(/\/+$/, '')),
+);
+const TokenKeySchema = v.pipe(
+  v.string(),
+  v.transform(key => Buffer.from(key, 'base64')),
+  v.length(32),
+);
+const OAuthClientsSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.record(
+    v.string(),
+    v.object({ clientId: v.string(), clientSecret: v.string() }),
+  ),
+);
+const PrivateKeySchema = v.pipe(v.string(), v.includes('BEGIN PRIVATE KEY'));
+
+export function releaseSettings(env: Environment): ServerSettings {
+  return {
+    publicUrl: readSetting(
+      env,
+      'PUBLIC_URL',
+      PublicUrlSchema,
+      'the https address of the pages function',
+    ),
+    appReturnUrls: ['creatorinbox://connected'],
+    tokenKey: readSetting(
+      env,
+      'TOKEN_KEY',
+      TokenKeySchema,
+      '32 random bytes in base64',
+    ),
+    clock: { now: Date.now, sleep },
+    outbound: PUBLIC_HOSTS_ONLY,
+    oauthClients: readSetting(
+      env,
+      'OAUTH_CLIENTS',
+      OAuthClientsSchema,
+      'JSON that maps platform keys to a clientId and clientSecret',
+    ),
+    bluesky: {
+      signingKey: readSetting(
+        env,
+        'BLUESKY_SIGNING_KEY',
+        PrivateKeySchema,
+        'a P-256 private key in PKCS#8 PEM',
+      ),
+    },
+  };
+}

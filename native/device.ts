@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import type { Device } from '../src/device';
+import { watchConnectivity } from './connectivity';
+import { consentBrowser } from './consentBrowser';
+import { appleSignIn, googleSignIn } from './providerSignIn';
+
+export function phoneDevice(googleWebClientId: string): Device {
+  return {
+    storage: AsyncStorage,
+    authPersistence: getReactNativePersistence(AsyncStorage),
+    watchConnectivity,
+    providerSignIn:
+      Platform.OS === 'ios' ? appleSignIn : googleSignIn(googleWebClientId),
+    consentBrowser,
+  };
+}

@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '../theme/measures';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** `children` is the next step, usually one button. */
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ icon: IconName; title: string; message?: string }>) {
+  return (
+    <View style={styles.empty}>
+      <Icon name={icon} size={48} color="quiet" />
+      <Text variant="row" style={layout.centeredText}>
+        {title}
+      </Text>
+      {message && (
+        <Text color="quiet" style={layout.centeredText}>
+          {message}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 48,
+    paddingHorizontal: 32,
+  },
+});

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDisplayName } from '../hooks/useDisplayName';
+import { GUTTER, HEADER_CIRCLE, layout } from '../theme/measures';
+import { initialsOf } from './Avatar';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type Props = { title: string; subtitle?: ReactNode; actions?: ReactNode };
+
+function Subtitle({ children }: { children: ReactNode }) {
+  return typeof children === 'string' ? (
+    <Text variant="caption" color="quiet" numberOfLines={1}>
+      {children}
+    </Text>
+  ) : (
+    children
+  );
+}
+
+/** The header of a pushed screen: the way back, a centred title and its actions. */
+export function Header({
+  title,
+  subtitle,
+  actions,
+  closes,
+}: Props & { closes?: boolean }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        label={closes ? 'Close' : 'Back'}
+        icon={closes ? 'close' : 'chevron-back'}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.center}>
+        <Text role="heading" variant="header" color="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Subtitle>{subtitle}</Subtitle>
+      </View>
+      <View style={[layout.row, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+/** The header of a tab. It ends with the user's initials, which open Settings. */
+export function TabHeader({
+  title,
+  subtitle,
+  actions,
+  above,
+}: Props & { above?: ReactNode }) {
+  const navigation = useNavigation();
+  const name = useDisplayName();
+  return (
+    <View style={styles.header}>
+      <View style={styles.start}>
+        <Subtitle>{above}</Subtitle>
+        <Text role="heading" variant="title" color="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Subtitle>{subtitle}</Subtitle>
+      </View>
+      {actions}
+      <IconButton
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      >
+        <Text variant="row" weight="bold" allowFontScaling={false}>
+          {initialsOf(name)}
+        </Text>
+      </IconButton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 8,
+    paddingHorizontal: GUTTER,
+  },
+  center: { flex: 1, alignItems: 'center' },
+  start: { flex: 1, paddingStart: 2 },
+  actions: { minWidth: HEADER_CIRCLE },
+});

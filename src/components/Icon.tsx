@@ -1,0 +1,23 @@
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons';
+import { usePalette } from '../hooks/useStyles';
+import type { ColorName } from '../theme/palette';
+
+export type IconName = IoniconsIconName;
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}) {
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />
+  );
+}

@@ -1,0 +1,56 @@
+import { highReasons, type HighReason } from '../domain/priority';
+import { isUnanswered, type InboxItem } from '../domain/records/inboxItem';
+import { Badge, type BadgeProps } from './Badge';
+
+const REASON_LABELS: Record<HighReason, string> = {
+  dm: 'DM',
+  sponsor: 'Sponsor',
+  question: 'Question',
+};
+
+export const STATE_BADGES = {
+  sending: { label: 'Sending', tone: 'sending', icon: 'time-outline' },
+  drafted: { label: 'Drafted', tone: 'accent', icon: 'create-outline' },
+  pending_approval: {
+    label: 'Awaiting approval',
+    tone: 'accent',
+    icon: 'hourglass-outline',
+  },
+  answered: { label: 'Answered', tone: 'positive', icon: 'checkmark-circle' },
+  failed: { label: 'Failed', tone: 'error', icon: 'alert-circle' },
+  done: { label: 'Done', tone: 'neutral', icon: 'checkmark' },
+} satisfies Record<string, BadgeProps>;
+
+function stateBadgeOf({
+  sending,
+  state,
+  done,
+}: InboxItem): BadgeProps | undefined {
+  if (sending) {
+    return STATE_BADGES.sending;
+  }
+  if (done && state !== 'answered') {
+    return STATE_BADGES.done;
+  }
+  return state === 'new' || state === 'read' ? undefined : STATE_BADGES[state];
+}
+
+/** Why an item matters, then its state. */
+export function ItemBadges({
+  item,
+  sponsorKeywords,
+}: {
+  item: InboxItem;
+  sponsorKeywords: readonly string[];
+}) {
+  const state = stateBadgeOf(item);
+  return (
+    <>
+      {isUnanswered(item) &&
+        highReasons(item, sponsorKeywords).map(reason => (
+          <Badge key={reason} tone="warning" label={REASON_LABELS[reason]} />
+        ))}
+      {state && <Badge {...state} isBare />}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Measured } from '../domain/length';
+import type { Connection } from '../domain/records/connection';
+import type { Audience } from '../domain/records/inboxItem';
+import { AUDIENCE_LABELS } from '../domain/replyText';
+import { formatCount } from '../domain/text';
+import { usePlatform } from '../hooks/usePlatforms';
+import { layout } from '../theme/measures';
+import { Avatar } from './Avatar';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** One line of a confirm sheet's summary. */
+export function Fact({
+  label,
+  value,
+  detail,
+  children,
+}: {
+  label: string;
+  value: string;
+  detail?: string;
+  children?: ReactNode;
+}) {
+  return (
+    <View style={styles.fact}>
+      <Text variant="caption" color="quiet" style={styles.label}>
+        {label}
+      </Text>
+      <View style={layout.fill}>
+        <Text weight="semibold">{value}</Text>
+        {!!detail && detail !== value && (
+          <Text variant="caption" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function FromFact({
+  connection: { name, handle, avatar, platformKey },
+}: {
+  connection: Connection;
+}) {
+  return (
+    <Fact
+      label="From"
+      value={name}
+      detail={`${handle} on ${usePlatform(platformKey).name}`}
+    >
+      <Avatar
+        name={name}
+        picture={avatar}
+        platformKey={platformKey}
+        size={38}
+      />
+    </Fact>
+  );
+}
+
+export function AudienceFact({ audience }: { audience: Audience }) {
+  const isOpen = audience === 'public' || audience === 'unlisted';
+  return (
+    <Fact label="Audience" value={AUDIENCE_LABELS[audience]}>
+      <Icon name={isOpen ? 'globe-outline' : 'lock-closed'} size={17} />
+    </Fact>
+  );
+}
+
+export function LengthCount({
+  measured: { length, max, problem },
+}: {
+  measured: Measured;
+}) {
+  return (
+    <Text variant="caption" color={problem ? 'error' : 'quiet'}>{`${formatCount(
+      length,
+    )} / ${formatCount(max)}`}</Text>
+  );
+}
+
+export function ExactText({
+  text,
+  measured,
+}: {
+  text: string;
+  measured?: Measured;
+}) {
+  return (
+    <Card>
+      <View style={layout.row}>
+        <Text variant="caption" color="quiet" style={layout.fill}>
+          Exact text
+        </Text>
+        {measured && <LengthCount measured={measured} />}
+      </View>
+      <Text variant="input">{text}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 56,
+    paddingVertical: 11,
+    paddingHorizontal: 16,
+  },
+  label: { minWidth: 64 },
+});

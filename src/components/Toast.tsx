@@ -1,0 +1,93 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import NativeToast, {
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import type { Problem } from '../domain/errors';
+import { themedStyles } from '../hooks/useStyles';
+import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../theme/measures';
+import { SHADOWS } from '../theme/shadows';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ToastAction = { label: string; onPress(): void };
+
+export function showToast(message: string, action?: ToastAction): void {
+  NativeToast.show({
+    type: 'note',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? 7000 : 4000,
+  });
+}
+
+export function showProblem({ message }: Problem): void {
+  showToast(message);
+}
+
+function Note({
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  const styles = useStyles();
+  return (
+    isVisible && (
+      <View role="status" aria-live="polite" style={styles.note}>
+        <Text
+          variant="section"
+          weight="medium"
+          color="onAction"
+          style={[layout.shrink, styles.message]}
+        >
+          {text1}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          >
+            <Text variant="section" weight="bold" color="onAction">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    )
+  );
+}
+
+const CONFIG = {
+  note: (params: ToastConfigParams<{ action?: ToastAction }>) => (
+    <Note {...params} />
+  ),
+};
+
+/** Toasts sit under the header, clear of the keyboard, the tab bar and composers. */
+export function ToastHost() {
+  return (
+    <NativeToast
+      config={CONFIG}
+      type="note"
+      topOffset={useSafeAreaInsets().top + HEADER_CIRCLE + GUTTER}
+    />
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    maxWidth: '92%',
+    paddingHorizontal: 18,
+    borderRadius: RADIUS.composer,
+    backgroundColor: palette.action,
+    boxShadow: SHADOWS.raised,
+  },
+  message: { paddingVertical: 12 },
+}));

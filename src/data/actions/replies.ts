@@ -1,0 +1,132 @@
+import * as v from 'valibot';
+import type { InboxItem } from '../../domain/records/inboxItem';
+import type { Reply } from '../../domain/records/reply';
+import {
+  afterFailure,
+  afterVoiding,
+  whileSending,
+} from '../../domain/sendStates';
+import { newId } from '../../utils/newId';
+import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
+import { localValue } from '../LocalValues';
+import { call, created, patched, removed } from '../outbox/action';
+
+/** What is typed in one thread's reply box. */
+export function typedReply(workspaceId: string, item: InboxItem) {
+  return localValue(
+    `${workspaceId}/${item.connectionId}/typed/${item.id}`,
+    v.string(),
+    '',
+  );
+}
+
+/** A reply as the confirm sheet showed it. Its id is made when the sheet opens, so a double tap sends once. */
+export type ConfirmedReply = { replyId: string; item: InboxItem; body: string };
+
+const recordKeyOf = (reply: Pick<Reply, 'id' | 'inboxItemId'>) =>
+  reply.inboxItemId ? `items/${reply.inboxItemId}` : `replies/${reply.id}`;
+
+export function sendReply(
+  { user, workspaceId }: WorkspaceCopy,
+  { replyId, item, body }: ConfirmedReply,
+): Promise<void> {
+  const { connectionId, audience, warning } = item;
+  const confirmed = {
+    connectionId,
+    audience,
+    warning,
+    body,
+    afterReplyId: item.lastReplyId ?? null,
+  };
+  const reply = {
+    ...confirmed,
+    id: replyId,
+    inboxItemId: item.id,
+    authorUserId: user.userId,
+    createdAt: Date.now(),
+  };
+  return user.outbox.add({
+    id: replyId,
+    workspaceId,
+    recordKey: recordKeyOf(reply),
+    label: `Reply to ${item.authorName}`,
+    text: body,
+    isSend: true,
+    operation: call('replies.send', {
+      ...confirmed,
+      workspaceId,
+      replyId,
+      itemId: item.id,
+    }),
+    effects: [
+      created('replies', { ...reply, state: 'sending' }),
+      patched('items', [item.id], whileSending(item, replyId)),
+    ],
+    effectsIfFailed: [
+      created('replies', { ...reply, state: 'failed' }),
+      {
+        ...patched('items', [item.id], afterFailure(item)),
+        unless: { state: 'answered' },
+      },
+    ],
+  });
+}
+
+export function retryReply(copy: WorkspaceCopy, reply: Reply): Promise<void> {
+  const {
+    user: { outbox },
+    workspaceId,
+  } = copy;
+  if (outbox.find(reply.id)) {
+    return outbox.retry(reply.id);
+  }
+  const item = copy.collection('items').get(reply.inboxItemId ?? '');
+  const actionId = newId();
+  return outbox.add({
+    id: actionId,
+    workspaceId,
+    recordKey: recordKeyOf(reply),
+    label: 'Send again',
+    text: reply.body,
+    isSend: true,
+    operation: call('replies.retry', {
+      workspaceId,
+      replyId: reply.id,
+      actionId,
+    }),
+    effects: [
+      patched('replies', [reply.id], { state: 'sending', problem: null }),
+      ...(item
+        ? [patched('items', [item.id], whileSending(item, reply.id))]
+        : []),
+    ],
+  });
+}
+
+/**
+ * Takes back a send that has not succeeded. One that may have reached the server is voided
+ * there first, which needs a connection and is refused if it was posted after all.
+ */
+export async function withdrawReply(
+  copy: WorkspaceCopy,
+  reply: Reply,
+): Promise<void> {
+  const {
+    user: { outbox, runtime },
+    workspaceId,
+  } = copy;
+  const waiting = outbox.find(reply.id);
+  if (waiting && !waiting.hasLeft) {
+    return outbox.remove(reply.id);
+  }
+  const item = copy.collection('items').get(reply.inboxItemId ?? '');
+  const showVoided = copy.expect([
+    removed('replies', [reply.id]),
+    ...(item?.lastReplyId === reply.id && !waiting
+      ? [patched('items', [item.id], afterVoiding(item, reply.afterReplyId))]
+      : []),
+  ]);
+  await runtime.api('replies.void', { workspaceId, replyId: reply.id });
+  showVoided();
+  await outbox.remove(reply.id);
+}

@@ -1,0 +1,160 @@
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { traitsOf } from '../../domain/records/collections';
+import { MINUTE_MS } from '../../domain/time';
+import type { Run } from '../whileOnline';
+import type { Dated } from './Collection';
+import { readRecord } from './readRecord';
+import type { Replica } from './Replica';
+
+/** Timestamps are not commit order, so each listener starts this far back. */
+export const WATERMARK_MARGIN_MS = MINUTE_MS;
+const FIRST_PAGE = 50;
+const LATER_PAGE = 1000;
+
+export type Source = {
+  db: Firestore;
+  userId: string;
+  workspaceId: string;
+  receive(replica: Replica, records: Dated[], removedIds: string[]): void;
+};
+
+export function recordsQuery(
+  { db, userId, workspaceId }: Source,
+  { name }: Replica,
+): Query {
+  const all = collection(db, 'workspaces', workspaceId, name);
+  return traitsOf(name).personal
+    ? query(all, where('ownerId', '==', userId))
+    : all;
+}
+
+/** Brings one replica up to date and keeps it so, for as long as one connection lasts. */
+export class Follower {
+  isCaughtUp = false;
+  /** The latest server time seen on any document. */
+  latestUpdate = 0;
+  private unsubscribe?: () => void;
+  /** In a full load, the records held from before that the server has not mentioned yet. */
+  private readonly unconfirmedIds: Set<string>;
+
+  constructor(
+    private readonly source: Source,
+    readonly replica: Replica,
+    private readonly run: Run,
+  ) {
+    this.unconfirmedIds = new Set(
+      replica.watermark === 0 ? replica.collection.confirmed.keys() : [],
+    );
+  }
+
+  /** `startedAt` resolves to the server's time when this connection began. */
+  async start(startedAt: Promise<number | undefined>): Promise<void> {
+    const { keep } = traitsOf(this.replica.name);
+    let from = this.replica.watermark;
+    if (from === 0 && keep && !(await this.fill(keep))) {
+      from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
+    }
+    if (this.run.isCurrent()) {
+      const changed = query(
+        recordsQuery(this.source, this.replica),
+        where('updatedAt', '>', Timestamp.fromMillis(from)),
+      );
+      this.unsubscribe = onSnapshot(
+        changed,
+        { includeMetadataChanges: true },
+        snapshot => this.onSnapshot(snapshot),
+        this.run.restart,
+      );
+    }
+  }
+
+  stop = (): void => this.unsubscribe?.();
+
+  /** Draws the newest page first and fills in behind it. True if that one page was everything. */
+  private async fill(keep: number): Promise<boolean> {
+    const newest = query(
+      recordsQuery(this.source, this.replica),
+      orderBy('createdAt', 'desc'),
+    );
+    let last: QueryDocumentSnapshot | undefined;
+    for (let count = 0; count < keep; ) {
+      const size = last ? Math.min(LATER_PAGE, keep - count) : FIRST_PAGE;
+      const { docs } = await getDocsFromServer(
+        query(newest, ...(last ? [startAfter(last)] : []), limit(size)),
+      );
+      if (!this.run.isCurrent()) {
+        break;
+      }
+      this.take(docs);
+      const { loadState } = this.replica.collection;
+      if (docs.length > 0 && loadState.get() === 'loading') {
+        loadState.set('partial');
+      }
+      if (docs.length < size) {
+        return !last;
+      }
+      count += size;
+      last = docs.at(-1);
+    }
+    return false;
+  }
+
+  private take(docs: QueryDocumentSnapshot[], removedIds: string[] = []): void {
+    const records: Dated[] = [];
+    for (const snapshot of docs) {
+      const record = readRecord(this.replica.schema, snapshot);
+      if (record) {
+        records.push(record);
+      } else if (snapshot.get('deleted')) {
+        removedIds.push(snapshot.id);
+      }
+      this.unconfirmedIds.delete(snapshot.id);
+    }
+    this.source.receive(this.replica, records, removedIds);
+  }
+
+  private onSnapshot(snapshot: QuerySnapshot): void {
+    if (snapshot.metadata.fromCache) {
+      // Firestore would bill the old query again in full, so listen anew from the watermark.
+      if (this.isCaughtUp && !snapshot.empty) {
+        this.run.restart();
+      }
+      this.isCaughtUp = false;
+      return;
+    }
+    const changes = this.isCaughtUp
+      ? snapshot.docChanges()
+      : snapshot.docs.map(doc => ({ type: 'added', doc }));
+    const present = changes
+      .filter(change => change.type !== 'removed')
+      .map(change => change.doc);
+    this.take(
+      present,
+      changes
+        .filter(change => change.type === 'removed')
+        .map(change => change.doc.id),
+    );
+    this.source.receive(this.replica, [], [...this.unconfirmedIds]);
+    this.unconfirmedIds.clear();
+    this.latestUpdate = present.reduce(
+      (latest, doc) => Math.max(latest, doc.get('updatedAt').toMillis()),
+      this.latestUpdate,
+    );
+    this.isCaughtUp = true;
+    this.replica.collection.loadState.set('ready');
+  }
+}

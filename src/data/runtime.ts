@@ -1,0 +1,56 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+  setLogLevel,
+  type Firestore,
+} from 'firebase/firestore';
+import { createApi, type Api } from '../api/client';
+import type { AppSetup } from '../device';
+import { Store, type Readable } from '../utils/store';
+import { Session } from './session/Session';
+
+/** What lives as long as the process, with or without a screen. */
+export type Runtime = AppSetup & {
+  db: Firestore;
+  api: Api;
+  session: Session;
+  online: Readable<boolean>;
+};
+
+/** Runtimes in one process need different Firebase `appName`s. */
+export function createRuntime(
+  { settings, device }: AppSetup,
+  appName?: string,
+): Runtime {
+  // Being offline is ordinary here, and Firestore reports it as an error.
+  setLogLevel('silent');
+  const app = initializeApp(settings.firebase, appName);
+  const auth = initializeAuth(app, { persistence: device.authPersistence });
+  const db = initializeFirestore(app, { ignoreUndefinedProperties: true });
+  if (settings.emulators) {
+    const { host, authPort, firestorePort } = settings.emulators;
+    connectAuthEmulator(auth, `http://${host}:${authPort}`, {
+      disableWarnings: true,
+    });
+    connectFirestoreEmulator(db, host, firestorePort);
+  }
+  const online = new Store(true);
+  // Left to itself, Firestore can wait a minute before it notices that the network is back.
+  online.subscribe(() =>
+    online.get() ? enableNetwork(db) : disableNetwork(db),
+  );
+  device.watchConnectivity(online.set);
+  const session = new Session(auth, device);
+  return {
+    settings,
+    device,
+    db,
+    session,
+    online,
+    api: createApi(settings.functionsUrl, session.getToken),
+  };
+}

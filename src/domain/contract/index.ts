@@ -1,0 +1,23 @@
+import type * as v from 'valibot';
+import { accountRoutes } from './account';
+import { connectionRoutes } from './connections';
+import { inboxRoutes } from './inbox';
+import { sendingRoutes } from './sending';
+import { syncRoutes } from './sync';
+
+/** Every call the app can make, with who may make it. */
+export const ROUTES = {
+  ...accountRoutes,
+  ...connectionRoutes,
+  ...inboxRoutes,
+  ...sendingRoutes,
+  ...syncRoutes,
+};
+
+export type RouteName = keyof typeof ROUTES;
+export type InputOf<Name extends RouteName> = v.InferOutput<
+  (typeof ROUTES)[Name]['input']
+>;
+export type OutputOf<Name extends RouteName> = v.InferOutput<
+  (typeof ROUTES)[Name]['output']
+>;

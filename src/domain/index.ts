@@ -1,0 +1,3 @@
+export { replyLength } from './length';
+export { priorityOf } from './priority';
+export { creatorHealth, inboxHealth } from './scores';

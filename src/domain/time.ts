@@ -1,0 +1,20 @@
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The calendar day of an instant in a time zone, as `yyyy-MM-dd`. */
+export function dayOf(time: number, timeZone: string): string {
+  return formatInTimeZone(time, timeZone, 'yyyy-MM-dd');
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}

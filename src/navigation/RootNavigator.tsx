@@ -1,0 +1,72 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type PropsWithChildren } from 'react';
+import { useAppearance } from '../context/AppearanceContext';
+import { useRuntime, useStore } from '../context/RuntimeContext';
+import { UserProvider } from '../context/UserContext';
+import { WorkspaceProvider } from '../context/WorkspaceContext';
+import { ConnectionsScreen } from '../screens/ConnectionsScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { ThreadScreen } from '../screens/ThreadScreen';
+import { guardScreen } from './guardScreen';
+import type { StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+const DOCUMENT_TITLE = { enabled: false };
+
+function ScreenStack({ children }: PropsWithChildren) {
+  const { palette, scheme } = useAppearance();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: palette.canvas },
+    }),
+    [palette, scheme],
+  );
+  return (
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={guardScreen}
+        >
+          {children}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+export function RootNavigator() {
+  const user = useStore(useRuntime().session.user);
+  if (user === undefined) {
+    return null;
+  }
+  if (user === null) {
+    return (
+      <ScreenStack>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      </ScreenStack>
+    );
+  }
+  return (
+    <UserProvider key={user.id} user={user}>
+      <WorkspaceProvider>
+        <ScreenStack>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Connections" component={ConnectionsScreen} />
+        </ScreenStack>
+      </WorkspaceProvider>
+    </UserProvider>
+  );
+}

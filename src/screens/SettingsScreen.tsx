@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { RowGroup } from '../components/Card';
+import { Header } from '../components/Header';
+import { LegalLinks } from '../components/LegalLinks';
+import { Row } from '../components/Row';
+import { Screen, ScreenBody } from '../components/Screen';
+import { plural } from '../domain/text';
+import { useRecords } from '../hooks/useRecords';
+import type { ScreenProps } from '../navigation/routes';
+import { AccountSection } from './settings/AccountSection';
+import { SignOutSheet } from './settings/SignOutSheet';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const connections = useRecords('connections');
+  const [isSigningOut, setSigningOut] = useState(false);
+  return (
+    <Screen>
+      <Header title="Settings" />
+      <ScreenBody>
+        <AccountSection />
+        <RowGroup title="Workspace">
+          <Row
+            icon="link-outline"
+            title="Connections"
+            detail={plural(connections.length, 'account')}
+            onPress={() => navigation.navigate('Connections')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <Row
+            icon="log-out-outline"
+            title="Sign out"
+            isDanger
+            trailing={null}
+            onPress={() => setSigningOut(true)}
+          />
+        </RowGroup>
+        <LegalLinks />
+      </ScreenBody>
+      {isSigningOut && <SignOutSheet onClose={() => setSigningOut(false)} />}
+    </Screen>
+  );
+}

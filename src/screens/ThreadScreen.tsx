@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { EmptyState } from '../components/EmptyState';
+import { Header } from '../components/Header';
+import { PlatformMark } from '../components/PlatformMark';
+import { Screen } from '../components/Screen';
+import { SkeletonRows } from '../components/SkeletonRows';
+import { Text } from '../components/Text';
+import { useCopy } from '../context/WorkspaceContext';
+import { markRead } from '../data/actions/inbox';
+import type { Connection } from '../domain/records/connection';
+import type { InboxItem } from '../domain/records/inboxItem';
+import { usePlatform } from '../hooks/usePlatforms';
+import { useLoadState, useRecord } from '../hooks/useRecords';
+import type { ScreenProps } from '../navigation/routes';
+import { layout } from '../theme/measures';
+import { Conversation } from './thread/Conversation';
+import { ReplyBox } from './thread/ReplyBox';
+
+function Thread({
+  item,
+  connection,
+}: {
+  item: InboxItem;
+  connection: Connection;
+}) {
+  const copy = useCopy();
+  const platform = usePlatform(item.platformKey);
+
+  useEffect(() => {
+    // If this cannot be stored, the item only stays marked as new.
+    markRead(copy, item.id).catch(() => {});
+  }, [copy, item.id]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Screen>
+        <Header
+          title="Thread"
+          subtitle={
+            <View style={layout.tightRow}>
+              <PlatformMark platformKey={platform.key} size={12} />
+              <Text
+                variant="caption"
+                color="quiet"
+                numberOfLines={1}
+                style={layout.shrink}
+              >{`${platform.name} · ${connection.name}`}</Text>
+            </View>
+          }
+        />
+        <Conversation item={item} connection={connection} />
+        <ReplyBox item={item} connection={connection} />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
+  const item = useRecord('items', route.params.itemId);
+  const connection = useRecord('connections', item?.connectionId);
+  const isLoaded = useLoadState('items') === 'ready';
+  if (item && connection) {
+    return <Thread key={item.id} item={item} connection={connection} />;
+  }
+  return (
+    <Screen>
+      <Header title="Thread" />
+      {isLoaded && !item ? (
+        <EmptyState
+          icon="chatbubble-outline"
+          title="This message is no longer here"
+          message="Its account may have been disconnected."
+        />
+      ) : (
+        <SkeletonRows count={2} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconButton } from '../../components/IconButton';
+import { MenuSheet } from '../../components/MenuSheet';
+import { Row } from '../../components/Row';
+import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
+import { disconnect } from '../../data/actions/connections';
+import {
+  needsReconnect,
+  type Connection,
+} from '../../domain/records/connection';
+import type { PlatformDef } from '../../domain/records/platform';
+import { useNow } from '../../hooks/useNow';
+import { usePlatform } from '../../hooks/usePlatforms';
+import { layout } from '../../theme/measures';
+import { ageOf } from '../../utils/formatTime';
+import { PlatformDisc } from './PlatformDisc';
+
+export function ConnectionRow({
+  connection,
+  onReconnect,
+}: {
+  connection: Connection;
+  onReconnect(platform: PlatformDef): void;
+}) {
+  const copy = useCopy();
+  const { timeZone } = useWorkspace();
+  const now = useNow();
+  const platform = usePlatform(connection.platformKey);
+  const [sheet, setSheet] = useState<'menu' | 'disconnect'>();
+  const { handle, lastSyncAt, problem } = connection;
+  const close = () => setSheet(undefined);
+  const reconnect = () => onReconnect(platform);
+
+  return (
+    <>
+      <Row
+        leading={<PlatformDisc platformKey={platform.key} />}
+        title={platform.name}
+        detail={`${handle} · ${
+          problem ?? (lastSyncAt ? ageOf(lastSyncAt, now, timeZone) : 'syncing')
+        }`}
+        detailColor={problem ? 'error' : 'quiet'}
+        trailing={
+          <View style={layout.tightRow}>
+            {needsReconnect(connection) ? (
+              <Button
+                size="small"
+                label="Reconnect"
+                spokenLabel={`Reconnect ${handle}`}
+                onPress={reconnect}
+              />
+            ) : (
+              <Badge tone="positive" label="Live" />
+            )}
+            <IconButton
+              kind="plain"
+              size={32}
+              icon="ellipsis-horizontal"
+              label={`Manage ${handle}`}
+              onPress={() => setSheet('menu')}
+            />
+          </View>
+        }
+      />
+      {sheet === 'menu' && (
+        <MenuSheet
+          title={connection.name}
+          subtitle={`${handle} on ${platform.name}`}
+          onClose={close}
+          choices={[
+            {
+              title: 'Sign in again',
+              icon: 'refresh-outline',
+              onPress: reconnect,
+            },
+            {
+              title: 'Disconnect',
+              icon: 'unlink-outline',
+              isDanger: true,
+              onPress: () => setSheet('disconnect'),
+            },
+          ]}
+        />
+      )}
+      {sheet === 'disconnect' && (
+        <ConfirmSheet
+          title={`Disconnect ${handle}?`}
+          subtitle={`Its messages, replies and metrics are removed from Creator Inbox, and unsent replies are dropped. Nothing changes on ${platform.name}.`}
+          confirmLabel="Disconnect"
+          isDanger
+          onConfirm={() => disconnect(copy, connection)}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

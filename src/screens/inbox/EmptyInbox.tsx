@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { NO_FILTER } from '../../domain/inboxFilter';
+import { useInboxFilter } from '../../hooks/useInbox';
+import { useLoadState, useRecords } from '../../hooks/useRecords';
+
+export function EmptyInbox() {
+  const navigation = useNavigation();
+  const [filter, setFilter] = useInboxFilter();
+  const loadStates = [useLoadState('items'), useLoadState('connections')];
+  const hasItems = useRecords('items').length > 0;
+  const hasConnections = useRecords('connections').length > 0;
+
+  if (loadStates.some(state => state !== 'ready')) {
+    return <SkeletonRows />;
+  }
+  if (!hasConnections) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title="No accounts connected"
+        message="Comments, mentions and messages from all your accounts arrive here."
+      >
+        <Button
+          size="capsule"
+          label="Connect an account"
+          onPress={() => navigation.navigate('Connections')}
+        />
+      </EmptyState>
+    );
+  }
+  if (!hasItems) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title="No messages yet"
+        message="New ones appear here by themselves."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="checkmark-done-outline"
+      title={
+        filter.view === 'all'
+          ? 'Nothing matches these filters'
+          : 'You’re all caught up'
+      }
+    >
+      <Button
+        kind="outline"
+        size="capsule"
+        label="Show everything"
+        onPress={() => setFilter(NO_FILTER)}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Connection } from '../../domain/records/connection';
+import type { InboxItem, Message } from '../../domain/records/inboxItem';
+import { useRecords } from '../../hooks/useRecords';
+import { GUTTER } from '../../theme/measures';
+import { ItemCard } from './ItemCard';
+import { NearbyMessage } from './NearbyMessage';
+import { ReplyBubble } from './ReplyBubble';
+import { SubjectCard } from './SubjectCard';
+import { useSurroundings } from './useSurroundings';
+
+export function Conversation({
+  item,
+  connection,
+}: {
+  item: InboxItem;
+  connection: Connection;
+}) {
+  const allReplies = useRecords('replies');
+  const replies = useMemo(
+    () =>
+      allReplies
+        .filter(
+          reply => reply.inboxItemId === item.id && reply.state !== 'draft',
+        )
+        .reverse(),
+    [allReplies, item.id],
+  );
+  const shownElsewhere = [
+    item.subject?.id,
+    ...replies.map(reply => reply.externalId),
+  ];
+  const others = useSurroundings(item, connection).filter(
+    message => !shownElsewhere.includes(message.externalId),
+  );
+  const draw = (message: Message) => (
+    <NearbyMessage
+      key={message.externalId}
+      message={message}
+      isOwn={message.authorId === connection.accountId}
+    />
+  );
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.conversation}
+    >
+      {item.subject && <SubjectCard subject={item.subject} />}
+      {others.filter(message => message.createdAt <= item.createdAt).map(draw)}
+      <ItemCard item={item} />
+      {others.filter(message => message.createdAt > item.createdAt).map(draw)}
+      {replies.map(reply => (
+        <ReplyBubble key={reply.id} reply={reply} item={item} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  conversation: {
+    gap: 12,
+    paddingTop: 4,
+    paddingBottom: 12,
+    paddingHorizontal: GUTTER,
+  },
+});

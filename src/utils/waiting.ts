@@ -1,0 +1,24 @@
+const LONGEST_BACKOFF_MS = 30_000;
+
+export function pause(ms: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, ms));
+}
+
+/** One second, doubling to half a minute. */
+export function backoffMs(failures: number): number {
+  return Math.min(LONGEST_BACKOFF_MS, 1000 * 2 ** failures);
+}
+
+/** Repeats `work` until it succeeds. Undefined if it stops being wanted first. */
+export async function keepTrying<Result>(
+  work: () => Promise<Result>,
+  isWanted: () => boolean,
+): Promise<Result | undefined> {
+  for (let failures = 0; isWanted(); failures++) {
+    try {
+      return await work();
+    } catch {
+      await pause(backoffMs(failures));
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { APP_RETURN_URL, DEMO_PASSWORD } from '../../dev/actors';
+import { devAppSettings } from '../../dev/appSettings';
+import { currentPorts } from '../../dev/stack/environment';
+import { createRuntime } from '../../src/data/runtime';
+import { UserData } from '../../src/data/UserData';
+import { memoryStorage } from './memoryStorage';
+import { uniqueName } from './names';
+
+/** The app's data layer under Node, signed in to a world. Pass an earlier phone's `storage` to restart it. */
+export async function startPhone(
+  world,
+  creator,
+  {
+    storage = memoryStorage(),
+    isOnline = true,
+    workspaceId = creator.workspaceId,
+  } = {},
+) {
+  const settings = devAppSettings(currentPorts(), APP_RETURN_URL);
+  let setOnline;
+  const runtime = createRuntime(
+    {
+      settings: {
+        ...settings,
+        firebase: { ...settings.firebase, projectId: world.projectId },
+        functionsUrl: world.functionsUrl,
+      },
+      device: {
+        storage,
+        authPersistence: inMemoryPersistence,
+        watchConnectivity: listener => (setOnline = listener),
+      },
+    },
+    uniqueName(),
+  );
+  await runtime.session.signIn(creator.email, DEMO_PASSWORD);
+  setOnline(isOnline);
+
+  const data = new UserData(runtime, creator.id);
+  await data.open({ id: creator.id, email: creator.email, isVerified: true });
+  const copy = data.openWorkspace(workspaceId);
+  await copy.follow();
+
+  let stopping;
+  return {
+    storage,
+    runtime,
+    data,
+    copy,
+    setOnline,
+    outbox: data.outbox,
+    list: name => copy.collection(name).list(),
+    stop: () =>
+      (stopping ??= data.close().then(() => deleteApp(runtime.db.app))),
+  };
+}

@@ -1,0 +1,108 @@
+import { once } from 'node:events';
+import express from 'express';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { adminApp } from '../../dev/actors';
+import { HOST, originOf } from '../../dev/ports';
+import { devServerSettings } from '../../dev/serverSettings';
+import { newSigningKey } from '../../dev/stack/emulators';
+import { currentPorts } from '../../dev/stack/environment';
+import { startStandIns } from '../../dev/standIns';
+import { serveApi } from '../../functions/src/api/serveApi';
+import { servePage } from '../../functions/src/pages';
+import { openFirestore } from '../../functions/src/store/documents';
+import { runSweep, runTask } from '../../functions/src/tasks';
+import { createCreator } from './creators';
+import { uniqueName } from './names';
+
+/** Runs with real time, but sleeping and `advance` skip ahead. */
+function skippingClock() {
+  let skipped = 0;
+  const advance = ms => {
+    skipped += ms;
+  };
+  return {
+    now: () => Date.now() + skipped,
+    advance,
+    sleep: async ms => advance(ms),
+  };
+}
+
+/**
+ * The server's own code in this process, on the real Auth and Firestore emulators, with a
+ * database, stand-ins, clock and task queue of its own. Tasks run when the test says so.
+ */
+export async function startWorld(overrides = {}) {
+  const clock = skippingClock();
+  const projectId = `demo-${uniqueName()}`;
+  const app = initializeApp({ projectId }, projectId);
+  const routes = express().use(express.json({ limit: '32mb' }));
+  const listener = routes.listen(0, HOST);
+  listener.keepAliveTimeout = 0;
+  await once(listener, 'listening');
+  const functionsUrl = originOf(listener.address().port);
+  const pagesUrl = `${functionsUrl}/pages`;
+  const standIns = await startStandIns({ port: 0, pagesUrl, now: clock.now });
+
+  const queue = [];
+  const server = {
+    ...devServerSettings({
+      standInsUrl: standIns.url,
+      pagesUrl,
+      clock,
+      signingKey: newSigningKey(),
+      browserReturnUrl: `${functionsUrl}/connected`,
+    }),
+    db: openFirestore(app),
+    auth: getAuth(adminApp()),
+    enqueue: async task => {
+      queue.push(task);
+    },
+    ...overrides,
+  };
+  routes.use('/api', (request, response) =>
+    serveApi(server, request, response),
+  );
+  routes.use('/pages', (request, response) =>
+    servePage(server, request, response),
+  );
+
+  async function runTasks() {
+    while (queue.length > 0) {
+      await runTask(server, queue.shift());
+    }
+  }
+
+  return {
+    server,
+    clock,
+    queue,
+    routes,
+    projectId,
+    functionsUrl,
+    runTasks,
+    db: server.db,
+    standIns: standIns.controls,
+    signUp: (person?) =>
+      createCreator({ functionsUrl, db: server.db }, standIns.controls, person),
+
+    /** Skips ahead, sweeps once and runs what that queues. */
+    async sweepAfter(ms) {
+      clock.advance(ms);
+      await runSweep(server);
+      await runTasks();
+    },
+
+    async stop() {
+      standIns.close();
+      listener.close().closeAllConnections();
+      await deleteApp(app);
+      await fetch(
+        `${originOf(
+          currentPorts().firestore,
+        )}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+        { method: 'DELETE' },
+      );
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { newestFirst } from '../../src/data/copy/Collection';
+import { Replica } from '../../src/data/copy/Replica';
+import { memoryStorage } from '../support/memoryStorage';
+
+function entry(id, size, updatedAt = 1) {
+  return {
+    id: `e${id}`,
+    updatedAt,
+    createdAt: id % 7,
+    ownerId: 'u',
+    rev: 1,
+    lastActionId: 'a',
+    workspaceId: 'w',
+    category: 'faq',
+    title: 't',
+    body: 'x'.repeat(size),
+    keywords: [],
+  };
+}
+
+async function reopen(storage) {
+  const replica = new Replica('knowledge', storage, 'copy/');
+  expect(await replica.load()).toBe(true);
+  replica.collection.loadState.set('ready');
+  return replica;
+}
+
+test('any run of changes, saves and restarts keeps exactly the server’s records, in order', async () => {
+  const id = fc.nat(40);
+  const step = fc.record({
+    written: fc.uniqueArray(fc.tuple(id, fc.nat(50_000)), {
+      selector: ([key]) => key,
+    }),
+    removed: fc.array(id, { maxLength: 3 }),
+    restarts: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(step), async steps => {
+      const storage = memoryStorage();
+      const expected = new Map();
+      let replica = await reopen(storage);
+      for (const [time, { written, removed, restarts }] of steps.entries()) {
+        const records = written.map(([key, size]) => entry(key, size, time));
+        records.forEach(record => expected.set(record.id, record));
+        removed.forEach(key => expected.delete(`e${key}`));
+        replica.receive(records);
+        replica.receive(
+          [],
+          removed.map(key => `e${key}`),
+        );
+        await storage.multiSet(replica.takeWrites());
+        replica = restarts ? await reopen(storage) : replica;
+        expect(replica.collection.list()).toEqual(
+          [...expected.values()].sort(newestFirst),
+        );
+      }
+    }),
+    { seed: 7, numRuns: 25 },
+  );
+});
+
+test('one change rewrites one chunk and the index', async () => {
+  const replica = await reopen(memoryStorage());
+  replica.receive(Array.from({ length: 400 }, (_, id) => entry(id, 4_000)));
+  expect(replica.takeWrites().length).toBeGreaterThan(10);
+  replica.receive([entry(123, 10, 2)]);
+  expect(replica.takeWrites()).toHaveLength(2);
+});
