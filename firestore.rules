@@ -40,6 +40,11 @@ service cloud.firestore {
           && request.auth.uid in get(/databases/$(database)/documents/workspaces/$(workspaceId)).data.memberIds;
       }
 
+      // A write starts by reading its document, which may not exist yet.
+      function readsOwn() {
+        return isMember() && (resource == null || isUser(resource.data.ownerId));
+      }
+
       // The next revision of the writer's own document, at the server's time.
       function isOwnRevision() {
         let next = request.resource.data;
@@ -88,6 +93,14 @@ service cloud.firestore {
             && (next.publishedUrl == null || isText(next.publishedUrl, 2000));
         }
         allow create, update: if isOwnRevision() && (isTombstone() || isContent(request.resource.data));
+      }
+
+      match /missions/{id} {
+        function isMission(next) {
+          return setsOnly(['date', 'actions']) && id == next.ownerId + '_' + next.date && isList(next.actions, 3);
+        }
+        allow read: if readsOwn();
+        allow create, update: if isOwnRevision() && (isTombstone() || isMission(request.resource.data));
       }
 
       match /knowledge/{id} {

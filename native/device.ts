@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Device } from '../src/device';
 import { watchConnectivity } from './connectivity';
 import { consentBrowser } from './consentBrowser';
+import { phoneNotifications } from './notifications';
 import { appleSignIn, googleSignIn } from './providerSignIn';
 
 export function phoneDevice(googleWebClientId: string): Device {
@@ -14,5 +15,6 @@ export function phoneDevice(googleWebClientId: string): Device {
     providerSignIn:
       Platform.OS === 'ios' ? appleSignIn : googleSignIn(googleWebClientId),
     consentBrowser,
+    notifications: phoneNotifications(),
   };
 }

@@ -9,6 +9,7 @@ import { createRuntime } from '../../src/data/runtime';
 import { devAppSettings, standInProviderSignIn } from '../appSettings';
 import { browserReturnUrlOf, portsFrom } from '../ports';
 import { framedConsentBrowser } from './consentBrowser';
+import { trayNotifications } from './notifications';
 import { indexedDbStorage } from './storage';
 
 const ports = portsFrom(Number(location.port));
@@ -23,6 +24,7 @@ const runtime = createRuntime({
       navigator.userAgent.includes('Android') ? 'google' : 'apple',
     ),
     consentBrowser: framedConsentBrowser,
+    notifications: trayNotifications,
   },
 });
 

@@ -4,7 +4,7 @@ import {
   useMemo,
   type PropsWithChildren,
 } from 'react';
-import { PROFILE, WORKSPACES } from '../data/account';
+import { ACTIVE_WORKSPACE, PROFILE, WORKSPACES } from '../data/account';
 import type { WorkspaceCopy } from '../data/copy/WorkspaceCopy';
 import { NO_PLAN } from '../domain/plans';
 import type { Workspace } from '../domain/records/account';
@@ -39,7 +39,9 @@ export function WorkspaceProvider({ children }: PropsWithChildren) {
   const data = useUserData();
   const { userId, local } = data;
   const workspaces = useStore(local.watch(WORKSPACES));
-  const activeId = useStore(local.watch(PROFILE))?.activeWorkspaceId;
+  const profile = useStore(local.watch(PROFILE));
+  const activeId =
+    useStore(local.watch(ACTIVE_WORKSPACE)) ?? profile?.activeWorkspaceId;
   const known =
     workspaces?.find(({ id }) => id === activeId) ??
     workspaces?.find(({ id }) => id === userId);

@@ -57,5 +57,6 @@ export class UserData {
     await this.close();
     await this.runtime.session.signOut();
     await removeUnder(this.runtime.device.storage, userPrefix(this.userId));
+    await this.runtime.device.notifications.clear();
   }
 }

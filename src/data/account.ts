@@ -18,6 +18,13 @@ export const WORKSPACES = localValue(
   null,
 );
 
+/** Chosen on this phone. Until then, the profile's choice stands. */
+export const ACTIVE_WORKSPACE = localValue(
+  'activeWorkspace',
+  v.nullable(v.string()),
+  null,
+);
+
 const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Keeps the stored profile and list of workspaces current, and has the server create them for a new user. */

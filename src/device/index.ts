@@ -1,4 +1,5 @@
 import type { Persistence } from 'firebase/auth';
+import type { Notifications } from './notifications';
 import type { AppSettings } from './settings';
 import type { ConsentBrowser, ProviderSignIn } from './signIn';
 import type { KeyValueStorage } from './storage';
@@ -10,6 +11,7 @@ export type Device = {
   watchConnectivity(listener: (isOnline: boolean) => void): void;
   providerSignIn: ProviderSignIn;
   consentBrowser: ConsentBrowser;
+  notifications: Notifications;
 };
 
 export type AppSetup = { settings: AppSettings; device: Device };

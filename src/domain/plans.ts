@@ -1,6 +1,15 @@
 import type { Entitlement, Tier } from './records/account';
 import type { Connection } from './records/connection';
 
+/** What the user was trying to do when the Paywall opened. */
+export type PaywallReason =
+  | 'connect'
+  | 'accountLimit'
+  | 'sync'
+  | 'send'
+  | 'ai'
+  | 'elite';
+
 export const NO_PLAN: Entitlement = {
   tier: 'none',
   unlockPurchased: false,

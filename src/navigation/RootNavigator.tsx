@@ -6,13 +6,12 @@ import { useAppearance } from '../context/AppearanceContext';
 import { useRuntime, useStore } from '../context/RuntimeContext';
 import { UserProvider } from '../context/UserContext';
 import { WorkspaceProvider } from '../context/WorkspaceContext';
-import { ConnectionsScreen } from '../screens/ConnectionsScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
-import { ThreadScreen } from '../screens/ThreadScreen';
+import { SCREENS, WATCHERS } from './areas';
 import { guardScreen } from './guardScreen';
+import { navigationRef } from './openLink';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -30,7 +29,11 @@ function ScreenStack({ children }: PropsWithChildren) {
     [palette, scheme],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
@@ -62,10 +65,17 @@ export function RootNavigator() {
       <WorkspaceProvider>
         <ScreenStack>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="Thread" component={ThreadScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Connections" component={ConnectionsScreen} />
+          {Object.entries(SCREENS).map(([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackParams}
+              component={screen}
+            />
+          ))}
         </ScreenStack>
+        {WATCHERS.map((Watcher, index) => (
+          <Watcher key={index} />
+        ))}
       </WorkspaceProvider>
     </UserProvider>
   );

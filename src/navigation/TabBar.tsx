@@ -19,10 +19,11 @@ const ICONS: Partial<Record<string, [idle: IconName, active: IconName]>> = {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const unanswered = useUnansweredCount();
-  const bottom = useBottomInset();
+  const paddingBottom = useBottomInset();
 
   return (
-    <View style={[styles.dock, { bottom }]}>
+    <View style={[styles.dock, { paddingBottom }]}>
+      <View style={styles.ground} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map(({ key, name }, index) => {
           const isActive = index === state.index;
@@ -81,10 +82,20 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
 const useStyles = themedStyles(palette => ({
   dock: {
     position: 'absolute',
-    start: GUTTER - 4,
-    end: GUTTER - 4,
+    start: 0,
+    end: 0,
+    bottom: 0,
+    paddingHorizontal: GUTTER - 4,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  ground: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    backgroundColor: palette.canvas,
   },
   bar: {
     flexDirection: 'row',

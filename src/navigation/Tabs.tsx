@@ -2,12 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { InboxScreen } from '../screens/InboxScreen';
+import { TABS } from './areas';
 import { guardScreen } from './guardScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const ORDER = ['Home', 'Inbox', 'Pipeline', 'Copilot', 'Analytics'] as const;
 
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
@@ -18,7 +20,12 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
       screenLayout={guardScreen}
     >
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      {ORDER.map(
+        name =>
+          TABS[name] && (
+            <Tab.Screen key={name} name={name} component={TABS[name]} />
+          ),
+      )}
     </Tab.Navigator>
   );
 }

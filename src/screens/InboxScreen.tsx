@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../components/Chip';
 import { TabHeader } from '../components/Header';
@@ -9,7 +9,12 @@ import { Screen } from '../components/Screen';
 import { showProblem } from '../components/Toast';
 import { useRuntime } from '../context/RuntimeContext';
 import { useWorkspace } from '../context/WorkspaceContext';
-import { INBOX_VIEWS, VIEW_LABELS } from '../domain/inboxFilter';
+import {
+  INBOX_VIEWS,
+  NO_FILTER,
+  VIEW_LABELS,
+  type InboxView,
+} from '../domain/inboxFilter';
 import type { InboxItem } from '../domain/records/inboxItem';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useInboxFilter, useInboxViews } from '../hooks/useInbox';
@@ -17,6 +22,7 @@ import { useNow } from '../hooks/useNow';
 import { useLoadState } from '../hooks/useRecords';
 import { useSponsorKeywords } from '../hooks/useSponsorKeywords';
 import { useTask } from '../hooks/useTask';
+import type { TabProps } from '../navigation/routes';
 import { GUTTER, layout } from '../theme/measures';
 import { ageOf } from '../utils/formatTime';
 import { EmptyInbox } from './inbox/EmptyInbox';
@@ -27,7 +33,7 @@ import { SyncLine } from './inbox/SyncLine';
 
 const idOf = (item: InboxItem) => item.id;
 
-export function InboxScreen() {
+export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
   const navigation = useNavigation();
   const { api } = useRuntime();
   const { id: workspaceId, timeZone } = useWorkspace();
@@ -43,6 +49,15 @@ export function InboxScreen() {
     showProblem,
   );
   const isNarrowed = filter.platformKeys.length + filter.types.length > 0;
+
+  const showOnly = useEffectEvent((view: InboxView) =>
+    setFilter({ ...NO_FILTER, view }),
+  );
+  useEffect(() => {
+    if (params?.view) {
+      void showOnly(params.view);
+    }
+  }, [params]);
 
   const open = useCallback(
     (itemId: string) => navigation.navigate('Thread', { itemId }),

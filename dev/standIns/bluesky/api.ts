@@ -103,13 +103,11 @@ export function blueskyApi(
           Number(a.post.indexedAt < b.post.indexedAt) -
           Number(a.post.indexedAt > b.post.indexedAt),
       );
-    const page = older
-      .slice(0, limit)
-      .map(({ notification, post }) => ({
-        ...post,
-        ...notification,
-        isRead: true,
-      }));
+    const page = older.slice(0, limit).map(({ notification, post }) => ({
+      ...post,
+      ...notification,
+      isRead: true,
+    }));
     response.json({
       notifications: page,
       cursor: older.length > limit ? page.at(-1)?.indexedAt : undefined,

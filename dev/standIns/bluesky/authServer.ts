@@ -105,12 +105,10 @@ export function blueskyAuthServer(
       ? !known.ended && authority.renew(known, true)
       : authority.redeem(body, () => true);
     if (!grant || grant.asked.proofKey !== response.locals.proofKey) {
-      return response
-        .status(400)
-        .json({
-          error: 'invalid_grant',
-          error_description: known?.ended ?? 'Invalid code',
-        });
+      return response.status(400).json({
+        error: 'invalid_grant',
+        error_description: known?.ended ?? 'Invalid code',
+      });
     }
     response.json({
       access_token: grant.accessToken,

@@ -186,11 +186,9 @@ export function mastodonApi(
       return response.status(404).json(NOT_FOUND);
     }
     if (!text || countedLength(text) + warning.length > account.maxCharacters) {
-      return response
-        .status(422)
-        .json({
-          error: `Validation failed: Text character limit of ${account.maxCharacters} exceeded`,
-        });
+      return response.status(422).json({
+        error: `Validation failed: Text character limit of ${account.maxCharacters} exceeded`,
+      });
     }
     const status = addStatus(account, {
       author: account.self,

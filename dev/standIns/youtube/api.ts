@@ -7,15 +7,13 @@ import { addReply, threadIdOf, type Channel, type Comment } from './channels';
 const INLINE_REPLIES = 5;
 
 function refuse(response: Response, code: number, reason: string) {
-  response
-    .status(code)
-    .json({
-      error: {
-        code,
-        message: reason,
-        errors: [{ domain: 'youtube.api', reason }],
-      },
-    });
+  response.status(code).json({
+    error: {
+      code,
+      message: reason,
+      errors: [{ domain: 'youtube.api', reason }],
+    },
+  });
 }
 
 function commentJson(

@@ -44,12 +44,10 @@ export function youtubeStandIn(kit: Kit) {
             asked.access_type === 'offline' && asked.prompt === 'consent',
         );
     if (!grant) {
-      return response
-        .status(400)
-        .json({
-          error: 'invalid_grant',
-          error_description: 'Token has been expired or revoked.',
-        });
+      return response.status(400).json({
+        error: 'invalid_grant',
+        error_description: 'Token has been expired or revoked.',
+      });
     }
     response.json({
       access_token: grant.accessToken,

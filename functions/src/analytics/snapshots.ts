@@ -1,9 +1,16 @@
 import type { Workspace } from '../../../src/domain/records/account';
 import type { MetricSnapshot } from '../../../src/domain/records/connection';
-import { dayOf } from '../../../src/domain/time';
+import { dayOf, nextMidnight } from '../../../src/domain/time';
+import type { Lease } from '../connections/lease';
 import type { Counts } from '../platforms/contract';
 import type { Server } from '../server';
-import { collectionRef, stamped, type Written } from '../store/documents';
+import {
+  collectionRef,
+  requireRecord,
+  stamped,
+  workspaceRef,
+  type Written,
+} from '../store/documents';
 
 /** Today's snapshot and where it goes. The id holds the day, so there is one a day. */
 export function snapshotWrite(
@@ -26,4 +33,34 @@ export function snapshotWrite(
       createdAt,
     }),
   ] as const;
+}
+
+/** The day's first sync takes it, and picks up a changed handle, picture or length limit too. */
+export async function takeDailySnapshot(
+  server: Server,
+  lease: Lease,
+): Promise<void> {
+  const now = server.clock.now();
+  if (lease.grant.nextSnapshotAt > now) {
+    return;
+  }
+  const workspace = requireRecord<Workspace>(
+    await workspaceRef(server, lease.grant.workspaceId).get(),
+    'workspace',
+  );
+  const { followers, posts, ...profile } = await (
+    await lease.account()
+  ).profile();
+  const batch = server.db
+    .batch()
+    .set(
+      ...snapshotWrite(server, workspace, lease.connection.id, {
+        followers,
+        posts,
+      }),
+    )
+    .update(lease.connectionRef, stamped(profile));
+  await lease.commit(batch, {
+    nextSnapshotAt: nextMidnight(now, workspace.timeZone),
+  });
 }

@@ -15,6 +15,7 @@ export type Grant = {
   syncedAt: number;
   manualSyncAt: number;
   lastActivityAt: number;
+  nextSnapshotAt: number;
 };
 
 export function grants({ db }: Server) {

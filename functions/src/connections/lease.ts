@@ -151,16 +151,14 @@ export async function withLease<Result>(
     return await work(lease);
   } catch (error) {
     if (isKind(error, 'expired', 'revoked')) {
-      const batch = server.db
-        .batch()
-        .update(
-          lease.connectionRef,
-          stamped({
-            status: error.kind,
-            problem: error.message,
-            resumesAt: null,
-          }),
-        );
+      const batch = server.db.batch().update(
+        lease.connectionRef,
+        stamped({
+          status: error.kind,
+          problem: error.message,
+          resumesAt: null,
+        }),
+      );
       await lease.release(batch, { nextSyncAt: null }).catch(ignoreLostRace);
     }
     return ignoreLostRace(error);

@@ -1,5 +1,6 @@
 import type { Workspace } from '../../../src/domain/records/account';
 import type { Connection } from '../../../src/domain/records/connection';
+import { nextMidnight } from '../../../src/domain/time';
 import { snapshotWrite } from '../analytics/snapshots';
 import type { Counts, Profile } from '../platforms/contract';
 import type { Server } from '../server';
@@ -81,6 +82,7 @@ export function saveConnection(
       syncedAt: 0,
       manualSyncAt: 0,
       lastActivityAt: now,
+      nextSnapshotAt: nextMidnight(now, workspace.timeZone),
     } satisfies Grant);
     transaction.set(
       ...snapshotWrite(server, workspace, id, { followers, posts }),

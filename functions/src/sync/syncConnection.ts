@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { DEFAULT_BACKOFF_MS } from '../../../src/domain/limits';
 import type { Connection } from '../../../src/domain/records/connection';
 import { HOUR_MS, SECOND_MS } from '../../../src/domain/time';
+import { takeDailySnapshot } from '../analytics/snapshots';
 import { isCovered } from '../billing/entitlements';
 import type { Grant } from '../connections/grants';
 import { LEASE_POLL_MS, withLease, type Lease } from '../connections/lease';
@@ -77,6 +78,7 @@ async function syncSlice(
         return true;
       }
     }
+    await takeDailySnapshot(server, lease);
     await finish(
       { cursor, status: 'active', lastSyncAt: server.clock.now() },
       { syncedAt: startedAt, nextSyncAt: nextSyncTime(lease.grant, startedAt) },

@@ -5,6 +5,7 @@ import { ConnectionSchema, MetricSnapshotSchema } from './connection';
 import { ContentItemSchema } from './contentItem';
 import { KnowledgeEntrySchema } from './knowledgeEntry';
 import { InboxItemSchema } from './inboxItem';
+import { MissionSchema } from './mission';
 import { ReplySchema } from './reply';
 
 export type CollectionTraits = {
@@ -28,6 +29,7 @@ export const COLLECTIONS = {
   snapshots: { schema: MetricSnapshotSchema, keep: 5_000 },
   content: { schema: ContentItemSchema },
   knowledge: { schema: KnowledgeEntrySchema },
+  missions: { schema: MissionSchema, personal: true, firstWriteWins: true },
 } satisfies Record<string, CollectionTraits>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { LapseNotice } from '../../components/LapseNotice';
 import { useIsOnline, useStore } from '../../context/RuntimeContext';
 import { useUserData } from '../../context/UserContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { needsReconnect } from '../../domain/records/connection';
+import { usePlan } from '../../hooks/usePlan';
 import { useRecords } from '../../hooks/useRecords';
 import { GUTTER } from '../../theme/measures';
 import { clockTime } from '../../utils/formatTime';
@@ -14,6 +16,7 @@ function useMostPressingNotice() {
   const { timeZone } = useWorkspace();
   const { storageProblem } = useUserData();
   const storageMessage = useStore(storageProblem);
+  const { isLapsed } = usePlan();
   const isOnline = useIsOnline();
   const connections = useRecords('connections');
   const troubled =
@@ -37,6 +40,9 @@ function useMostPressingNotice() {
         message="Replies you confirm will send on reconnect."
       />
     );
+  }
+  if (isLapsed) {
+    return <LapseNotice />;
   }
   if (troubled && needsReconnect(troubled)) {
     return (

@@ -1,6 +1,5 @@
-import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import * as v from 'valibot';
-import { DAY_MS, dayOf } from '../../../../src/domain/time';
+import { nextMidnight } from '../../../../src/domain/time';
 import {
   callOut,
   type OutboundResponse,
@@ -38,14 +37,6 @@ const ListSchema = v.object({
   nextPageToken: v.optional(v.string()),
 });
 
-export function nextQuotaReset(now: number): number {
-  const tomorrow = dayOf(
-    Date.parse(dayOf(now, QUOTA_TIME_ZONE)) + DAY_MS,
-    'UTC',
-  );
-  return fromZonedTime(`${tomorrow}T00:00:00`, QUOTA_TIME_ZONE).getTime();
-}
-
 function reasonOf(response: OutboundResponse): string {
   return tryBody(ErrorSchema, response)?.error.errors[0]?.reason ?? '';
 }
@@ -64,7 +55,7 @@ function youtubeFailure(
     return new PlatformError(
       'rateLimited',
       'YouTube’s daily quota is used up.',
-      nextQuotaReset(now),
+      nextMidnight(now, QUOTA_TIME_ZONE),
     );
   }
   if (response.status === 401 || reason === 'insufficientPermissions') {

@@ -1,0 +1,38 @@
+import { Linking } from 'react-native';
+import { Card } from './Card';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Text } from './Text';
+
+/** The address as a browser will read it, so look-alike letters show as punycode. */
+function webAddress(url: string): URL | undefined {
+  try {
+    const address = new URL(url);
+    return /^https?:$/.test(address.protocol) ? address : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Shows where a link that someone else wrote really goes, before it opens. */
+export function LinkSheet({ url, onClose }: { url: string; onClose(): void }) {
+  const address = webAddress(url);
+  const shown = address?.href ?? url;
+  return (
+    <ConfirmSheet
+      title="Open this link?"
+      subtitle={
+        address
+          ? `It goes to ${address.host}.`
+          : 'Only web addresses can be opened.'
+      }
+      confirmLabel="Open"
+      disabled={!address}
+      onConfirm={() => Linking.openURL(shown)}
+      onClose={onClose}
+    >
+      <Card>
+        <Text selectable>{shown}</Text>
+      </Card>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,15 @@
+import type { InboxView } from '../../domain/inboxFilter';
+import { InboxScreen } from '../../screens/InboxScreen';
+import { ThreadScreen } from '../../screens/ThreadScreen';
+import type { Area } from '../routes';
+
+export type InboxTabParams = { Inbox: { view?: InboxView } | undefined };
+export type InboxParams = {
+  Thread: { itemId: string };
+  TopQuestions: undefined;
+};
+
+export const inbox: Area = {
+  tabs: { Inbox: InboxScreen },
+  screens: { Thread: ThreadScreen },
+};

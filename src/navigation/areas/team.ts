@@ -1,0 +1,5 @@
+import type { Area } from '../routes';
+
+export type TeamParams = { Approvals: undefined };
+
+export const team: Area = {};
