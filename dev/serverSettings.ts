@@ -34,6 +34,7 @@ export function devServerSettings(
     clock: parts.clock,
     outbound: { locate: locator(parts), allowPrivate: true },
     oauthClients: { youtube: STAND_IN_CLIENT },
+    youtubeDailyUnits: 10_000,
     bluesky: {
       signingKey: parts.signingKey,
       handleResolver: 'https://bsky.social',

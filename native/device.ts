@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 import type { Device } from '../src/device';
 import { watchConnectivity } from './connectivity';
 import { consentBrowser } from './consentBrowser';
+import { dateTimePicker } from './dateTimePicker';
+import { files } from './files';
 import { phoneNotifications } from './notifications';
 import { appleSignIn, googleSignIn } from './providerSignIn';
 
@@ -15,6 +17,8 @@ export function phoneDevice(googleWebClientId: string): Device {
     providerSignIn:
       Platform.OS === 'ios' ? appleSignIn : googleSignIn(googleWebClientId),
     consentBrowser,
+    dateTimePicker,
+    files,
     notifications: phoneNotifications(),
   };
 }

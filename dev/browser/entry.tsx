@@ -7,12 +7,16 @@ import { App } from '../../App';
 import { watchConnectivity } from '../../native/connectivity';
 import { createRuntime } from '../../src/data/runtime';
 import { devAppSettings, standInProviderSignIn } from '../appSettings';
+import { devBilling } from '../billing';
 import { browserReturnUrlOf, portsFrom } from '../ports';
 import { framedConsentBrowser } from './consentBrowser';
+import { inputDateTimePicker } from './dateTimePicker';
+import { browserFiles } from './files';
 import { trayNotifications } from './notifications';
 import { indexedDbStorage } from './storage';
 
 const ports = portsFrom(Number(location.port));
+const vendor = navigator.userAgent.includes('Android') ? 'google' : 'apple';
 
 const runtime = createRuntime({
   settings: devAppSettings(ports, browserReturnUrlOf(ports)),
@@ -20,9 +24,10 @@ const runtime = createRuntime({
     storage: indexedDbStorage,
     authPersistence: indexedDBLocalPersistence,
     watchConnectivity,
-    providerSignIn: standInProviderSignIn(
-      navigator.userAgent.includes('Android') ? 'google' : 'apple',
-    ),
+    providerSignIn: standInProviderSignIn(vendor),
+    ...devBilling(ports, vendor),
+    dateTimePicker: inputDateTimePicker,
+    files: browserFiles,
     consentBrowser: framedConsentBrowser,
     notifications: trayNotifications,
   },

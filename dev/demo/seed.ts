@@ -8,6 +8,7 @@ import {
 import type { Ports } from '../ports';
 import { remoteControls } from '../standIns/remote';
 import { FRAME_AND_FIELD } from './audience';
+import { seedPlanning } from './planning';
 import { seedPlatformAccount } from './platformAccounts';
 
 export const DEMO_GUIDE = `
@@ -36,6 +37,7 @@ export async function seedDemo(ports: Ports): Promise<void> {
     await seedPlatformAccount(standIns, account);
     await maya.connect(account.platformKey, account.handle);
   }
+  await seedPlanning(backend, maya);
   await standIns.youtube.addAccount({
     handle: 'no-channel@demo.test',
     isMissing: true,

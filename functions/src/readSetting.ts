@@ -15,3 +15,20 @@ export function readSetting<Schema extends v.GenericSchema>(
   }
   return result.output;
 }
+
+export function readCount(
+  env: Environment,
+  name: string,
+  usual: number,
+): number {
+  return readSetting(
+    env,
+    name,
+    v.pipe(
+      v.optional(v.string(), String(usual)),
+      v.digits(),
+      v.transform(Number),
+    ),
+    'a whole number',
+  );
+}

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
 import { PUBLIC_HOSTS_ONLY } from './outbound/policy';
-import { readSetting, type Environment } from './readSetting';
+import { readCount, readSetting, type Environment } from './readSetting';
 import type { ServerSettings } from './server';
 
 export const SECRET_NAMES = [
@@ -54,6 +54,7 @@ export function releaseSettings(env: Environment): ServerSettings {
       OAuthClientsSchema,
       'JSON that maps platform keys to a clientId and clientSecret',
     ),
+    youtubeDailyUnits: readCount(env, 'YOUTUBE_DAILY_UNITS', 10_000),
     bluesky: {
       signingKey: readSetting(
         env,

@@ -18,6 +18,8 @@ export type ServerSettings = {
   clock: Clock;
   outbound: OutboundPolicy;
   oauthClients: Partial<Record<string, OAuthClient>>;
+  /** The Cloud project's daily YouTube quota, which all users share. */
+  youtubeDailyUnits: number;
   bluesky?: {
     /** An ES256 private key in PKCS#8 PEM. */
     signingKey: string;

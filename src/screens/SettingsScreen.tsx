@@ -8,6 +8,7 @@ import { plural } from '../domain/text';
 import { useRecords } from '../hooks/useRecords';
 import type { ScreenProps } from '../navigation/routes';
 import { AccountSection } from './settings/AccountSection';
+import { RefreshSection } from './settings/RefreshSection';
 import { SignOutSheet } from './settings/SignOutSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
@@ -26,6 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Connections')}
           />
         </RowGroup>
+        <RefreshSection />
         <RowGroup>
           <Row
             icon="log-out-outline"

@@ -2,6 +2,7 @@ import type { ROUTES } from '../../../src/domain/contract';
 import { accountHandlers } from '../account/handlers';
 import { connectionHandlers } from '../connections/handlers';
 import { inboxHandlers } from '../inbox/handlers';
+import { postHandlers } from '../posts/handlers';
 import { sendingHandlers } from '../sending/handlers';
 import { syncHandlers } from '../sync/handlers';
 import type { Handlers } from './handler';
@@ -10,6 +11,7 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
   ...connectionHandlers,
   ...inboxHandlers,
+  ...postHandlers,
   ...sendingHandlers,
   ...syncHandlers,
 };

@@ -2,6 +2,7 @@ import type * as v from 'valibot';
 import { accountRoutes } from './account';
 import { connectionRoutes } from './connections';
 import { inboxRoutes } from './inbox';
+import { postRoutes } from './posts';
 import { sendingRoutes } from './sending';
 import { syncRoutes } from './sync';
 
@@ -10,6 +11,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...connectionRoutes,
   ...inboxRoutes,
+  ...postRoutes,
   ...sendingRoutes,
   ...syncRoutes,
 };

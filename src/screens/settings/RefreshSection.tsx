@@ -1,0 +1,5 @@
+import { RowGroup } from '../../components/Card';
+
+export function RefreshSection() {
+  return <RowGroup title="Refresh and alerts" />;
+}
