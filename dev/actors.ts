@@ -1,7 +1,7 @@
 import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
-import { writeEntitlement } from '../functions/src/billing/entitlements';
+import { grantPlan } from '../functions/src/billing/entitlements';
 import { openFirestore } from '../functions/src/store/documents';
 import { createApi } from '../src/api/client';
 import type { Entitlement, Tier } from '../src/domain/records/account';
@@ -11,6 +11,7 @@ import { currentPorts } from './stack/environment';
 
 export const DEMO_PASSWORD = 'demo-password';
 export const APP_RETURN_URL = 'creatorinbox://connected';
+const PLAN_LIFE_MS = 365 * DAY_MS;
 
 /** Where an actor's calls go, and the database behind them. */
 export type Backend = { functionsUrl: string; db: Firestore };
@@ -36,7 +37,7 @@ export function paidPlan(tier: Tier): Entitlement {
     tier,
     unlockPurchased: true,
     subscriptionActive: true,
-    expiresAt: Date.now() + 365 * DAY_MS,
+    expiresAt: Date.now() + PLAN_LIFE_MS,
   };
 }
 
@@ -104,7 +105,12 @@ export async function createActor(
   const token = await idTokenOf(email);
   const api = createApi(backend.functionsUrl, async () => token);
   if (tier !== 'none') {
-    await writeEntitlement(backend, uid, paidPlan(tier));
+    await grantPlan(
+      backend,
+      uid,
+      { tier, expiresAt: Date.now() + PLAN_LIFE_MS },
+      Date.now(),
+    );
   }
   await api('account.setUp', { timeZone, name });
 

@@ -1,9 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { BillingPart } from '../src/device/billing';
+import type { Store } from '../src/domain/records/account';
+import { fixedTierBilling } from '../test/fixedTierBilling';
 import type { Ports } from './ports';
+import { remoteControls } from './standIns/remote';
 
-export function devBilling(
-  _ports: Ports,
-  _store: 'apple' | 'google',
-): BillingPart {
-  return {};
+export function devBilling(ports: Ports, store: Store): BillingPart {
+  const { appStore, playStore } = remoteControls(ports);
+  return {
+    billing: fixedTierBilling(
+      store,
+      store === 'apple' ? appStore : playStore,
+      AsyncStorage,
+    ),
+  };
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { PROVIDERS } from '../functions/src/platforms/connectOnly/providers';
 import type { Clock, ServerSettings } from '../functions/src/server';
 
 /** Bluesky wants a client id on a public-looking https host. `.alt` can never resolve. */
@@ -6,6 +7,13 @@ export const PUBLIC_URL = 'https://creator-inbox.alt';
 export const STAND_IN_CLIENT = {
   clientId: 'demo-client',
   clientSecret: 'demo-secret',
+};
+
+/** The app as the stand-in stores know it. */
+export const STAND_IN_APP = {
+  id: 'test.creatorinbox',
+  appleId: 1234567890,
+  serviceAccount: 'billing@demo.test',
 };
 
 export type Addresses = { standInsUrl: string; pagesUrl: string };
@@ -18,6 +26,25 @@ export function locator({ standInsUrl, pagesUrl }: Addresses) {
         url.pathname +
         url.search,
     );
+}
+
+/** The real verifiers, trusting the keys that the stand-in stores generate. */
+function standInStores({ standInsUrl }: Addresses): ServerSettings['stores'] {
+  const fetchKey = async (name: string) =>
+    (await fetch(`${standInsUrl}/stores/${name}`)).text();
+  return {
+    apple: async () => ({
+      bundleId: STAND_IN_APP.id,
+      appAppleId: STAND_IN_APP.appleId,
+      roots: [Buffer.from(await fetchKey('apple-root'), 'base64')],
+      checksOnline: false,
+    }),
+    google: async () => ({
+      packageName: STAND_IN_APP.id,
+      clientEmail: STAND_IN_APP.serviceAccount,
+      privateKey: await fetchKey('play-key'),
+    }),
+  };
 }
 
 export function devServerSettings(
@@ -33,7 +60,10 @@ export function devServerSettings(
     tokenKey: createHash('sha256').update('development only').digest(),
     clock: parts.clock,
     outbound: { locate: locator(parts), allowPrivate: true },
-    oauthClients: { youtube: STAND_IN_CLIENT },
+    oauthClients: Object.fromEntries(
+      ['youtube', ...Object.keys(PROVIDERS)].map(key => [key, STAND_IN_CLIENT]),
+    ),
+    stores: standInStores(parts),
     youtubeDailyUnits: 10_000,
     bluesky: {
       signingKey: parts.signingKey,

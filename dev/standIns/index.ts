@@ -4,13 +4,20 @@ import express from 'express';
 import { HOST, originOf } from '../ports';
 import { locator } from '../serverSettings';
 import { blueskyStandIn } from './bluesky';
+import { CONNECT_ONLY_STAND_INS } from './connectOnly';
 import { deskPage } from './deskPage';
 import type { Kit } from './kit';
 import { mastodonStandIn } from './mastodon';
+import { appStoreStandIn } from './stores/appStore';
+import { playStoreStandIn } from './stores/playStore';
 import { createTraffic } from './traffic';
 import { youtubeStandIn } from './youtube';
 
 const STAND_INS = {
+  ...CONNECT_ONLY_STAND_INS,
+  appStore: appStoreStandIn,
+  // Before YouTube, to which it passes the token requests that are not its own.
+  playStore: playStoreStandIn,
   youtube: youtubeStandIn,
   bluesky: blueskyStandIn,
   mastodon: mastodonStandIn,
@@ -64,6 +71,20 @@ export async function startStandIns({
     traffic: traffic.control,
   } as Controls;
 
+  // The preview's Billing buys from these, and is served on another port.
+  app.use(
+    ['/control/appStore', '/control/playStore'],
+    (request, response, next) => {
+      const origin = request.get('origin');
+      if (origin && [HOST, 'localhost'].includes(new URL(origin).hostname)) {
+        response.set({
+          'access-control-allow-origin': origin,
+          'access-control-allow-headers': 'content-type',
+        });
+      }
+      next();
+    },
+  );
   app.post('/control/:name/:method', async ({ params, body }, response) => {
     const control = controls[
       params.name as keyof Controls

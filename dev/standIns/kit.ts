@@ -88,3 +88,9 @@ export function mustFind<Value>(
 }
 
 export const isoTime = (time: number) => new Date(time).toISOString();
+
+/** Makes a costly value on first use, so that tests which never need it do not pay for it. */
+export function lazily<Value>(make: () => Value): () => Value {
+  let made: Value | undefined;
+  return () => (made ??= make());
+}

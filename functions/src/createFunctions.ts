@@ -4,6 +4,7 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { onTaskDispatched } from 'firebase-functions/v2/tasks';
 import { serveApi } from './api/serveApi';
+import { reviewEndedPlans } from './billing/receipts';
 import { servePage } from './pages';
 import type { Server, ServerSettings } from './server';
 import { openFirestore } from './store/documents';
@@ -42,8 +43,8 @@ export function createFunctions({ app, settings, secrets }: Setup) {
       { ...common, timeoutSeconds: 300, retryConfig: { maxAttempts: 1 } },
       request => runTask(server(), request.data),
     ),
-    sweep: onSchedule({ ...common, schedule: 'every 1 minutes' }, () =>
-      runSweep(server()),
-    ),
+    sweep: onSchedule({ ...common, schedule: 'every 1 minutes' }, async () => {
+      await Promise.all([runSweep(server()), reviewEndedPlans(server())]);
+    }),
   };
 }

@@ -1,9 +1,12 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/v2/https';
+import { hearAppStore, hearPlay } from './billing/notifications';
 import { returnToApp } from './connections/returnPage';
 import {
+  APP_STORE_NOTIFICATIONS_PATH,
   CLIENT_METADATA_PATH,
   JWKS_PATH,
+  PLAY_NOTIFICATIONS_PATH,
   RETURN_PATH,
 } from './platforms/publicPaths';
 import type { Server } from './server';
@@ -18,6 +21,8 @@ const blueskyClient = () => import('./platforms/bluesky/clientIdentity');
 
 const PAGES = new Map<string, Page>([
   [`GET ${RETURN_PATH}`, returnToApp],
+  [`POST ${APP_STORE_NOTIFICATIONS_PATH}`, hearAppStore],
+  [`POST ${PLAY_NOTIFICATIONS_PATH}`, hearPlay],
   [
     `GET ${CLIENT_METADATA_PATH}`,
     async (server, _, response) =>

@@ -1,12 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
+import { readBillingSettings } from './billing/readBillingSettings';
 import { PUBLIC_HOSTS_ONLY } from './outbound/policy';
-import { readCount, readSetting, type Environment } from './readSetting';
+import {
+  PrivateKeySchema,
+  readCount,
+  readOptionalSetting,
+  readSetting,
+  type Environment,
+} from './readSetting';
 import type { ServerSettings } from './server';
 
 export const SECRET_NAMES = [
   'TOKEN_KEY',
   'OAUTH_CLIENTS',
+  'PLAY_SERVICE_ACCOUNT',
   'BLUESKY_SIGNING_KEY',
 ];
 
@@ -29,10 +37,16 @@ const OAuthClientsSchema = v.pipe(
     v.object({ clientId: v.string(), clientSecret: v.string() }),
   ),
 );
-const PrivateKeySchema = v.pipe(v.string(), v.includes('BEGIN PRIVATE KEY'));
 
 export function releaseSettings(env: Environment): ServerSettings {
+  const signingKey = readOptionalSetting(
+    env,
+    'BLUESKY_SIGNING_KEY',
+    PrivateKeySchema,
+    'a P-256 private key in PKCS#8 PEM',
+  );
   return {
+    ...readBillingSettings(env),
     publicUrl: readSetting(
       env,
       'PUBLIC_URL',
@@ -48,20 +62,14 @@ export function releaseSettings(env: Environment): ServerSettings {
     ),
     clock: { now: Date.now, sleep },
     outbound: PUBLIC_HOSTS_ONLY,
-    oauthClients: readSetting(
-      env,
-      'OAUTH_CLIENTS',
-      OAuthClientsSchema,
-      'JSON that maps platform keys to a clientId and clientSecret',
-    ),
-    youtubeDailyUnits: readCount(env, 'YOUTUBE_DAILY_UNITS', 10_000),
-    bluesky: {
-      signingKey: readSetting(
+    oauthClients:
+      readOptionalSetting(
         env,
-        'BLUESKY_SIGNING_KEY',
-        PrivateKeySchema,
-        'a P-256 private key in PKCS#8 PEM',
-      ),
-    },
+        'OAUTH_CLIENTS',
+        OAuthClientsSchema,
+        'JSON that maps platform keys to a clientId and clientSecret',
+      ) ?? {},
+    youtubeDailyUnits: readCount(env, 'YOUTUBE_DAILY_UNITS', 10_000),
+    bluesky: signingKey ? { signingKey } : undefined,
   };
 }

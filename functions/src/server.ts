@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { BillingSettings } from './billing/stores';
 import type { OutboundPolicy } from './outbound/policy';
 import type { AdapterLoader } from './platforms/contract';
 import type { Task } from './tasks';
@@ -8,7 +9,7 @@ export type Clock = { now(): number; sleep(ms: number): Promise<void> };
 export type OAuthClient = { clientId: string; clientSecret: string };
 
 /** What an entry point decides: addresses, secrets, time and which hosts may be called. */
-export type ServerSettings = {
+export type ServerSettings = BillingSettings & {
   /** Where the `pages` function is served, without a final slash. */
   publicUrl: string;
   /** Addresses at which the app takes a finished platform sign-in. */

@@ -1,7 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import { collection, doc, onSnapshot, query, where } from 'firebase/firestore';
 import * as v from 'valibot';
-import { UserSchema, WorkspaceSchema } from '../domain/records/account';
+import {
+  UserSchema,
+  WorkspaceSchema,
+  type Workspace,
+} from '../domain/records/account';
+import { SECOND_MS } from '../domain/time';
 import { phoneTimeZone } from '../utils/formatTime';
 import { keepTrying } from '../utils/waiting';
 import { readRecord } from './copy/readRecord';
@@ -26,6 +31,38 @@ export const ACTIVE_WORKSPACE = localValue(
 );
 
 const WITH_METADATA = { includeMetadataChanges: true };
+const LISTENER_PATIENCE_MS = 4 * SECOND_MS;
+
+export function storedWorkspace(
+  local: LocalValues,
+  workspaceId: string,
+): Workspace | undefined {
+  return local.get(WORKSPACES)?.find(({ id }) => id === workspaceId);
+}
+
+/** The workspace once it is known and `isReady`. After a few seconds, whatever is stored. */
+export function workspaceOnce(
+  local: LocalValues,
+  workspaceId: string,
+  isReady: (workspace: Workspace) => boolean = () => true,
+): Promise<Workspace | undefined> {
+  return new Promise(resolve => {
+    const timer = setTimeout(settle, LISTENER_PATIENCE_MS);
+    const unsubscribe = local.watch(WORKSPACES).subscribe(check);
+    function settle() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(storedWorkspace(local, workspaceId));
+    }
+    function check() {
+      const workspace = storedWorkspace(local, workspaceId);
+      if (workspace && isReady(workspace)) {
+        settle();
+      }
+    }
+    check();
+  });
+}
 
 /** Keeps the stored profile and list of workspaces current, and has the server create them for a new user. */
 export function followAccount(

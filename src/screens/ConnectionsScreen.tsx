@@ -1,20 +1,31 @@
-import { Button } from '../components/Button';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../components/Banner';
 import { RowGroup } from '../components/Card';
 import { Header } from '../components/Header';
+import { Icon } from '../components/Icon';
+import { LapseNotice } from '../components/LapseNotice';
 import { FinePrintLinks } from '../components/LegalLinks';
-import { Banner } from '../components/Banner';
-import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { needsReconnect, type Connection } from '../domain/records/connection';
+import type { PlatformDef } from '../domain/records/platform';
 import { plural } from '../domain/text';
-import { usePlatforms } from '../hooks/usePlatforms';
+import { usePlatformRefresh, usePlatforms } from '../hooks/usePlatforms';
 import { useRecords } from '../hooks/useRecords';
-import { layout } from '../theme/measures';
+import { GUTTER, layout } from '../theme/measures';
 import { ConnectionRow } from './connections/ConnectionRow';
 import { ConsentSheet } from './connections/ConsentSheet';
 import { HandleSheet } from './connections/HandleSheet';
-import { PlatformDisc } from './connections/PlatformDisc';
+import { PlatformRow } from './connections/PlatformRow';
+import { UsageCard } from './connections/UsageCard';
 import { useConnectFlow } from './connections/useConnectFlow';
+
+const GROUP_TITLES: Record<PlatformDef['status'], string> = {
+  live: 'Full inbox',
+  connect_only: 'Connect now, sync later',
+  coming_soon: 'In review',
+};
 
 const YOUTUBE_LINKS = {
   'YouTube Terms of Service': 'https://www.youtube.com/t/terms',
@@ -23,10 +34,20 @@ const YOUTUBE_LINKS = {
 };
 
 export function ConnectionsScreen() {
+  const { isOwner } = useWorkspace();
   const platforms = usePlatforms();
-  const connections = useRecords('connections');
+  const oldestFirst = [...useRecords('connections')].reverse();
   const flow = useConnectFlow();
   const { step } = flow;
+  usePlatformRefresh();
+
+  const drawConnection = (connection: Connection) => (
+    <ConnectionRow
+      key={connection.id}
+      connection={connection}
+      onReconnect={platform => flow.start(platform, connection)}
+    />
+  );
 
   return (
     <Screen>
@@ -34,47 +55,59 @@ export function ConnectionsScreen() {
         title="Connections"
         subtitle={plural(platforms.length, 'platform')}
       />
-      <ScreenBody>
-        {flow.problem && (
+      {flow.problem && (
+        // Above the list, which may be scrolled far down.
+        <View style={styles.problem}>
           <Banner
             tone={flow.problem.code === 'cancelled' ? 'neutral' : 'error'}
             message={flow.problem.message}
           />
+        </View>
+      )}
+      <ScreenBody>
+        <LapseNotice />
+        {isOwner ? (
+          <UsageCard />
+        ) : (
+          <Banner
+            icon="people-outline"
+            message="Only the workspace’s owner can connect or disconnect accounts."
+          />
         )}
-        <RowGroup title="Connected">
-          {connections.map(connection => (
-            <ConnectionRow
-              key={connection.id}
-              connection={connection}
-              onReconnect={platform => flow.start(platform, connection)}
-            />
-          ))}
+        <RowGroup>
+          {oldestFirst.filter(needsReconnect).map(drawConnection)}
         </RowGroup>
-        <RowGroup title="Add an account">
-          {platforms.map(platform => (
-            <Row
-              key={platform.key}
-              leading={<PlatformDisc platformKey={platform.key} />}
-              title={platform.name}
-              trailing={
-                <Button
-                  kind="outline"
-                  size="small"
-                  label="Connect"
-                  spokenLabel={`Connect ${platform.name}`}
+        <RowGroup title="Connected">
+          {oldestFirst
+            .filter(connection => !needsReconnect(connection))
+            .map(drawConnection)}
+        </RowGroup>
+        {Object.entries(GROUP_TITLES).map(([status, title]) => (
+          <RowGroup key={status} title={title}>
+            {platforms
+              .filter(platform => platform.status === status)
+              .map(platform => (
+                <PlatformRow
+                  key={platform.key}
+                  platform={platform}
+                  hasAccount={oldestFirst.some(
+                    ({ platformKey }) => platformKey === platform.key,
+                  )}
                   isBusy={
                     step?.name === 'waiting' &&
                     step.platform.key === platform.key
                   }
-                  onPress={() => flow.start(platform)}
+                  onConnect={() => flow.start(platform)}
                 />
-              }
-            />
-          ))}
-        </RowGroup>
-        <Text variant="caption" color="quiet" style={layout.centeredText}>
-          Official sign-in only. No passwords are stored.
-        </Text>
+              ))}
+          </RowGroup>
+        ))}
+        <View style={[layout.tightRow, styles.promise]}>
+          <Icon name="lock-closed-outline" size={14} color="quiet" />
+          <Text variant="caption" color="quiet" style={layout.shrink}>
+            Official sign-in only. No passwords are stored.
+          </Text>
+        </View>
         <FinePrintLinks links={YOUTUBE_LINKS} />
       </ScreenBody>
       {step?.name === 'handle' && (
@@ -95,3 +128,8 @@ export function ConnectionsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  problem: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  promise: { justifyContent: 'center' },
+});

@@ -4,14 +4,18 @@ import { Header } from '../components/Header';
 import { LegalLinks } from '../components/LegalLinks';
 import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
+import { useWorkspace } from '../context/WorkspaceContext';
 import { plural } from '../domain/text';
 import { useRecords } from '../hooks/useRecords';
 import type { ScreenProps } from '../navigation/routes';
 import { AccountSection } from './settings/AccountSection';
+import { AppearanceSection } from './settings/AppearanceSection';
+import { PlanSection } from './settings/PlanSection';
 import { RefreshSection } from './settings/RefreshSection';
 import { SignOutSheet } from './settings/SignOutSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { timeZone, isOwner } = useWorkspace();
   const connections = useRecords('connections');
   const [isSigningOut, setSigningOut] = useState(false);
   return (
@@ -26,8 +30,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             detail={plural(connections.length, 'account')}
             onPress={() => navigation.navigate('Connections')}
           />
+          <Row
+            icon="globe-outline"
+            title="Time zone"
+            detail={timeZone.replace(/_/g, ' ')}
+            onPress={
+              isOwner ? () => navigation.navigate('TimeZone') : undefined
+            }
+          />
         </RowGroup>
+        <PlanSection />
         <RefreshSection />
+        <AppearanceSection />
         <RowGroup>
           <Row
             icon="log-out-outline"

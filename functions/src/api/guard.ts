@@ -1,13 +1,14 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import * as v from 'valibot';
-import type { Route } from '../../../src/domain/contract/route';
+import { inWorkspace, type Route } from '../../../src/domain/contract/route';
 import { AppError } from '../../../src/domain/errors';
-import { isSubscribed } from '../../../src/domain/plans';
+import { isPaidFor, isSubscribed } from '../../../src/domain/plans';
 import type { Workspace } from '../../../src/domain/records/account';
 import type { Server } from '../server';
 import { recordOf, workspaceRef } from '../store/documents';
 
 const BAD_TOKEN = /^auth\/(argument-error|id-token-|invalid-id-token|user-)/;
+const PlaceSchema = inWorkspace({});
 
 async function identify(
   { auth }: Server,
@@ -26,8 +27,11 @@ async function identify(
   }
 }
 
-function parseInput(route: Route, body: unknown): unknown {
-  const result = v.safeParse(route.input, body, { abortEarly: true });
+function parseInput<Schema extends v.GenericSchema>(
+  schema: Schema,
+  body: unknown,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, body, { abortEarly: true });
   if (!result.success) {
     const [issue] = result.issues;
     throw new AppError(
@@ -61,10 +65,13 @@ async function enterWorkspace(
   if (route.plan === 'elite' && workspace.plan.tier !== 'elite') {
     throw new AppError('eliteRequired', 'This is part of Elite.');
   }
+  if (route.plan && !isPaidFor(workspace, server.clock.now())) {
+    throw new AppError('eliteRequired', 'Client workspaces are part of Elite.');
+  }
   return workspace;
 }
 
-/** The one check of identity, input, membership, role and plan, as the route declares them. */
+/** The one check of identity, membership, role, plan and input, in that order, as the route declares them. */
 export async function guard(
   server: Server,
   route: Route,
@@ -72,7 +79,6 @@ export async function guard(
   body: unknown,
 ) {
   const user = await identify(server, authorization);
-  const input = parseInput(route, body);
   const workspace =
     route.access === 'user'
       ? undefined
@@ -80,7 +86,7 @@ export async function guard(
           server,
           route,
           user.uid,
-          (input as { workspaceId: string }).workspaceId,
+          parseInput(PlaceSchema, body).workspaceId,
         );
-  return { user, input, workspace };
+  return { user, input: parseInput(route.input, body), workspace };
 }

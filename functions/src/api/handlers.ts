@@ -1,5 +1,6 @@
 import type { ROUTES } from '../../../src/domain/contract';
 import { accountHandlers } from '../account/handlers';
+import { billingHandlers } from '../billing/handlers';
 import { connectionHandlers } from '../connections/handlers';
 import { inboxHandlers } from '../inbox/handlers';
 import { postHandlers } from '../posts/handlers';
@@ -9,6 +10,7 @@ import type { Handlers } from './handler';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
+  ...billingHandlers,
   ...connectionHandlers,
   ...inboxHandlers,
   ...postHandlers,

@@ -1,10 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/errors';
-import {
-  ACCOUNT_LIMITS,
-  countsTowardLimit,
-  TIER_NAMES,
-} from '../../../src/domain/plans';
+import { ACCOUNT_LIMITS, hasRoom, TIER_NAMES } from '../../../src/domain/plans';
 import type { Workspace } from '../../../src/domain/records/account';
 import type { Connection } from '../../../src/domain/records/connection';
 import type { Server } from '../server';
@@ -32,18 +28,27 @@ export async function ownedConnections(
   );
 }
 
-/** Resuming an account that is counted already always fits. */
+export function readOwnedConnections(
+  server: Server,
+  ownerId: string,
+): Promise<Connection[]> {
+  return server.db.runTransaction(
+    transaction => ownedConnections(server, transaction, ownerId),
+    { readOnly: true },
+  );
+}
+
 export function requireRoom(
   { plan }: Workspace,
   owned: Connection[],
   resumedId?: string,
 ): void {
-  const counted = owned.filter(countsTowardLimit);
-  const limit = ACCOUNT_LIMITS[plan.tier];
-  if (counted.length >= limit && !counted.some(({ id }) => id === resumedId)) {
+  if (!hasRoom(plan.tier, owned, resumedId)) {
     throw new AppError(
       'accountLimit',
-      `${TIER_NAMES[plan.tier]} allows up to ${limit} accounts.`,
+      `${TIER_NAMES[plan.tier]} allows up to ${
+        ACCOUNT_LIMITS[plan.tier]
+      } accounts.`,
     );
   }
 }

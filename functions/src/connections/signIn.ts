@@ -6,7 +6,7 @@ import { currentPlatform, loadAdapter } from '../platforms/registry';
 import type { Server } from '../server';
 import { hashId, ignoreLostRace } from '../store/documents';
 import { seal, unseal } from '../store/vault';
-import { ownedConnections, requireRoom } from './accountLimit';
+import { readOwnedConnections, requireRoom } from './accountLimit';
 import { revokeUnlessShared } from './disconnect';
 import { saveConnection } from './saveConnection';
 
@@ -25,6 +25,13 @@ export function signInRef({ db }: Server, state: string) {
   return db.collection('signIns').doc(hashId(state));
 }
 
+async function requireOffered(server: Server, platformKey: string) {
+  const { status, name } = await currentPlatform(server, platformKey);
+  if (status === 'coming_soon') {
+    throw new AppError('refused', `${name} cannot be connected yet.`);
+  }
+}
+
 export async function beginSignIn(
   server: Server,
   { user, workspace, input }: Call<'connections.begin'>,
@@ -36,15 +43,12 @@ export async function beginSignIn(
       'That return address does not belong to the app.',
     );
   }
-  const platform = await currentPlatform(server, platformKey);
-  if (platform.status === 'coming_soon') {
-    throw new AppError('refused', `${platform.name} cannot be connected yet.`);
-  }
-  const owned = await server.db.runTransaction(
-    transaction => ownedConnections(server, transaction, workspace.ownerId),
-    { readOnly: true },
+  await requireOffered(server, platformKey);
+  requireRoom(
+    workspace,
+    await readOwnedConnections(server, workspace.ownerId),
+    reconnectId,
   );
-  requireRoom(workspace, owned, reconnectId);
 
   const { url, state, pending } = await (
     await loadAdapter(server, platformKey)
@@ -114,6 +118,7 @@ export async function finishSignIn(
         );
   }
 
+  await requireOffered(server, platformKey);
   const adapter = await loadAdapter(server, platformKey);
   const signedIn = await adapter.finishSignIn(pending, returned);
   const profile = await adapter

@@ -24,7 +24,19 @@ const TokenReplySchema = v.object({
   access_token: v.string(),
   refresh_token: v.nullish(v.string()),
   expires_in: v.nullish(v.number()),
-  scope: v.nullish(v.string(), ''),
+  // Twitch lists scopes, and LinkedIn separates them with commas.
+  scope: v.nullish(
+    v.union([
+      v.array(v.string()),
+      v.pipe(
+        v.string(),
+        v.transform(scope => scope.split(/[ ,]/)),
+      ),
+    ]),
+    [],
+  ),
+  // Tumblr sends `false`.
+  id_token: v.fallback(v.optional(v.string()), undefined),
 });
 const OAuthErrorSchema = v.object({ error: v.string() });
 
@@ -66,13 +78,15 @@ export type TokenEndpoint = {
   /** How the client names itself: form fields, headers or both. */
   fields: Params;
   headers?: Record<string, string>;
+  /** Matches a refused code or refresh token, where the platform does not say `invalid_grant`. */
+  deadGrant?: RegExp;
 };
 
 export async function requestTokens(
   server: Server,
   endpoint: TokenEndpoint,
   grant: Params,
-): Promise<{ tokens: Tokens; scopes: string[] }> {
+): Promise<{ tokens: Tokens; scopes: string[]; idToken?: string }> {
   const now = server.clock.now();
   const response = await callOut(server, {
     method: 'POST',
@@ -83,7 +97,10 @@ export async function requestTokens(
   });
   if (!isOk(response)) {
     const reason = tryBody(OAuthErrorSchema, response)?.error;
-    if (reason !== 'invalid_grant') {
+    if (
+      reason !== 'invalid_grant' &&
+      !endpoint.deadGrant?.test(response.text)
+    ) {
       throw failureOf(response, { now, reason });
     }
     throw grant.refresh_token
@@ -102,7 +119,8 @@ export async function requestTokens(
         ? now + reply.expires_in * SECOND_MS
         : undefined,
     },
-    scopes: reply.scope.split(' ').filter(Boolean),
+    scopes: reply.scope.filter(Boolean),
+    idToken: reply.id_token,
   };
 }
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { IdSchema } from '../records/common';
+import { PlatformDefSchema } from '../records/platform';
 import { inWorkspace, NothingSchema, textUpTo, type Route } from './route';
 
 export const connectionRoutes = {
@@ -25,5 +26,24 @@ export const connectionRoutes = {
     access: 'owner',
     input: inWorkspace({ connectionId: IdSchema }),
     output: NothingSchema,
+  },
+  /** How many accounts in the owner's other workspaces count toward the limit. */
+  'connections.countElsewhere': {
+    access: 'owner',
+    input: inWorkspace({}),
+    output: v.object({ count: v.number() }),
+  },
+  'platforms.list': {
+    access: 'user',
+    input: NothingSchema,
+    output: v.object({
+      // A definition that only a newer build understands must not hide the rest.
+      platforms: v.pipe(
+        v.array(v.unknown()),
+        v.transform(listed =>
+          listed.filter(platform => v.is(PlatformDefSchema, platform)),
+        ),
+      ),
+    }),
   },
 } as const satisfies Record<string, Route>;

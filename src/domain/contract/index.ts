@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 import { accountRoutes } from './account';
+import { billingRoutes } from './billing';
 import { connectionRoutes } from './connections';
 import { inboxRoutes } from './inbox';
 import { postRoutes } from './posts';
@@ -9,6 +10,7 @@ import { syncRoutes } from './sync';
 /** Every call the app can make, with who may make it. */
 export const ROUTES = {
   ...accountRoutes,
+  ...billingRoutes,
   ...connectionRoutes,
   ...inboxRoutes,
   ...postRoutes,

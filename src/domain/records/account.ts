@@ -4,11 +4,27 @@ import { storedFields, TimeSchema } from './common';
 export const TIERS = ['none', 'starter', 'pro', 'elite'] as const;
 export type Tier = (typeof TIERS)[number];
 
+export const STORES = ['apple', 'google'] as const;
+export type Store = (typeof STORES)[number];
+
+const SubscriptionSchema = v.object({
+  tier: v.picklist(TIERS),
+  source: v.picklist([...STORES, 'operator']),
+  /** The tier of the next period, or `none` if there will be none. */
+  renewsAs: v.picklist(TIERS),
+  /** A payment failed, and the store is still trying. */
+  isInGrace: v.boolean(),
+});
+export type Subscription = v.InferOutput<typeof SubscriptionSchema>;
+
 export const EntitlementSchema = v.object({
   tier: v.picklist(TIERS),
   unlockPurchased: v.boolean(),
   subscriptionActive: v.boolean(),
   expiresAt: v.nullable(TimeSchema),
+  /** The highest unlock bought, which may be above `tier`. */
+  unlockedTier: v.optional(v.picklist(TIERS)),
+  subscription: v.nullish(SubscriptionSchema),
 });
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 

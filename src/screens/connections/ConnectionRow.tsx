@@ -13,11 +13,10 @@ import {
   type Connection,
 } from '../../domain/records/connection';
 import type { PlatformDef } from '../../domain/records/platform';
-import { useNow } from '../../hooks/useNow';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { layout } from '../../theme/measures';
-import { ageOf } from '../../utils/formatTime';
 import { PlatformDisc } from './PlatformDisc';
+import { useStanding } from './standing';
 
 export function ConnectionRow({
   connection,
@@ -27,11 +26,11 @@ export function ConnectionRow({
   onReconnect(platform: PlatformDef): void;
 }) {
   const copy = useCopy();
-  const { timeZone } = useWorkspace();
-  const now = useNow();
+  const { isOwner } = useWorkspace();
   const platform = usePlatform(connection.platformKey);
   const [sheet, setSheet] = useState<'menu' | 'disconnect'>();
-  const { handle, lastSyncAt, problem } = connection;
+  const { badge, note, color } = useStanding(connection, platform);
+  const { handle } = connection;
   const close = () => setSheet(undefined);
   const reconnect = () => onReconnect(platform);
 
@@ -40,13 +39,11 @@ export function ConnectionRow({
       <Row
         leading={<PlatformDisc platformKey={platform.key} />}
         title={platform.name}
-        detail={`${handle} · ${
-          problem ?? (lastSyncAt ? ageOf(lastSyncAt, now, timeZone) : 'syncing')
-        }`}
-        detailColor={problem ? 'error' : 'quiet'}
+        detail={note ? `${handle} · ${note}` : handle}
+        detailColor={color}
         trailing={
           <View style={layout.tightRow}>
-            {needsReconnect(connection) ? (
+            {isOwner && needsReconnect(connection) ? (
               <Button
                 size="small"
                 label="Reconnect"
@@ -54,15 +51,17 @@ export function ConnectionRow({
                 onPress={reconnect}
               />
             ) : (
-              <Badge tone="positive" label="Live" />
+              <Badge {...badge} />
             )}
-            <IconButton
-              kind="plain"
-              size={32}
-              icon="ellipsis-horizontal"
-              label={`Manage ${handle}`}
-              onPress={() => setSheet('menu')}
-            />
+            {isOwner && (
+              <IconButton
+                kind="plain"
+                size={32}
+                icon="ellipsis-horizontal"
+                label={`Manage ${handle}`}
+                onPress={() => setSheet('menu')}
+              />
+            )}
           </View>
         }
       />

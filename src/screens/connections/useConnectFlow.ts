@@ -2,9 +2,23 @@ import { useState } from 'react';
 import { showToast } from '../../components/Toast';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { AppError, problemOf, type Problem } from '../../domain/errors';
+import {
+  AppError,
+  problemOf,
+  type ErrorCode,
+  type Problem,
+} from '../../domain/errors';
+import { hasRoom, type PaywallReason } from '../../domain/plans';
 import type { Connection } from '../../domain/records/connection';
 import type { PlatformDef } from '../../domain/records/platform';
+import { usePaywall, usePlanGate } from '../../hooks/usePlan';
+import { useRecords } from '../../hooks/useRecords';
+
+const PAYWALL_REASONS: Partial<Record<ErrorCode, PaywallReason>> = {
+  planRequired: 'connect',
+  accountLimit: 'accountLimit',
+  eliteRequired: 'elite',
+};
 
 type Step = { platform: PlatformDef } & (
   | { name: 'handle'; resumed?: Connection }
@@ -19,13 +33,26 @@ export function useConnectFlow() {
     device,
     settings: { returnUrl },
   } = useRuntime();
-  const workspaceId = useWorkspace().id;
+  const { id: workspaceId, plan } = useWorkspace();
+  const connections = useRecords('connections');
+  const gate = usePlanGate();
+  const openPaywall = usePaywall(workspaceId);
   const [step, setStep] = useState<Step>();
   const [problem, setProblem] = useState<Problem>();
 
   function fail(error: unknown) {
     setStep(undefined);
     setProblem(problemOf(error));
+  }
+
+  /** The server counts every workspace and every phone, so it may find a limit that this one did not. */
+  function offerPlan(error: unknown, retry: () => void): undefined {
+    const reason = PAYWALL_REASONS[problemOf(error).code];
+    if (!reason) {
+      throw error;
+    }
+    setStep(undefined);
+    openPaywall(reason, retry);
   }
 
   async function complete(returned: string | null) {
@@ -48,7 +75,10 @@ export function useConnectFlow() {
     returned: string | null | Promise<string | null>,
   ) {
     setStep({ name: 'waiting', platform });
-    Promise.resolve(returned).then(complete).catch(fail);
+    Promise.resolve(returned)
+      .then(complete)
+      .catch(error => offerPlan(error, () => open(platform)))
+      .catch(fail);
   }
 
   /** Rejects if the sign-in cannot start, so that the handle sheet can show why. */
@@ -65,7 +95,12 @@ export function useConnectFlow() {
         handle,
         returnUrl,
       }).then(begun => begun.url);
-    const url = await renewUrl();
+    const url = await renewUrl().catch(error =>
+      offerPlan(error, () => open(platform, resumed, handle)),
+    );
+    if (!url) {
+      return;
+    }
     if (platform.signIn.browser === 'sheet') {
       setStep({ name: 'consent', platform, url, renewUrl });
     } else {
@@ -73,13 +108,22 @@ export function useConnectFlow() {
     }
   }
 
-  function start(platform: PlatformDef, resumed?: Connection) {
-    setProblem(undefined);
-    if (platform.signIn.handlePrompt) {
+  function open(platform: PlatformDef, resumed?: Connection, handle?: string) {
+    if (platform.signIn.handlePrompt && !handle) {
       setStep({ name: 'handle', platform, resumed });
     } else {
       setStep({ name: 'waiting', platform });
-      begin(platform, resumed).catch(fail);
+      begin(platform, resumed, handle).catch(fail);
+    }
+  }
+
+  function start(platform: PlatformDef, resumed?: Connection) {
+    const proceed = () => open(platform, resumed);
+    setProblem(undefined);
+    if (plan.tier === 'none' || hasRoom(plan.tier, connections, resumed?.id)) {
+      gate('connect', proceed);
+    } else {
+      openPaywall('accountLimit', proceed);
     }
   }
 

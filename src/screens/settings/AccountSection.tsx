@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { Row } from '../../components/Row';
@@ -6,11 +7,13 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { useUser } from '../../context/UserContext';
 import { useDisplayName } from '../../hooks/useDisplayName';
 import { useTask } from '../../hooks/useTask';
+import { NameSheet } from './NameSheet';
 
 export function AccountSection() {
   const { session } = useRuntime();
   const { email, isVerified } = useUser();
   const name = useDisplayName();
+  const [isRenaming, setRenaming] = useState(false);
   const verify = useTask(async () => {
     if (await session.checkVerification()) {
       showToast('Your email is verified.');
@@ -21,17 +24,25 @@ export function AccountSection() {
   }, showProblem);
 
   return (
-    <RowGroup title="Account">
-      <Row leading={<Avatar name={name} />} title={name} detail={email} />
-      {!isVerified && (
+    <>
+      <RowGroup title="Account">
         <Row
-          icon="mail-unread-outline"
-          title="Verify your email"
-          detail="Open the link we sent, then tap here."
-          detailColor="warning"
-          onPress={verify.run}
+          leading={<Avatar name={name} />}
+          title={name}
+          detail={email}
+          onPress={() => setRenaming(true)}
         />
-      )}
-    </RowGroup>
+        {!isVerified && (
+          <Row
+            icon="mail-unread-outline"
+            title="Verify your email"
+            detail="Open the link we sent, then tap here."
+            detailColor="warning"
+            onPress={verify.run}
+          />
+        )}
+      </RowGroup>
+      {isRenaming && <NameSheet onClose={() => setRenaming(false)} />}
+    </>
   );
 }
