@@ -125,11 +125,13 @@ export async function createActor(
       platformKey: string,
       handle: string,
       workspaceId = uid,
+      reconnectId?: string,
     ): Promise<string> {
       const { url } = await api('connections.begin', {
         workspaceId,
         platformKey,
         handle,
+        reconnectId,
         returnUrl: APP_RETURN_URL,
       });
       return (

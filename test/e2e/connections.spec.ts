@@ -1,17 +1,6 @@
 import { uniqueHandle } from '../support/names';
+import { answerConsent, enterHandle } from './consent';
 import { expect, standIns, test } from './fixtures';
-
-async function enterHandle(app, name, handle) {
-  const sheet = app.sheet(`Connect ${name}`);
-  await sheet.getByRole('textbox').fill(handle);
-  await sheet.button('Continue').click();
-}
-
-async function answerConsent(app, handle, answer) {
-  const consent = app.page.frameLocator('iframe');
-  await consent.getByLabel('Account').selectOption(handle);
-  await consent.getByRole('button', { name: answer }).click();
-}
 
 for (const [platformKey, name] of [
   ['youtube', 'YouTube'],

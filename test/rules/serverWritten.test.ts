@@ -21,7 +21,16 @@ const { seed, as } = withRules();
 const SERVER_WRITTEN = COLLECTION_NAMES.filter(
   name => !('rev' in COLLECTIONS[name].schema.entries),
 );
-const CLOSED = ['grants', 'signIns', 'sendJobs', 'cleanups', 'mastodonApps'];
+const CLOSED = [
+  'grants',
+  'signIns',
+  'sendJobs',
+  'cleanups',
+  'mastodonApps',
+  'purchases',
+  'buyers',
+  'flags',
+];
 
 async function deniesEveryWrite(userId, path) {
   await denied(setDoc(doc(as(userId), `${path}-new`), revision(userId, 1)));

@@ -160,7 +160,9 @@ function standInFor(kit: Kit, platformKey: string, quirks: Quirks) {
   if (accounts.size === 0) {
     addAccount({ handle: 'frameandfield' });
   }
-  return { router, control: { addAccount, ...authority.control } };
+  // There is no inbox for an audience to write to.
+  const receive = (): string[] => [];
+  return { router, control: { addAccount, receive, ...authority.control } };
 }
 
 /** One stand-in for each platform that can be connected but has no inbox yet. */
