@@ -41,7 +41,8 @@ export function deskPage(platforms: Record<string, InboxControl>): Router {
           <h2>Posted through the app</h2>
           <ul>
             ${posts.length > 0 ? posts : html`<li>Nothing yet.</li>`}
-          </ul>`,
+          </ul>
+          <p><a href="/purchases">Renew, end or refund a purchase</a></p>`,
       ),
     );
   });

@@ -9,6 +9,7 @@ import { deskPage } from './deskPage';
 import type { Kit } from './kit';
 import { mastodonStandIn } from './mastodon';
 import { appStoreStandIn } from './stores/appStore';
+import { purchasesPage } from './stores/desk';
 import { playStoreStandIn } from './stores/playStore';
 import { createTraffic } from './traffic';
 import { youtubeStandIn } from './youtube';
@@ -101,6 +102,7 @@ export async function startStandIns({
       Bluesky: controls.bluesky,
       Mastodon: controls.mastodon,
     }),
+    purchasesPage({ Apple: controls.appStore, Google: controls.playStore }),
     ...built.map(({ router }) => router),
   );
 

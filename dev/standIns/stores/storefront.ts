@@ -190,6 +190,7 @@ export function createStorefront(kit: Kit, dialect: Dialect) {
     control: {
       change,
       deliver,
+      shoppers: () => [...shoppers.keys()],
       orders: ordersOf,
       announce: async (shopper: string, productId: string, event: StoreEvent) =>
         deliver(await change(shopper, productId, event)),
@@ -225,12 +226,10 @@ export function createStorefront(kit: Kit, dialect: Dialect) {
           ordersOf(shopper).map(order => [order.chainId, order]),
         );
         return Promise.all(
-          [...latest.values()]
-            .filter(isOwned)
-            .map(async order => ({
-              receipt: await receiptOf(order),
-              isFinished: !!order.isFinished,
-            })),
+          [...latest.values()].filter(isOwned).map(async order => ({
+            receipt: await receiptOf(order),
+            isFinished: !!order.isFinished,
+          })),
         );
       },
       finish(shopper: string, productId: string) {
