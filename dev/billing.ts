@@ -6,6 +6,10 @@ import type { Ports } from './ports';
 import { remoteControls } from './standIns/remote';
 
 export function devBilling(ports: Ports, store: Store): BillingPart {
+  // The preview at `/?no-store` shows the Paywall as a release without a store has it.
+  if (globalThis.location?.search === '?no-store') {
+    return {};
+  }
   const { appStore, playStore } = remoteControls(ports);
   return {
     billing: fixedTierBilling(

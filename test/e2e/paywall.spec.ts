@@ -75,6 +75,7 @@ test('a whole life: sign up, buy Starter, meet the limit, upgrade, lapse, restor
   await expect(
     app.text('Sync, sending, analytics and AI are paused.'),
   ).toBeVisible();
+  await app.button('Renew').scrollIntoViewIfNeeded();
   await app.inspect('lapsed');
   await app.button('Renew').click();
   await expect(
@@ -116,15 +117,13 @@ test.describe('on Android', () => {
     await app.button('Settings').click();
     await expect(app.button(/^Subscription, Elite · renews/)).toBeVisible();
     await app.inspect('settings-subscribed');
-    await expect
-      .poll(shopper.orders)
-      .toMatchObject(
-        ['elite_unlock', 'elite_monthly'].map(productId => ({
-          productId,
-          isFinished: true,
-          isAcknowledged: true,
-        })),
-      );
+    await expect.poll(shopper.orders).toMatchObject(
+      ['elite_unlock', 'elite_monthly'].map(productId => ({
+        productId,
+        isFinished: true,
+        isAcknowledged: true,
+      })),
+    );
 
     await app.button(/^Subscription/).click();
     await expect(app.button('Your current plan')).toBeDisabled();
@@ -164,4 +163,18 @@ test('a member whose owner has lapsed is told so, and is offered no plan and no 
     0,
   );
   await app.inspect('connections-member');
+});
+
+test('with no Billing handed in, the Paywall shows the tiers and sells nothing', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await app.signIn(creator);
+  await page.goto('/?no-store');
+  await app.openFromSettings('Subscription');
+  await expect(app.text('Purchases are unavailable')).toBeVisible();
+  await expect(app.choice(/accounts/)).toHaveCount(3);
+  await expect(app.button(/^(Restore|Unlock|Subscribe)/)).toHaveCount(0);
+  await app.inspect('paywall-no-store');
 });

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
-import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { disconnect } from '../../data/actions/connections';
 import {
@@ -15,7 +15,7 @@ import {
 import type { PlatformDef } from '../../domain/records/platform';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { layout } from '../../theme/measures';
-import { PlatformDisc } from './PlatformDisc';
+import { PlatformLine } from './PlatformLine';
 import { useStanding } from './standing';
 
 export function ConnectionRow({
@@ -36,35 +36,48 @@ export function ConnectionRow({
 
   return (
     <>
-      <Row
-        leading={<PlatformDisc platformKey={platform.key} />}
-        title={platform.name}
-        detail={note ? `${handle} · ${note}` : handle}
-        detailColor={color}
-        trailing={
-          <View style={layout.tightRow}>
-            {isOwner && needsReconnect(connection) ? (
-              <Button
-                size="small"
-                label="Reconnect"
-                spokenLabel={`Reconnect ${handle}`}
-                onPress={reconnect}
-              />
-            ) : (
-              <Badge {...badge} />
-            )}
-            {isOwner && (
-              <IconButton
-                kind="plain"
-                size={32}
-                icon="ellipsis-horizontal"
-                label={`Manage ${handle}`}
-                onPress={() => setSheet('menu')}
-              />
+      <PlatformLine
+        platform={platform}
+        detail={
+          <View style={layout.wrap}>
+            <Text variant="caption" color="supporting" style={layout.shrink}>
+              {handle}
+            </Text>
+            {note && (
+              <Text
+                variant="caption"
+                color={color ?? 'quiet'}
+                weight={color && 'medium'}
+                style={layout.shrink}
+              >
+                {note}
+              </Text>
             )}
           </View>
         }
-      />
+        menu={
+          isOwner && (
+            <IconButton
+              kind="plain"
+              size={32}
+              icon="ellipsis-horizontal"
+              label={`Manage ${handle}`}
+              onPress={() => setSheet('menu')}
+            />
+          )
+        }
+      >
+        {isOwner && needsReconnect(connection) ? (
+          <Button
+            size="small"
+            label="Reconnect"
+            spokenLabel={`Reconnect ${handle}`}
+            onPress={reconnect}
+          />
+        ) : (
+          <Badge {...badge} />
+        )}
+      </PlatformLine>
       {sheet === 'menu' && (
         <MenuSheet
           title={connection.name}

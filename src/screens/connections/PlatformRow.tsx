@@ -1,11 +1,8 @@
-import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Row';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { PlatformDef } from '../../domain/records/platform';
-import { layout } from '../../theme/measures';
-import { PlatformDisc } from './PlatformDisc';
+import { PlatformLine } from './PlatformLine';
 import { STATUS_BADGES } from './standing';
 
 type Props = {
@@ -35,28 +32,27 @@ export function PlatformRow({
   onConnect,
 }: Props) {
   const { isOwner } = useWorkspace();
-  const { key, name, status } = platform;
+  const { status } = platform;
+  const isInReview = status === 'coming_soon';
   return (
-    <Row
-      leading={<PlatformDisc platformKey={key} />}
-      title={name}
-      trailing={
-        <View style={layout.row}>
-          {(!isOwner || (status === 'live' && !hasAccount)) && (
-            <Badge {...STATUS_BADGES[status]} />
-          )}
-          {isOwner && (
-            <Button
-              {...labelsOf(platform, hasAccount)}
-              kind={status === 'coming_soon' ? 'quiet' : 'outline'}
-              size="small"
-              disabled={status === 'coming_soon'}
-              isBusy={isBusy}
-              onPress={onConnect}
-            />
-          )}
-        </View>
+    <PlatformLine
+      platform={platform}
+      detail={
+        isOwner && status === 'live' && <Badge {...STATUS_BADGES.live} isBare />
       }
-    />
+    >
+      {isOwner ? (
+        <Button
+          {...labelsOf(platform, hasAccount)}
+          kind={isInReview ? 'quiet' : 'outline'}
+          size="small"
+          disabled={isInReview}
+          isBusy={isBusy}
+          onPress={onConnect}
+        />
+      ) : (
+        <Badge {...STATUS_BADGES[status]} />
+      )}
+    </PlatformLine>
   );
 }

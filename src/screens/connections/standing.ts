@@ -41,7 +41,7 @@ export function useStanding(
     return { badge: PAUSED };
   }
   if (!isWithinLimit(workspace.plan.tier, connection, connections)) {
-    return { badge: PAUSED, note: 'over the plan’s limit', color: 'warning' };
+    return { badge: PAUSED, note: 'Over the plan’s limit', color: 'warning' };
   }
   if (platform.status === 'connect_only') {
     return { badge: STATUS_BADGES.connect_only };

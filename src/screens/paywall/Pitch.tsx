@@ -18,7 +18,7 @@ const PITCHES: Record<
   },
   accountLimit: {
     title: 'Room for every account',
-    why: tierName => `You’ve used every account that ${tierName} allows.`,
+    why: tierName => `You’ve reached ${tierName}’s account limit.`,
   },
   sync: {
     title: 'Keep your inbox current',
