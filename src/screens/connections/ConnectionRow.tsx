@@ -45,9 +45,8 @@ export function ConnectionRow({
             </Text>
             {note && (
               <Text
-                variant="caption"
+                variant="small"
                 color={color ?? 'quiet'}
-                weight={color && 'medium'}
                 style={layout.shrink}
               >
                 {note}

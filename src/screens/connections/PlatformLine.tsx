@@ -5,7 +5,7 @@ import type { PlatformDef } from '../../domain/records/platform';
 import { layout } from '../../theme/measures';
 import { PlatformDisc } from './PlatformDisc';
 
-const MIN_TEXT_WIDTH = 90;
+const MIN_TEXT_WIDTH = 80;
 
 type Props = PropsWithChildren<{
   platform: PlatformDef;
