@@ -81,6 +81,10 @@ service cloud.firestore {
       }
 
       match /content/{id} {
+        // Every member's calendar must be able to draw it: 1970 to 9999.
+        function isCalendarTime(value) {
+          return isTimeOrNull(value) && (value == null || (value >= 0 && value < 253402214400000));
+        }
         function isContent(next) {
           return setsOnly(['title', 'body', 'notes', 'platforms', 'stage', 'scheduledAt', 'publishedAt', 'publishedUrl'])
             && isTitle(next.title)
@@ -88,8 +92,8 @@ service cloud.firestore {
             && isText(next.notes, 5000)
             && isList(next.platforms, 40)
             && next.stage in ['idea', 'draft', 'scheduled', 'published']
-            && isTimeOrNull(next.scheduledAt)
-            && isTimeOrNull(next.publishedAt)
+            && isCalendarTime(next.scheduledAt)
+            && isCalendarTime(next.publishedAt)
             && (next.publishedUrl == null || isText(next.publishedUrl, 2000));
         }
         allow create, update: if isOwnRevision() && (isTombstone() || isContent(request.resource.data));

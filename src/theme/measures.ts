@@ -30,6 +30,7 @@ export const layout = StyleSheet.create({
   },
   stack: { gap: 12 },
   tightStack: { gap: 4 },
+  pressed: { opacity: 0.6 },
   centeredText: { textAlign: 'center' },
   readingColumn: {
     width: '100%',

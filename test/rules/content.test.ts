@@ -12,9 +12,26 @@ const fields = {
   publishedUrl: null,
 };
 
-ownerWrittenRules(withRules(), 'content', { fields }, [
+const rules = withRules();
+
+ownerWrittenRules(rules, 'content', { fields }, [
   { title: '' },
   { body: 'x'.repeat(50_001) },
   { stage: 'live' },
   { scheduledAt: 'tomorrow' },
+  { scheduledAt: 1e18 },
+  { notes: 'x'.repeat(5_001) },
+  { posts: [{ state: 'sent', url: 'https://bsky.example/forged' }] },
 ]);
+
+const action = { id: 'one', text: 'Film', link: 'pipeline', done: false };
+
+ownerWrittenRules(
+  rules,
+  'missions',
+  {
+    id: 'member_2027-01-14',
+    fields: { date: '2027-01-14', actions: [action] },
+  },
+  [{ date: '2027-01-15' }, { actions: [action, action, action, action] }],
+);

@@ -4,6 +4,13 @@ import { ownedFields, TimeSchema } from './common';
 export const STAGES = ['idea', 'draft', 'scheduled', 'published'] as const;
 export type Stage = (typeof STAGES)[number];
 
+export const STAGE_LABELS: Record<Stage, string> = {
+  idea: 'Idea',
+  draft: 'Draft',
+  scheduled: 'Scheduled',
+  published: 'Published',
+};
+
 export const ContentItemSchema = v.object({
   ...ownedFields,
   workspaceId: v.string(),

@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+import { layout } from '../theme/measures';
+import { PlatformMark } from './PlatformMark';
+import { Text } from './Text';
+
+const MAX_MARKS = 3;
+
+export function PlatformMarks({ platformKeys }: { platformKeys: string[] }) {
+  return (
+    platformKeys.length > 0 && (
+      <View style={layout.tightRow}>
+        {platformKeys.slice(0, MAX_MARKS).map(key => (
+          <PlatformMark key={key} platformKey={key} size={14} />
+        ))}
+        {platformKeys.length > MAX_MARKS && (
+          <Text variant="small" color="quiet">{`+${
+            platformKeys.length - MAX_MARKS
+          }`}</Text>
+        )}
+      </View>
+    )
+  );
+}

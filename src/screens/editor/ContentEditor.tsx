@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Header } from '../../components/Header';
+import { Row } from '../../components/Row';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { showProblem, showToast } from '../../components/Toast';
+import { useCopy } from '../../context/WorkspaceContext';
+import { duplicateContent, unsavedContent } from '../../data/actions/content';
+import { deleteDocument, restoreDocument } from '../../data/actions/documents';
+import type { WorkspaceCopy } from '../../data/copy/WorkspaceCopy';
+import { postedFields } from '../../domain/posting';
+import type { Reply } from '../../domain/records/reply';
+import { useTask } from '../../hooks/useTask';
+import type { ScreenProps } from '../../navigation/routes';
+import { showFailure } from '../pipeline/useContentActions';
+import { PlanFields } from './PlanFields';
+import { PlatformCounts } from './PlatformCounts';
+import { PostingNotice } from './PostingNotice';
+import { useContentForm, type EditorTarget } from './useContentForm';
+import { WritingCard } from './WritingCard';
+
+/** Undo brings back unsaved typing too. */
+async function deleteWithUndo(copy: WorkspaceCopy, contentId: string) {
+  const item = copy.collection('content').get(contentId);
+  const typing = unsavedContent(copy.workspaceId, contentId);
+  const { local } = copy.user;
+  const typed = local.get(typing);
+  if (item) {
+    await deleteDocument(copy, 'content', item);
+    void local.set(typing, null);
+    showToast('Post deleted', {
+      label: 'Undo',
+      onPress: () =>
+        restoreDocument(copy, 'content', item).then(
+          () => local.set(typing, typed),
+          showFailure,
+        ),
+    });
+  }
+}
+
+export function ContentEditor({
+  posts,
+  ...target
+}: EditorTarget & { posts: Reply[] }) {
+  const { contentId, item } = target;
+  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
+  const copy = useCopy();
+  const { form, save, discard, isRestored } = useContentForm(target);
+
+  const saveAnd = useTask(async (proceed: (id: string) => unknown) => {
+    const id = await save();
+    await (id
+      ? proceed(id)
+      : showToast('Not saved yet. Check the marked field.'));
+  }, showProblem).run;
+  const review = () =>
+    saveAnd(id => {
+      navigation.replaceParams({ contentId: id });
+      navigation.navigate('Publish', { contentId: id }, { pop: true });
+    });
+  const duplicate = () =>
+    saveAnd(async id => {
+      navigation.replaceParams({ contentId: await duplicateContent(copy, id) });
+      showToast('You are now editing the copy.');
+    });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (copy.user.local.get(unsavedContent(copy.workspaceId, contentId))) {
+          showToast(
+            contentId
+              ? 'Unsaved changes are kept on this phone.'
+              : 'Your typing is kept. Tap + to carry on.',
+          );
+        }
+      }),
+    [navigation, copy, contentId],
+  );
+
+  return (
+    <Screen>
+      <Header
+        closes
+        title={contentId ? 'Edit post' : 'New post'}
+        actions={
+          <Button
+            size="capsule"
+            label="Save"
+            onPress={() => saveAnd(() => navigation.goBack())}
+          />
+        }
+      />
+      <ScreenBody>
+        {isRestored && (
+          <Banner
+            tone="accent"
+            icon="create-outline"
+            message="Your unsaved changes are back."
+            action={{ label: 'Discard', onPress: discard }}
+          />
+        )}
+        {item && <PostingNotice item={item} posts={posts} onReview={review} />}
+        <WritingCard control={form.control} isNew={!contentId} />
+        <PlatformCounts control={form.control} />
+        <PlanFields form={form} isPosted={!!postedFields(posts)} />
+        <RowGroup>
+          {item?.stage !== 'published' && (
+            <Row
+              icon="paper-plane-outline"
+              title="Post now"
+              detail="You review it first"
+              onPress={review}
+            />
+          )}
+          {item && (
+            <Row
+              icon="copy-outline"
+              title="Duplicate"
+              trailing={null}
+              onPress={duplicate}
+            />
+          )}
+          {item && (
+            <Row
+              icon="trash-outline"
+              title="Delete"
+              isDanger
+              trailing={null}
+              onPress={() =>
+                deleteWithUndo(copy, item.id).then(
+                  () => navigation.popTo('Tabs'),
+                  showFailure,
+                )
+              }
+            />
+          )}
+        </RowGroup>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../components/Card';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useWorkspace } from '../../context/WorkspaceContext';
+import {
+  entriesByDay,
+  monthStart,
+  weeksAround,
+  type CalendarEntry,
+} from '../../domain/calendar';
+import type { ContentItem } from '../../domain/records/contentItem';
+import { plural } from '../../domain/text';
+import { useNow } from '../../hooks/useNow';
+import { GUTTER, layout } from '../../theme/measures';
+import { formatDay } from '../../utils/formatTime';
+import { DayRow } from './DayRow';
+import { MonthGrid } from './MonthGrid';
+import type { ContentActions } from './useContentActions';
+
+type Props = {
+  items: readonly ContentItem[];
+  actions: ContentActions;
+  day: string;
+  today: string;
+  onSelect(day: string): void;
+  onAdd(): void;
+  bottomSpace: number;
+};
+
+const idOf = (entry: CalendarEntry) => entry.item.id;
+
+export function Calendar({
+  items,
+  actions,
+  day,
+  today,
+  onSelect,
+  onAdd,
+  bottomSpace,
+}: Props) {
+  const { dateTimePicker } = useRuntime().device;
+  const { timeZone } = useWorkspace();
+  const now = useNow();
+  const month = monthStart(day);
+  const weeks = useMemo(
+    () => weeksAround(month, dateTimePicker.firstWeekday()),
+    [month, dateTimePicker],
+  );
+  const entries = useMemo(
+    () => entriesByDay(items, weeks.flat(), timeZone),
+    [items, weeks, timeZone],
+  );
+  const ofDay = entries.get(day) ?? [];
+  const drawRow = useCallback(
+    ({ item }: { item: CalendarEntry }) => (
+      <DayRow {...item} now={now} actions={actions} />
+    ),
+    [now, actions],
+  );
+
+  return (
+    <FlashList
+      data={ofDay}
+      keyExtractor={idOf}
+      renderItem={drawRow}
+      drawDistance={80}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER,
+        paddingBottom: bottomSpace,
+      }}
+      ListHeaderComponent={
+        <>
+          <MonthGrid
+            weeks={weeks}
+            entries={entries}
+            selected={day}
+            today={today}
+            now={now}
+            onSelect={onSelect}
+          />
+          <View style={[layout.row, styles.day]}>
+            <Text role="heading" variant="section" style={layout.fill}>
+              {formatDay(day, 'long')}
+            </Text>
+            <Text variant="caption" color="quiet">
+              {plural(ofDay.length, 'post')}
+            </Text>
+          </View>
+        </>
+      }
+      ListEmptyComponent={
+        <RowGroup>
+          {day < today ? (
+            <Row icon="calendar-clear-outline" title="Nothing on this day" />
+          ) : (
+            <Row icon="add" title="Plan a post for this day" onPress={onAdd} />
+          )}
+        </RowGroup>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: 14, paddingBottom: 8, paddingHorizontal: 2 },
+});

@@ -1,0 +1,188 @@
+import { Pressable, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { monthStart, type CalendarEntry } from '../../domain/calendar';
+import { standingOf, type Standing } from '../../domain/pipeline';
+import { plural } from '../../domain/text';
+import { themedStyles, usePalette } from '../../hooks/useStyles';
+import { layout, RADIUS, TOUCH_TARGET } from '../../theme/measures';
+import type { ColorName } from '../../theme/palette';
+import { formatDay } from '../../utils/formatTime';
+import { STANDING_BADGES } from './standings';
+
+const DOT_COLORS: Record<Standing, ColorName> = {
+  idea: 'fieldOutline',
+  draft: 'fieldOutline',
+  scheduled: 'action',
+  due: 'action',
+  overdue: 'error',
+  published: 'positive',
+};
+const LEGEND = ['published', 'scheduled', 'overdue', 'draft'] as const;
+
+type Props = {
+  weeks: string[][];
+  entries: Map<string, CalendarEntry[]>;
+  selected: string;
+  today: string;
+  now: number;
+  onSelect(day: string): void;
+};
+
+function Dot({ color }: { color: ColorName }) {
+  return (
+    <View style={[useStyles().dot, { backgroundColor: usePalette()[color] }]} />
+  );
+}
+
+export function MonthGrid({
+  weeks,
+  entries,
+  selected,
+  today,
+  now,
+  onSelect,
+}: Props) {
+  const styles = useStyles();
+  const month = monthStart(selected);
+
+  function drawDay(day: string) {
+    const ofDay = entries.get(day) ?? [];
+    const colors = new Set(
+      ofDay.map(({ item }) => DOT_COLORS[standingOf(item, now)]),
+    );
+    const ink = monthStart(day) === month ? 'text' : 'quiet';
+    return (
+      <Pressable
+        key={day}
+        role="radio"
+        aria-checked={day === selected}
+        aria-label={`${formatDay(day, 'long')}, ${plural(
+          ofDay.length,
+          'post',
+        )}`}
+        onPress={() => onSelect(day)}
+        style={styles.day}
+      >
+        {({ pressed }) => (
+          <>
+            <View
+              style={[
+                styles.circle,
+                (pressed || day === today) && styles.today,
+                day === selected && styles.selected,
+              ]}
+            >
+              <Text
+                weight={day === today ? 'bold' : 'medium'}
+                color={day === selected ? 'onAction' : ink}
+                maxFontSizeMultiplier={1.4}
+              >
+                {Number(day.slice(8))}
+              </Text>
+            </View>
+            <View style={styles.dots}>
+              {[...colors].map(color => (
+                <Dot key={color} color={color} />
+              ))}
+            </View>
+          </>
+        )}
+      </Pressable>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text
+          role="heading"
+          variant="header"
+          color="heading"
+          style={layout.fill}
+        >
+          {formatDay(month, 'month')}
+        </Text>
+        <Button
+          kind="quiet"
+          size="small"
+          label="Today"
+          onPress={() => onSelect(today)}
+          style={styles.todayButton}
+        />
+        <IconButton
+          kind="quiet"
+          size={34}
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => onSelect(monthStart(month, -1))}
+        />
+        <IconButton
+          kind="quiet"
+          size={34}
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => onSelect(monthStart(month, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.week}>
+        {weeks[0]?.map(day => (
+          <Text
+            key={day}
+            variant="small"
+            weight="semibold"
+            color="quiet"
+            style={[layout.fill, layout.centeredText]}
+          >
+            {formatDay(day, 'initial')}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label="Day">
+        {weeks.map(week => (
+          <View key={week[0]} style={styles.week}>
+            {week.map(drawDay)}
+          </View>
+        ))}
+      </View>
+      <View aria-hidden style={[layout.wrap, styles.legend]}>
+        {LEGEND.map(standing => (
+          <View key={standing} style={layout.tightRow}>
+            <Dot color={DOT_COLORS[standing]} />
+            <Text variant="small" color="quiet">
+              {STANDING_BADGES[standing].label}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: { gap: 6, paddingTop: 8, paddingHorizontal: 6 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 10,
+    paddingEnd: 2,
+  },
+  todayButton: { marginEnd: 5 },
+  week: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', minHeight: TOUCH_TARGET },
+  circle: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.capsule,
+    overflow: 'hidden',
+  },
+  today: { backgroundColor: palette.fill },
+  selected: { backgroundColor: palette.action },
+  dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
+  dot: { width: 5, height: 5, borderRadius: RADIUS.capsule },
+  legend: { justifyContent: 'center', columnGap: 14 },
+}));

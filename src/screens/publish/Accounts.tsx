@@ -1,0 +1,173 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { CheckRing } from '../../components/CheckRing';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { PlatformMark } from '../../components/PlatformMark';
+import { Row } from '../../components/Row';
+import { AudienceFact, ExactText, FromFact } from '../../components/SendFacts';
+import { Text } from '../../components/Text';
+import { useIsOnline } from '../../context/RuntimeContext';
+import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
+import { sendPost, type ConfirmedPost } from '../../data/actions/content';
+import { measure } from '../../domain/length';
+import { toggled } from '../../domain/lists';
+import { platformOf } from '../../domain/platforms';
+import { postRuleOf } from '../../domain/posting';
+import {
+  needsReconnect,
+  type Connection,
+} from '../../domain/records/connection';
+import type { ContentItem } from '../../domain/records/contentItem';
+import type { Reply } from '../../domain/records/reply';
+import { plural } from '../../domain/text';
+import { usePlanGate } from '../../hooks/usePlan';
+import { usePlatforms } from '../../hooks/usePlatforms';
+import { layout } from '../../theme/measures';
+import { newId } from '../../utils/newId';
+import { PostResult } from './PostResult';
+
+type Props = {
+  item: ContentItem;
+  text: string;
+  accounts: Connection[];
+  posts: Reply[];
+};
+
+/** The accounts that the app can post to, each with its result once it has one. */
+export function Accounts({ item, text, accounts, posts }: Props) {
+  const navigation = useNavigation();
+  const copy = useCopy();
+  const { isOwner } = useWorkspace();
+  const isOnline = useIsOnline();
+  const platforms = usePlatforms();
+  const gate = usePlanGate();
+  const [confirming, setConfirming] = useState<ConfirmedPost[]>();
+  // Where a platform has several accounts, the user says which.
+  const soleIds = accounts
+    .filter(
+      account =>
+        !accounts.some(
+          other =>
+            other !== account && other.platformKey === account.platformKey,
+        ),
+    )
+    .map(({ id }) => id);
+  const [chosenIds = soleIds, setChosenIds] = useState<string[]>();
+
+  const rows = accounts.map(connection => ({
+    connection,
+    results: posts.filter(post => post.connectionId === connection.id),
+    problem: needsReconnect(connection)
+      ? 'Reconnect this account to post.'
+      : measure(
+          postRuleOf(platformOf(connection.platformKey, platforms), connection),
+          text,
+        ).problem,
+  }));
+  const open = rows.filter(({ results }) => results.length === 0);
+  const chosen = open.filter(
+    ({ connection, problem }) => !problem && chosenIds.includes(connection.id),
+  );
+
+  function drawRow({ connection, results, problem }: (typeof rows)[number]) {
+    const { id, name, handle, platformKey } = connection;
+    const mark = <PlatformMark platformKey={platformKey} size={20} />;
+    if (results.length > 0) {
+      return results.map(post => (
+        <PostResult key={post.id} post={post} connection={connection} />
+      ));
+    }
+    if (problem) {
+      return (
+        <Row
+          key={id}
+          leading={mark}
+          title={handle}
+          detail={problem}
+          detailColor="error"
+          onPress={
+            needsReconnect(connection)
+              ? () => navigation.navigate('Connections')
+              : undefined
+          }
+        />
+      );
+    }
+    const isChosen = chosenIds.includes(id);
+    return (
+      <Pressable
+        key={id}
+        role="checkbox"
+        aria-checked={isChosen}
+        aria-label={handle}
+        onPress={() => setChosenIds(toggled(chosenIds, id))}
+        style={({ pressed }) => pressed && layout.pressed}
+      >
+        <Row
+          leading={mark}
+          title={name}
+          detail={handle}
+          trailing={<CheckRing isChecked={isChosen} />}
+        />
+      </Pressable>
+    );
+  }
+
+  return (
+    <>
+      <RowGroup title="Post from here">{rows.flatMap(drawRow)}</RowGroup>
+      {open.length > 0 &&
+        (isOwner ? (
+          <Button
+            label={
+              chosen.length > 0
+                ? `Post to ${plural(chosen.length, 'account')}`
+                : 'Post'
+            }
+            disabled={chosen.length === 0 || !text}
+            onPress={() =>
+              gate('send', () =>
+                setConfirming(
+                  chosen.map(({ connection }) => ({
+                    replyId: newId(),
+                    connection,
+                    body: text,
+                  })),
+                ),
+              )
+            }
+          />
+        ) : (
+          <Text variant="caption" color="quiet">
+            Only the workspace’s owner can post.
+          </Text>
+        ))}
+      {confirming && (
+        <ConfirmSheet
+          title="Post this now?"
+          subtitle={
+            isOnline
+              ? 'Nothing is posted until you confirm.'
+              : 'You’re offline. It will be posted when you reconnect.'
+          }
+          confirmLabel="Post"
+          onConfirm={() =>
+            Promise.all(confirming.map(post => sendPost(copy, item, post)))
+          }
+          onClose={() => setConfirming(undefined)}
+        >
+          <RowGroup>
+            {confirming.map(({ connection }) => (
+              <FromFact key={connection.id} connection={connection} />
+            ))}
+            <AudienceFact audience="public" />
+          </RowGroup>
+          <ExactText text={confirming[0]?.body ?? ''} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
