@@ -30,7 +30,7 @@ function Field({
     time: clockOf(value, timeZone),
   };
   function change(typed: string) {
-    const { date, time } = { ...parts, [mode]: typed };
+    const { date, time }: typeof parts = { ...parts, [mode]: typed };
     onChange(instantOf(date, time, timeZone));
   }
   return (

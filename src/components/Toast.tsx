@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NativeToast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import type { Problem } from '../domain/errors';
+import { problemOf, type Problem } from '../domain/errors';
 import { themedStyles } from '../hooks/useStyles';
 import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../theme/measures';
 import { SHADOWS } from '../theme/shadows';
@@ -23,6 +23,11 @@ export function showToast(message: string, action?: ToastAction): void {
 
 export function showProblem({ message }: Problem): void {
   showToast(message);
+}
+
+/** For the `catch` of something that nothing waits for. */
+export function showFailure(error: unknown): void {
+  showProblem(problemOf(error));
 }
 
 function Note({

@@ -14,7 +14,7 @@ import {
 } from './time';
 
 /** How long a post is due before it counts as missed. */
-const DUE_FOR_MS = HOUR_MS;
+export const DUE_FOR_MS = HOUR_MS;
 const USUAL_CLOCK = '17:00';
 
 export type Scheduled = ContentItem & { scheduledAt: number };

@@ -2,8 +2,10 @@ import MarkdownIt from 'markdown-it';
 
 type Token = ReturnType<MarkdownIt['parse']>[number];
 
-// Tables and footnote-like lines are posted as they were typed.
-const PARSER = new MarkdownIt().disable(['table', 'reference']);
+const PARSER = new MarkdownIt().disable('newline');
+const CODE_FENCE = /^```\w*$\n?/gm;
+const HEADING = /^ {0,3}#{1,6} +/gm;
+const BULLET = /^( *)[-*+] +/gm;
 const INSIDE_ADDRESS = /(?:https?:\/\/\S*|[@#])$/;
 const LONGEST_ADDRESS = 2000;
 
@@ -24,7 +26,7 @@ function inlineText(tokens: Token[]): string {
       const needsAddress =
         href && token.markup !== 'autolink' && text.slice(at) !== href;
       text += needsAddress ? ` (${href})` : kept;
-    } else if (token.type.endsWith('break')) {
+    } else if (token.type === 'hardbreak') {
       text += '\n';
     } else {
       text += token.attrGet('src') ?? token.content;
@@ -33,37 +35,20 @@ function inlineText(tokens: Token[]): string {
   return text;
 }
 
-/** Markdown as the plain text that is posted. Lists keep their markers, and links their addresses. */
+/**
+ * Markdown as the plain text that is posted. Links keep their addresses. Blocks are not parsed,
+ * so that line breaks, numbers and quotes go out exactly as they were typed.
+ */
 export function postTextOf(markdown: string): string {
-  let text = '';
-  let marker = '';
-  let lastLine = 0;
-  /** The next number of each open list, or null for bullets. */
-  const lists: (number | null)[] = [];
-
-  for (const token of PARSER.parse(markdown, {})) {
-    if (token.type.endsWith('_list_open')) {
-      lists.push(
-        token.tag === 'ol' ? Number(token.attrGet('start') ?? 1) : null,
-      );
-    } else if (token.type.endsWith('_list_close')) {
-      lists.pop();
-    } else if (token.type === 'list_item_open') {
-      const number = lists.pop() ?? null;
-      marker =
-        '  '.repeat(lists.length) + (number === null ? '• ' : `${number}. `);
-      lists.push(number === null ? null : number + 1);
-    } else if (token.type === 'list_item_close') {
-      marker = '';
-    } else if (token.nesting === 0) {
-      const [firstLine = 0, endLine = 0] = token.map ?? [];
-      const block = token.children
-        ? inlineText(token.children)
-        : token.content.trimEnd() || token.markup.slice(0, 3);
-      text += (firstLine > lastLine ? '\n\n' : '\n') + marker + block;
-      marker = '';
-      lastLine = endLine;
-    }
-  }
-  return text.trim();
+  return markdown
+    .replace(/\r\n?/g, '\n')
+    .replace(CODE_FENCE, '')
+    .replace(HEADING, '')
+    .replace(BULLET, '$1• ')
+    .split('\n\n')
+    .map(paragraph =>
+      inlineText(PARSER.parseInline(paragraph, {})[0]?.children ?? []),
+    )
+    .join('\n\n')
+    .trim();
 }

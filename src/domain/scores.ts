@@ -1,4 +1,4 @@
-function clamp(value: number, low: number, high: number): number {
+export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value));
 }
 
@@ -36,11 +36,14 @@ export type CreatorFigures = {
   followerChangePercent: number | null;
 };
 
+/** Percent of Creator Health. */
+export const WEIGHTS = { inbox: 40, cadence: 30, growth: 30 };
+
 export function creatorHealth(figures: CreatorFigures): number {
   // Whole weights keep an exact half from rounding down through float error.
   const weighted =
-    4 * figures.inboxHealth +
-    3 * cadenceScore(figures.planned, figures.published) +
-    3 * growthScore(figures.followerChangePercent);
-  return Math.round(weighted / 10);
+    WEIGHTS.inbox * figures.inboxHealth +
+    WEIGHTS.cadence * cadenceScore(figures.planned, figures.published) +
+    WEIGHTS.growth * growthScore(figures.followerChangePercent);
+  return Math.round(weighted / 100);
 }

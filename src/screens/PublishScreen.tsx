@@ -11,7 +11,7 @@ import { PlatformMark } from '../components/PlatformMark';
 import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
 import { Text } from '../components/Text';
-import { showToast } from '../components/Toast';
+import { showFailure, showToast } from '../components/Toast';
 import { standingOf } from '../domain/pipeline';
 import { platformOf } from '../domain/platforms';
 import { PLATFORM_SITES, takesPosts } from '../domain/posting';
@@ -27,7 +27,6 @@ import { layout } from '../theme/measures';
 import { MissingContent } from './editor/MissingContent';
 import { MarkPublishedSheet } from './pipeline/MarkPublishedSheet';
 import { STANDING_BADGES } from './pipeline/standings';
-import { showFailure } from './pipeline/useContentActions';
 import { Accounts } from './publish/Accounts';
 
 function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {

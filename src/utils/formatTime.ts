@@ -9,10 +9,11 @@ import {
   MINUTE_MS,
 } from '../domain/time';
 
+const DAYS = { below: 7 * DAY_MS, size: DAY_MS, brief: 'd', spoken: 'd' };
 const UNITS = [
   { below: HOUR_MS, size: MINUTE_MS, brief: 'm', spoken: 'min' },
   { below: DAY_MS, size: HOUR_MS, brief: 'h', spoken: 'h' },
-  { below: 7 * DAY_MS, size: DAY_MS, brief: 'd', spoken: 'd' },
+  DAYS,
 ];
 
 const DAY_STYLES = {
@@ -84,4 +85,12 @@ export function ageOf(
 /** `5:00 PM` */
 export function clockTime(time: number, timeZone: string): string {
   return format(parseISO(`2001-01-10T${clockOf(time, timeZone)}`), 'h:mm a');
+}
+
+/** `40 min`, `2.5 h` or `3 d`. */
+export function formatDuration(ms: number): string {
+  const { size, spoken } = UNITS.find(({ below }) => ms < below) ?? DAYS;
+  const count =
+    size === MINUTE_MS ? Math.ceil(ms / size) : Number((ms / size).toFixed(1));
+  return `${count} ${spoken}`;
 }

@@ -1,6 +1,8 @@
 import type { Stage } from '../../domain/records/contentItem';
 import { PostReminders } from '../../notifications/PostReminders';
+import { AnalyticsScreen } from '../../screens/AnalyticsScreen';
 import { EditorScreen } from '../../screens/EditorScreen';
+import { HomeScreen } from '../../screens/HomeScreen';
 import { PipelineScreen } from '../../screens/PipelineScreen';
 import { SettlePosts } from '../../screens/publish/SettlePosts';
 import { PublishScreen } from '../../screens/PublishScreen';
@@ -20,7 +22,11 @@ export type PlanningParams = {
 };
 
 export const planning: Area = {
-  tabs: { Pipeline: PipelineScreen },
+  tabs: {
+    Home: HomeScreen,
+    Pipeline: PipelineScreen,
+    Analytics: AnalyticsScreen,
+  },
   screens: { Editor: EditorScreen, Publish: PublishScreen },
   watchers: [PostReminders, SettlePosts],
 };

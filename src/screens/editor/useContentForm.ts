@@ -52,6 +52,8 @@ export function useContentForm({ contentId, item, day }: EditorTarget) {
     ),
     defaultValues: unsaved ? { ...unsaved.values, ...plan } : untouched,
     mode: 'onChange',
+    // Otherwise the time is checked only once every other field is right.
+    criteriaMode: 'all',
   });
 
   const keep = useEffectEvent((values: ContentForm) =>

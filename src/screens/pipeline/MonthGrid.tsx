@@ -67,28 +67,29 @@ export function MonthGrid({
         style={styles.day}
       >
         {({ pressed }) => (
-          <>
-            <View
-              style={[
-                styles.circle,
-                (pressed || day === today) && styles.today,
-                day === selected && styles.selected,
-              ]}
+          <View
+            style={[
+              styles.circle,
+              (pressed || day === today) && styles.today,
+              day === selected && styles.selected,
+            ]}
+          >
+            <Text
+              weight={day === today ? 'bold' : 'medium'}
+              color={day === selected ? 'onAction' : ink}
+              maxFontSizeMultiplier={1.3}
             >
-              <Text
-                weight={day === today ? 'bold' : 'medium'}
-                color={day === selected ? 'onAction' : ink}
-                maxFontSizeMultiplier={1.4}
-              >
-                {Number(day.slice(8))}
-              </Text>
-            </View>
+              {Number(day.slice(8))}
+            </Text>
             <View style={styles.dots}>
               {[...colors].map(color => (
-                <Dot key={color} color={color} />
+                <Dot
+                  key={color}
+                  color={day === selected ? 'onAction' : color}
+                />
               ))}
             </View>
-          </>
+          </View>
         )}
       </Pressable>
     );
@@ -171,10 +172,15 @@ const useStyles = themedStyles(palette => ({
   },
   todayButton: { marginEnd: 5 },
   week: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', minHeight: TOUCH_TARGET },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+  },
   circle: {
-    width: 36,
-    height: 36,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.capsule,
@@ -182,7 +188,7 @@ const useStyles = themedStyles(palette => ({
   },
   today: { backgroundColor: palette.fill },
   selected: { backgroundColor: palette.action },
-  dots: { flexDirection: 'row', gap: 3, marginTop: 2 },
+  dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.capsule },
   legend: { justifyContent: 'center', columnGap: 14 },
 }));

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { IconName } from '../../components/Icon';
 import { MenuSheet } from '../../components/MenuSheet';
-import { showProblem, showToast } from '../../components/Toast';
+import { showFailure, showToast } from '../../components/Toast';
 import { useCopy } from '../../context/WorkspaceContext';
 import { moveContent } from '../../data/actions/content';
 import type { WorkspaceCopy } from '../../data/copy/WorkspaceCopy';
-import { problemOf } from '../../domain/errors';
 import { postedFields, postsByContent } from '../../domain/posting';
 import {
   STAGE_LABELS,
@@ -34,8 +33,6 @@ export type ContentActions = {
   /** Asks for what the stage needs: a time, or an optional link. */
   move(item: ContentItem, stage: Stage): void;
 };
-
-export const showFailure = (error: unknown) => showProblem(problemOf(error));
 
 async function moveWithUndo(
   copy: WorkspaceCopy,

@@ -5,7 +5,7 @@ import { FieldError } from '../../components/FieldError';
 import { STATE_BADGES } from '../../components/ItemBadges';
 import { PlatformMark } from '../../components/PlatformMark';
 import { Row } from '../../components/Row';
-import { showProblem } from '../../components/Toast';
+import { showFailure, showProblem } from '../../components/Toast';
 import { useStore } from '../../context/RuntimeContext';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { retryReply, withdrawReply } from '../../data/actions/replies';
@@ -15,7 +15,6 @@ import { usePlanGate } from '../../hooks/usePlan';
 import { useTask } from '../../hooks/useTask';
 import { layout } from '../../theme/measures';
 import { clockTime } from '../../utils/formatTime';
-import { showFailure } from '../pipeline/useContentActions';
 
 /** How one account's post went, and what can be done about it. */
 export function PostResult({

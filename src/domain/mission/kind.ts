@@ -1,0 +1,28 @@
+import type { WorkspaceFigures, WorkspaceState } from '../figures/workspace';
+import type { Link } from '../links';
+import type { Reply } from '../records/reply';
+import type { CreatorFigures } from '../scores';
+
+export type MissionState = WorkspaceState & {
+  figures: WorkspaceFigures;
+  replies: readonly Reply[];
+  userId: string;
+  isOwner: boolean;
+};
+
+export type Progress = {
+  isDone: boolean;
+  detail?: string;
+  isUrgent?: boolean;
+  /** The inputs of Creator Health that doing it would change. */
+  outcome?: Partial<CreatorFigures>;
+};
+
+/** One sort of action that a mission can hold. */
+export type MissionKind = {
+  /** What needs doing now, most pressing first. `subject` is whatever `progress` needs to find it again. */
+  propose(state: MissionState): { subject: string; text: string; link: Link }[];
+  progress(subject: string, state: MissionState): Progress;
+};
+
+export const MAX_MISSION_ACTIONS = 3;

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { openLink } from '../../navigation/openLink';
+import { layout } from '../../theme/measures';
+
+export function FirstStep() {
+  return (
+    <Card>
+      <Text variant="header" color="heading">
+        Connect an account or add your first idea.
+      </Text>
+      <View style={[layout.wrap, styles.choices]}>
+        <Button
+          size="capsule"
+          label="Connect an account"
+          onPress={() => openLink('connections')}
+          style={styles.choice}
+        />
+        <Button
+          size="capsule"
+          kind="quiet"
+          icon="add"
+          label="Add an idea"
+          onPress={() => openLink('editor')}
+          style={styles.choice}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { rowGap: 8 },
+  choice: { flexGrow: 1 },
+});
