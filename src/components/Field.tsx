@@ -10,6 +10,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
 import { TYPE } from '../theme/typography';
+import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { InSheetContext } from './Sheet';
 import { Text } from './Text';
@@ -83,9 +84,7 @@ export function Field({
         )}
       </View>
       {error ? (
-        <Text role="alert" variant="caption" color="error">
-          {error}
-        </Text>
+        <FieldError message={error} />
       ) : (
         hint && (
           <Text variant="caption" color="quiet">

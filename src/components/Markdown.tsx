@@ -56,6 +56,7 @@ const useStyles = themedStyles(palette => {
     heading5: heading,
     heading6: heading,
     strong: { fontFamily: FONTS.bold, fontWeight: 'normal' },
+    em: { fontFamily: FONTS.italic, fontStyle: 'normal' },
     link: { color: palette.link },
     blockquote: { backgroundColor: palette.fill, borderColor: palette.outline },
     code_inline: { ...code, padding: 0 },

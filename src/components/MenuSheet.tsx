@@ -22,10 +22,10 @@ export function MenuSheet({
       {children}
       <RowGroup>
         {choices.map(
-          choice =>
+          (choice, index) =>
             choice && (
               <Row
-                key={choice.title}
+                key={index}
                 {...choice}
                 trailing={null}
                 onPress={() => {

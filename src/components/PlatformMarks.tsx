@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '../theme/measures';
 import { PlatformMark } from './PlatformMark';
 import { Text } from './Text';
@@ -21,3 +21,14 @@ export function PlatformMarks({ platformKeys }: { platformKeys: string[] }) {
     )
   );
 }
+
+/** Marks differ in width. This one does not, so the rows that it leads line up. */
+export function RowMark({ platformKey }: { platformKey: string }) {
+  return (
+    <View style={styles.slot}>
+      <PlatformMark platformKey={platformKey} size={19} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { width: 24, alignItems: 'center' } });

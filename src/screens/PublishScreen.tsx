@@ -7,7 +7,7 @@ import { Button } from '../components/Button';
 import { Card, RowGroup } from '../components/Card';
 import { Header } from '../components/Header';
 import { LapseNotice } from '../components/LapseNotice';
-import { PlatformMark } from '../components/PlatformMark';
+import { RowMark } from '../components/PlatformMarks';
 import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
 import { Text } from '../components/Text';
@@ -105,7 +105,7 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
             return (
               <Row
                 key={key}
-                leading={<PlatformMark platformKey={key} size={20} />}
+                leading={<RowMark platformKey={key} />}
                 title={name}
                 trailing={
                   site ? (

@@ -1,12 +1,14 @@
 import regular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
+import italic from '@expo-google-fonts/inter/400Regular_Italic/Inter_400Regular_Italic.ttf';
 import medium from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
 import semibold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 import bold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
 import { StyleSheet } from 'react-native';
 
-/** Android picks a weight by family name, so each weight is a family. */
+/** Android picks a weight by family name and iOS slants nothing itself, so each face is a family. */
 export const FONTS = {
   regular: 'Inter-Regular',
+  italic: 'Inter-Italic',
   medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
@@ -15,6 +17,7 @@ export type Weight = keyof typeof FONTS;
 
 export const FONT_ASSETS = {
   [FONTS.regular]: regular,
+  [FONTS.italic]: italic,
   [FONTS.medium]: medium,
   [FONTS.semibold]: semibold,
   [FONTS.bold]: bold,

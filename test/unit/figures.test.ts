@@ -226,8 +226,11 @@ test.each([
     { content: [post('Late', 'scheduled', -2)] },
   ],
   [
-    'Retry a reply that failed',
-    { replies: [{ id: 'r', state: 'failed', updatedAt: 1 }] },
+    'Retry your reply to Ana',
+    {
+      items: [item(1, { id: 'i', authorName: 'Ana' })],
+      replies: [{ id: 'r', inboxItemId: 'i', state: 'failed', updatedAt: 1 }],
+    },
     { replies: [{ id: 'r', state: 'sent' }] },
   ],
   [

@@ -5,9 +5,10 @@ import {
 } from '../figures/inbox';
 import { needsReconnect } from '../records/connection';
 import type { InboxItem } from '../records/inboxItem';
+import type { Reply } from '../records/reply';
 import { inboxHealth } from '../scores';
 import { formatCount, plural } from '../text';
-import type { MissionKind, MissionState, Progress } from './kind';
+import type { MissionKind, MissionState, Progress, Proposal } from './kind';
 
 export const reconnect: MissionKind = {
   propose: ({ connections, isOwner }) =>
@@ -27,18 +28,42 @@ export const reconnect: MissionKind = {
   }),
 };
 
+/** Nothing for a send whose post or message is gone. */
+function retrying(
+  { id: subject, contentId, inboxItemId }: Reply,
+  { content, items }: MissionState,
+): Proposal[] {
+  const post = content.find(({ id }) => id === contentId);
+  if (post) {
+    return [
+      {
+        subject,
+        text: `Retry posting “${post.title}”`,
+        link: `editor/${post.id}`,
+      },
+    ];
+  }
+  const item = items.find(({ id }) => id === inboxItemId);
+  return item
+    ? [
+        {
+          subject,
+          text: `Retry your reply to ${item.authorName}`,
+          link: `thread/${item.id}`,
+        },
+      ]
+    : [];
+}
+
 export const failedSend: MissionKind = {
   // A send that never reached the server has no `updatedAt`, and other phones could not see it.
-  propose: ({ replies, isOwner }) =>
-    replies
+  propose: state =>
+    state.replies
       .filter(
-        reply => isOwner && reply.state === 'failed' && reply.updatedAt > 0,
+        reply =>
+          state.isOwner && reply.state === 'failed' && reply.updatedAt > 0,
       )
-      .map(({ id, contentId, inboxItemId }) => ({
-        subject: id,
-        text: `Retry a ${contentId ? 'post' : 'reply'} that failed`,
-        link: contentId ? `editor/${contentId}` : `thread/${inboxItemId}`,
-      })),
+      .flatMap(reply => retrying(reply, state)),
   progress(id, { replies }) {
     const state = replies.find(reply => reply.id === id)?.state;
     return {

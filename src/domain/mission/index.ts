@@ -41,12 +41,10 @@ export function proposeMission(state: MissionState): MissionAction[] {
   }
   return [...KINDS]
     .flatMap(([name, kind]) =>
-      kind
-        .propose(state)
-        .map(({ subject, ...action }, turn) => ({
-          turn,
-          action: { ...action, id: `${name}:${subject}`, done: false },
-        })),
+      kind.propose(state).map(({ subject, ...action }, turn) => ({
+        turn,
+        action: { ...action, id: `${name}:${subject}`, done: false },
+      })),
     )
     .sort((a, b) => a.turn - b.turn)
     .slice(0, MAX_MISSION_ACTIONS)

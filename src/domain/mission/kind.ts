@@ -10,6 +10,9 @@ export type MissionState = WorkspaceState & {
   isOwner: boolean;
 };
 
+/** `subject` is whatever its kind needs to judge its progress later. */
+export type Proposal = { subject: string; text: string; link: Link };
+
 export type Progress = {
   isDone: boolean;
   detail?: string;
@@ -20,8 +23,8 @@ export type Progress = {
 
 /** One sort of action that a mission can hold. */
 export type MissionKind = {
-  /** What needs doing now, most pressing first. `subject` is whatever `progress` needs to find it again. */
-  propose(state: MissionState): { subject: string; text: string; link: Link }[];
+  /** What needs doing now, most pressing first. */
+  propose(state: MissionState): Proposal[];
   progress(subject: string, state: MissionState): Progress;
 };
 

@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import { PlatformMark } from '../../components/PlatformMark';
+import { RowMark } from '../../components/PlatformMarks';
 import { Text } from '../../components/Text';
 import {
   formatChangePercent,
@@ -60,9 +60,7 @@ export function AccountRow({ account, today, isChosen, onPress }: Props) {
         (pressed || isChosen) && styles.chosen,
       ]}
     >
-      <View style={styles.mark}>
-        <PlatformMark platformKey={platform.key} size={18} />
-      </View>
+      <RowMark platformKey={platform.key} />
       <View style={layout.fill}>
         <Text variant="section" numberOfLines={1}>
           {connection.handle}
@@ -99,6 +97,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.button,
   },
   chosen: { backgroundColor: palette.fill },
-  mark: { width: 22, alignItems: 'center' },
   counts: { alignItems: 'flex-end' },
 }));

@@ -10,6 +10,7 @@ import { showFailure, showProblem, showToast } from '../../components/Toast';
 import { useCopy } from '../../context/WorkspaceContext';
 import { duplicateContent, unsavedContent } from '../../data/actions/content';
 import { deleteDocument, restoreDocument } from '../../data/actions/documents';
+import { withdrawReply } from '../../data/actions/replies';
 import type { WorkspaceCopy } from '../../data/copy/WorkspaceCopy';
 import { postedFields } from '../../domain/posting';
 import type { Reply } from '../../domain/records/reply';
@@ -21,8 +22,17 @@ import { PostingNotice } from './PostingNotice';
 import { useContentForm, type EditorTarget } from './useContentForm';
 import { WritingCard } from './WritingCard';
 
-/** Undo brings back unsaved typing too. */
-async function deleteWithUndo(copy: WorkspaceCopy, contentId: string) {
+/** Stops posts that are still waiting to go. Undo brings back the item and its unsaved typing, unconfirmed. */
+async function deleteWithUndo(
+  copy: WorkspaceCopy,
+  contentId: string,
+  posts: Reply[],
+) {
+  await Promise.all(
+    posts
+      .filter(({ state }) => state === 'sending')
+      .map(post => withdrawReply(copy, post)),
+  );
   const item = copy.collection('content').get(contentId);
   const typing = unsavedContent(copy.workspaceId, contentId);
   const { local } = copy.user;
@@ -52,9 +62,12 @@ export function ContentEditor({
 
   const saveAnd = useTask(async (proceed: (id: string) => unknown) => {
     const id = await save();
-    await (id
-      ? proceed(id)
-      : showToast('Not saved yet. Check the marked field.'));
+    if (id && navigation.isFocused()) {
+      await proceed(id);
+    } else if (form.getFieldState('scheduledAt').invalid) {
+      // A text field scrolls into view when it is wrong. The date cannot take focus.
+      showToast('Not saved. Check the date and time.');
+    }
   }, showProblem).run;
   const review = () =>
     saveAnd(id => {
@@ -131,7 +144,7 @@ export function ContentEditor({
               isDanger
               trailing={null}
               onPress={() =>
-                deleteWithUndo(copy, item.id).then(
+                deleteWithUndo(copy, item.id, posts).then(
                   () => navigation.popTo('Tabs'),
                   showFailure,
                 )

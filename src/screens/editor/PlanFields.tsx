@@ -17,6 +17,7 @@ import {
   STAGES,
   type Stage,
 } from '../../domain/records/contentItem';
+import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, TOUCH_TARGET } from '../../theme/measures';
 import { TYPE } from '../../theme/typography';
@@ -40,6 +41,7 @@ export function PlanFields({
   const styles = useStyles();
   const { control } = form;
   const { timeZone } = useWorkspace();
+  const now = useNow();
   const when = useController({ control, name: 'scheduledAt' });
   const notes = useController({ control, name: 'notes' });
   const link = useController({ control, name: 'publishedUrl' }).field;
@@ -91,7 +93,7 @@ export function PlanFields({
           )}
         </View>
         <FieldError message={when.fieldState.error?.message} />
-        {stage.value === 'scheduled' && <ReminderNote />}
+        {stage.value === 'scheduled' && (time ?? 0) > now && <ReminderNote />}
         {time !== null &&
           (stage.value === 'idea' || stage.value === 'draft') && (
             <Text variant="caption" color="quiet">
@@ -105,7 +107,7 @@ export function PlanFields({
         <Input
           ref={notes.field.ref}
           label="Notes"
-          placeholder="Never posted"
+          placeholder="Shot lists, links, reminders. Never posted."
           multiline
           value={notes.field.value}
           onChangeText={notes.field.onChange}

@@ -110,7 +110,7 @@ export function WritingCard({
           label="Italic"
           onPress={() => format(edited => toggleEmphasis(edited, '*'))}
         >
-          <Text variant="row" weight="medium" style={styles.italic}>
+          <Text variant="row" weight="italic">
             I
           </Text>
         </IconButton>
@@ -167,7 +167,6 @@ const useStyles = themedStyles(palette => ({
   body: { minHeight: 154, padding: 0 },
   // A long body scrolls inside, so the formatting bar stays above the keyboard.
   typing: { maxHeight: 242 },
-  italic: { transform: [{ skewX: '-14deg' }] },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -13,6 +13,8 @@ import {
 import { suggestTimeOn } from '../../domain/pipeline';
 import type { ContentItem } from '../../domain/records/contentItem';
 import { useLocalValue } from '../../hooks/useLocalValue';
+import { useRecord } from '../../hooks/useRecords';
+import { newId } from '../../utils/newId';
 
 export type EditorTarget = {
   contentId?: string;
@@ -31,6 +33,9 @@ export function useContentForm({ contentId, item, day }: EditorTarget) {
     unsavedContent(copy.workspaceId, contentId),
   );
   const [wasRestored, setRestored] = useState(!!unsaved);
+  // One id for as long as the editor is open, so that a second tap on Save adds nothing.
+  const [idIfNew] = useState(() => newId());
+  const created = useRecord('content', idIfNew);
   const [plan] = useState(() =>
     day
       ? {
@@ -39,7 +44,7 @@ export function useContentForm({ contentId, item, day }: EditorTarget) {
         }
       : {},
   );
-  const seen = unsaved?.seen ?? item ?? null;
+  const seen = unsaved?.seen ?? item ?? created ?? null;
   const untouched = useMemo(
     () => (seen ? formOf(seen) : { ...BLANK_CONTENT, ...plan }),
     [seen, plan],
@@ -84,7 +89,7 @@ export function useContentForm({ contentId, item, day }: EditorTarget) {
   async function save(): Promise<string | undefined> {
     let savedId: string | undefined;
     await form.handleSubmit(async values => {
-      savedId = await saveContent(copy, seen, values);
+      savedId = await saveContent(copy, seen, values, idIfNew);
       void discard();
     })();
     return savedId;

@@ -8,7 +8,7 @@ import { layout } from '../../theme/measures';
 export function FirstStep() {
   return (
     <Card>
-      <Text variant="header" color="heading">
+      <Text variant="header" color="heading" style={styles.prompt}>
         Connect an account or add your first idea.
       </Text>
       <View style={[layout.wrap, styles.choices]}>
@@ -32,6 +32,7 @@ export function FirstStep() {
 }
 
 const styles = StyleSheet.create({
+  prompt: { maxWidth: 260 },
   choices: { rowGap: 8 },
   choice: { flexGrow: 1 },
 });

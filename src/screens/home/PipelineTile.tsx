@@ -56,6 +56,6 @@ const useStyles = themedStyles(palette => ({
   card: { gap: 0, paddingTop: 0, paddingBottom: 12 },
   heading: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   stages: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginTop: -4 },
-  stage: { flexGrow: 1, minWidth: TOUCH_TARGET + 10, minHeight: TOUCH_TARGET },
+  stage: { flexGrow: 1, minWidth: '20%', minHeight: TOUCH_TARGET },
   divided: { paddingStart: 12, borderStartWidth: 1, borderColor: palette.rule },
 }));

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { CheckRing } from '../../components/CheckRing';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { PlatformMark } from '../../components/PlatformMark';
+import { RowMark } from '../../components/PlatformMarks';
 import { Row } from '../../components/Row';
 import { AudienceFact, ExactText, FromFact } from '../../components/SendFacts';
 import { Text } from '../../components/Text';
@@ -74,7 +74,7 @@ export function Accounts({ item, text, accounts, posts }: Props) {
 
   function drawRow({ connection, results, problem }: (typeof rows)[number]) {
     const { id, name, handle, platformKey } = connection;
-    const mark = <PlatformMark platformKey={platformKey} size={20} />;
+    const mark = <RowMark platformKey={platformKey} />;
     if (results.length > 0) {
       return results.map(post => (
         <PostResult key={post.id} post={post} connection={connection} />

@@ -3,7 +3,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { STATE_BADGES } from '../../components/ItemBadges';
-import { PlatformMark } from '../../components/PlatformMark';
+import { RowMark } from '../../components/PlatformMarks';
 import { Row } from '../../components/Row';
 import { showFailure, showProblem } from '../../components/Toast';
 import { useStore } from '../../context/RuntimeContext';
@@ -53,9 +53,7 @@ export function PostResult({
   return (
     <View testID={`post-${connection.platformKey}`}>
       <Row
-        leading={
-          <PlatformMark platformKey={connection.platformKey} size={20} />
-        }
+        leading={<RowMark platformKey={connection.platformKey} />}
         title={connection.name}
         detail={connection.handle}
         trailing={
@@ -98,5 +96,5 @@ export function PostResult({
 }
 
 const styles = StyleSheet.create({
-  outcome: { paddingStart: 46, paddingEnd: 14, paddingBottom: 4 },
+  outcome: { paddingStart: 50, paddingEnd: 14, paddingBottom: 4 },
 });
