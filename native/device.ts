@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import type { Device } from '../src/device';
+import { background } from './background';
 import { watchConnectivity } from './connectivity';
 import { consentBrowser } from './consentBrowser';
 import { dateTimePicker } from './dateTimePicker';
@@ -20,5 +21,6 @@ export function phoneDevice(googleWebClientId: string): Device {
     dateTimePicker,
     files,
     notifications: phoneNotifications(),
+    background,
   };
 }

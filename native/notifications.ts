@@ -1,10 +1,20 @@
 import notifee, {
+  AndroidGroupAlertBehavior,
+  AndroidVisibility,
   AuthorizationStatus,
   EventType,
   TriggerType,
   type Event,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import type { Destination, Notifications } from '../src/device/notifications';
+
+/** On Android, Notifee reads text as HTML. */
+function literal(text: string): string {
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+}
 
 /** Call it as the bundle loads: Notifee wants its background handler before any screen exists. */
 export function phoneNotifications(): Notifications {
@@ -26,18 +36,56 @@ export function phoneNotifications(): Notifications {
       (await notifee.requestPermission()).authorizationStatus >=
       AuthorizationStatus.AUTHORIZED,
 
+    async show(alerts) {
+      const channelId = await notifee.createChannel({
+        id: 'alerts',
+        name: 'Inbox alerts',
+        visibility: AndroidVisibility.PRIVATE,
+      });
+      for (const { id, title, subtitle, body, destination } of alerts) {
+        const groupId = destination.workspaceId;
+        const android = {
+          channelId,
+          groupId,
+          groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN,
+          pressAction: { id: 'default' },
+        };
+        const labelled = subtitle ? { subtitle: literal(subtitle) } : {};
+        if (Platform.OS === 'android') {
+          // Android groups notifications only under a summary.
+          await notifee.displayNotification({
+            ...labelled,
+            id: groupId,
+            data: { ...destination, link: 'inbox' },
+            android: { ...android, groupSummary: true },
+          });
+        }
+        await notifee.displayNotification({
+          ...labelled,
+          id,
+          title: literal(title),
+          body: literal(body),
+          data: destination,
+          android,
+          ios: { threadId: groupId },
+        });
+      }
+    },
+
     async setReminders(reminders) {
       await notifee.cancelTriggerNotifications();
       const channelId = await notifee.createChannel({
         id: 'reminders',
         name: 'Posts that are due',
       });
-      for (const { at, destination, ...content } of reminders) {
+      for (const { id, title, body, at, destination } of reminders) {
         // Notifee throws for a time that has just passed.
         if (at > Date.now()) {
           await notifee.createTriggerNotification(
             {
-              ...content,
+              id,
+              title: literal(title),
+              body: literal(body),
               data: destination,
               android: { channelId, pressAction: { id: 'default' } },
             },

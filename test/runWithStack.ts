@@ -3,6 +3,7 @@ import { enterStack, portsFor } from '../dev/stack/environment';
 import { serveBuiltPreview } from '../dev/stack/preview';
 import { run, runMain, stopOnExit } from '../dev/stack/processes';
 import { remoteControls } from '../dev/standIns/remote';
+import { checkIndexes } from './support/indexCheck';
 
 // Usage: runWithStack.ts [server] [e2e] [-- arguments for the test runner]
 runMain(async () => {
@@ -28,6 +29,9 @@ runMain(async () => {
     await run('playwright', ['test', ...runnerArgs], { env });
   }
 
+  await checkIndexes({
+    isWholeSuite: suites.includes('server') && runnerArgs.length === 0,
+  });
   if (
     (await remoteControls(ports).traffic.requests('metadata server')).length > 0
   ) {

@@ -4,15 +4,16 @@ import { loadAsync } from 'expo-font';
 import { indexedDBLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import { watchConnectivity } from '../../native/connectivity';
 import { createRuntime } from '../../src/data/runtime';
 import { devAppSettings, standInProviderSignIn } from '../appSettings';
 import { devBilling } from '../billing';
 import { browserReturnUrlOf, portsFrom } from '../ports';
+import { manualBackground } from './background';
 import { framedConsentBrowser } from './consentBrowser';
 import { inputDateTimePicker } from './dateTimePicker';
 import { browserFiles } from './files';
 import { trayNotifications } from './notifications';
+import { keepFilesForOffline, watchBrowserConnectivity } from './offline';
 import { indexedDbStorage } from './storage';
 
 const ports = portsFrom(Number(location.port));
@@ -23,7 +24,8 @@ const runtime = createRuntime({
   device: {
     storage: indexedDbStorage,
     authPersistence: indexedDBLocalPersistence,
-    watchConnectivity,
+    watchConnectivity: watchBrowserConnectivity,
+    background: manualBackground,
     providerSignIn: standInProviderSignIn(vendor),
     ...devBilling(ports, vendor),
     dateTimePicker: inputDateTimePicker,
@@ -32,6 +34,8 @@ const runtime = createRuntime({
     notifications: trayNotifications,
   },
 });
+
+void keepFilesForOffline();
 
 // On a phone the icon packages load their own fonts.
 void loadAsync({ Ionicons: iconFont, 'FontAwesome6Brands-Regular': brandFont });

@@ -6,6 +6,10 @@
     <meta name="color-scheme" content="light dark" />
     <title>Creator Inbox</title>
     <link rel="icon" href="data:," />
+    <script>
+      // The dev server sends hundreds of files, and all are kept for starting offline.
+      performance.setResourceTimingBufferSize(5000);
+    </script>
     <style>
       html,
       body,

@@ -4,8 +4,9 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
+import { holdUserData } from '../data/holdUserData';
 import type { SignedInUser } from '../data/session/Session';
-import { UserData } from '../data/UserData';
+import type { UserData } from '../data/UserData';
 import { useRuntime } from './RuntimeContext';
 import { useRequired } from './useRequired';
 
@@ -22,9 +23,9 @@ export function UserProvider({
   const [data, setData] = useState<UserData>();
 
   useEffect(() => {
-    const opening = new UserData(runtime, userAtStart.id);
-    opening.open(userAtStart).then(
-      () => setData(opening),
+    const { opened, release } = holdUserData(runtime, userAtStart);
+    opened.then(
+      setData,
       // Thrown in render, so that the error boundary offers Retry.
       error =>
         setData(() => {
@@ -32,7 +33,7 @@ export function UserProvider({
         }),
     );
     return () => {
-      void opening.close();
+      void release();
     };
   }, [runtime, userAtStart]);
 

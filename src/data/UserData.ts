@@ -14,9 +14,10 @@ export class UserData {
   readonly storageProblem = new Store<string | null>(null);
   readonly local: LocalValues;
   readonly outbox: Outbox;
-  private copy?: WorkspaceCopy;
+  /** The open workspace. */
+  copy?: WorkspaceCopy;
+  isClosed = false;
   private stopFollowing?: () => void;
-  private isClosed = false;
 
   constructor(readonly runtime: Runtime, readonly userId: string) {
     const { storage } = runtime.device;
@@ -25,6 +26,7 @@ export class UserData {
       storage,
       userId,
       online: runtime.online,
+      onProblem: this.storageProblem.set,
       perform: action => perform(runtime, userId, action),
     });
   }
@@ -57,6 +59,5 @@ export class UserData {
     await this.close();
     await this.runtime.session.signOut();
     await removeUnder(this.runtime.device.storage, userPrefix(this.userId));
-    await this.runtime.device.notifications.clear();
   }
 }

@@ -11,6 +11,8 @@ import {
 import { createApi, type Api } from '../api/client';
 import type { AppSetup } from '../device';
 import { Store, type Readable } from '../utils/store';
+import { refreshInBackground } from './background/refresh';
+import { keepSessionThroughAuthOutages } from './session/authOutages';
 import { Session } from './session/Session';
 
 /** What lives as long as the process, with or without a screen. */
@@ -28,6 +30,7 @@ export function createRuntime(
 ): Runtime {
   // Being offline is ordinary here, and Firestore reports it as an error.
   setLogLevel('silent');
+  keepSessionThroughAuthOutages();
   const app = initializeApp(settings.firebase, appName);
   const auth = initializeAuth(app, { persistence: device.authPersistence });
   const db = initializeFirestore(app, { ignoreUndefinedProperties: true });
@@ -45,7 +48,11 @@ export function createRuntime(
   );
   device.watchConnectivity(online.set);
   const session = new Session(auth, device);
-  return {
+  // However a session ends, its alerts and reminders must not be left for the next user.
+  session.user.subscribe(
+    () => session.user.get() ?? device.notifications.clear(),
+  );
+  const runtime = {
     settings,
     device,
     db,
@@ -53,4 +60,6 @@ export function createRuntime(
     online,
     api: createApi(settings.functionsUrl, session.getToken),
   };
+  device.background.define(() => refreshInBackground(runtime));
+  return runtime;
 }

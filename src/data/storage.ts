@@ -65,3 +65,6 @@ export const STORAGE_FULL =
   'This phone’s storage is full. Free some space so that your work can be saved.';
 export const STORAGE_DAMAGED =
   'Saved data on this phone was damaged, so it is being loaded again.';
+
+export const OUTBOX_DAMAGED =
+  'A change that was waiting on this phone was damaged and cannot be sent. Check your latest replies and edits.';

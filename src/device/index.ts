@@ -1,4 +1,5 @@
 import type { Persistence } from 'firebase/auth';
+import type { Background } from './background';
 import type { BillingPart } from './billing';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
@@ -15,6 +16,7 @@ export type Device = BillingPart & {
   providerSignIn: ProviderSignIn;
   consentBrowser: ConsentBrowser;
   notifications: Notifications;
+  background: Background;
   dateTimePicker: DateTimePicker;
   files: Files;
 };

@@ -9,9 +9,13 @@ export type Reminder = {
   destination: Destination;
 };
 
+export type Alert = Omit<Reminder, 'at'> & { subtitle?: string };
+
 export type Notifications = {
   /** Asks the user if they have not been asked yet. */
   requestPermission(): Promise<boolean>;
+  /** Shows these now, grouped by workspace. */
+  show(alerts: Alert[]): Promise<void>;
   /** Makes these the only pending reminders. */
   setReminders(reminders: Reminder[]): Promise<void>;
   /** Removes everything shown or pending. */

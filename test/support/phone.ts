@@ -4,7 +4,7 @@ import { APP_RETURN_URL, DEMO_PASSWORD } from '../../dev/actors';
 import { devAppSettings } from '../../dev/appSettings';
 import { currentPorts } from '../../dev/stack/environment';
 import { createRuntime } from '../../src/data/runtime';
-import { UserData } from '../../src/data/UserData';
+import { holdUserData } from '../../src/data/holdUserData';
 import { memoryStorage } from './memoryStorage';
 import { uniqueName } from './names';
 
@@ -20,17 +20,28 @@ export async function startPhone(
 ) {
   const settings = devAppSettings(currentPorts(), APP_RETURN_URL);
   let setOnline;
+  let runInBackground;
+  const alerts = [];
   const runtime = createRuntime(
     {
       settings: {
         ...settings,
         firebase: { ...settings.firebase, projectId: world.projectId },
         functionsUrl: world.functionsUrl,
+        emulators: {
+          ...settings.emulators,
+          firestorePort: world.firestorePort,
+        },
       },
       device: {
         storage,
         authPersistence: inMemoryPersistence,
         watchConnectivity: listener => (setOnline = listener),
+        background: { define: work => (runInBackground = work) },
+        notifications: {
+          show: async shown => alerts.push(...shown),
+          clear: async () => alerts.splice(0),
+        },
       },
     },
     uniqueName(),
@@ -38,8 +49,11 @@ export async function startPhone(
   await runtime.session.signIn(creator.email, DEMO_PASSWORD);
   setOnline(isOnline);
 
-  const data = new UserData(runtime, creator.id);
-  await data.open({ id: creator.id, email: creator.email, isVerified: true });
+  const data = await holdUserData(runtime, {
+    id: creator.id,
+    email: creator.email,
+    isVerified: true,
+  }).opened;
   const copy = data.openWorkspace(workspaceId);
   await copy.follow();
 
@@ -50,6 +64,8 @@ export async function startPhone(
     data,
     copy,
     setOnline,
+    alerts,
+    runInBackground,
     outbox: data.outbox,
     list: name => copy.collection(name).list(),
     stop: () =>

@@ -8,11 +8,14 @@ import { devServerSettings } from '../../dev/serverSettings';
 import { newSigningKey } from '../../dev/stack/emulators';
 import { currentPorts } from '../../dev/stack/environment';
 import { startStandIns } from '../../dev/standIns';
+import { createTraffic } from '../../dev/standIns/traffic';
 import { serveApi } from '../../functions/src/api/serveApi';
 import { servePage } from '../../functions/src/pages';
 import { openFirestore } from '../../functions/src/store/documents';
 import { runSweep, runTask } from '../../functions/src/tasks';
 import { createCreator } from './creators';
+import { startMeter } from './firestoreMeter';
+import { checkIndexesOf } from './indexCheck';
 import { uniqueName } from './names';
 
 /** Runs with real time, but sleeping and `advance` skip ahead. */
@@ -28,14 +31,27 @@ function skippingClock() {
   };
 }
 
+/** The Admin SDK takes the emulator's address only from the environment. */
+function openFirestoreAt(app, port) {
+  const usual = process.env.FIRESTORE_EMULATOR_HOST;
+  process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${port}`;
+  const db = openFirestore(app);
+  process.env.FIRESTORE_EMULATOR_HOST = usual;
+  return db;
+}
+
 /**
  * The server's own code in this process, on the real Auth and Firestore emulators, with a
  * database, stand-ins, clock and task queue of its own. Tasks run when the test says so.
+ * With `isMetered`, `meter.cost(work)` counts its Firestore use and that of its phones.
  */
-export async function startWorld(overrides = {}) {
+export async function startWorld(overrides = {}, { isMetered = false } = {}) {
   const clock = skippingClock();
   const projectId = `demo-${uniqueName()}`;
   const app = initializeApp({ projectId }, projectId);
+  checkIndexesOf(projectId);
+  const meter = isMetered ? await startMeter() : undefined;
+  const firestorePort = meter?.port ?? currentPorts().firestore;
   const routes = express().use(express.json({ limit: '32mb' }));
   const listener = routes.listen(0, HOST);
   listener.keepAliveTimeout = 0;
@@ -53,15 +69,18 @@ export async function startWorld(overrides = {}) {
       signingKey: newSigningKey(),
       browserReturnUrl: `${functionsUrl}/connected`,
     }),
-    db: openFirestore(app),
+    db: openFirestoreAt(app, firestorePort),
     auth: getAuth(adminApp()),
     enqueue: async task => {
       queue.push(task);
     },
     ...overrides,
   };
-  routes.use('/api', (request, response) =>
-    serveApi(server, request, response),
+  const apiTraffic = createTraffic();
+  routes.use(
+    '/api',
+    apiTraffic.watch(() => 'api'),
+    (request, response) => serveApi(server, request, response),
   );
   routes.use('/pages', (request, response) =>
     servePage(server, request, response),
@@ -81,6 +100,11 @@ export async function startWorld(overrides = {}) {
     projectId,
     functionsUrl,
     runTasks,
+    meter,
+    firestorePort,
+    standInsUrl: standIns.url,
+    /** Counts and spoils calls from phones to the API, under the account 'api'. */
+    apiTraffic: apiTraffic.control,
     db: server.db,
     standIns: standIns.controls,
     signUp: (person?) =>
@@ -97,6 +121,7 @@ export async function startWorld(overrides = {}) {
       standIns.close();
       listener.close().closeAllConnections();
       await deleteApp(app);
+      meter?.stop();
       await fetch(
         `${originOf(
           currentPorts().firestore,

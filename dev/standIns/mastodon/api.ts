@@ -133,6 +133,17 @@ export function mastodonApi(
     },
   );
 
+  route('get', '/statuses', 'read:statuses', (account, request, response) => {
+    const ids = queryOf(request).getAll('id[]');
+    return ids.length > 20
+      ? response.status(422).json({ error: 'Validation failed' })
+      : response.json(
+          ids
+            .flatMap(id => account.statuses.get(id) ?? [])
+            .map(status => statusJson(account, status)),
+        );
+  });
+
   route(
     'get',
     '/statuses/:id',

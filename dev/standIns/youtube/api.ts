@@ -46,17 +46,19 @@ function pageOf<Entry>(
   entries: Entry[],
   commentOf: (entry: Entry) => Comment,
 ) {
-  const keyOf = (entry: Entry) =>
-    `${commentOf(entry).createdAt}|${commentOf(entry).id}`;
-  const from = String(request.query.pageToken ?? '~');
+  const [time = 'Infinity', id = ''] =
+    request.query.pageToken?.toString().split('|') ?? [];
+  const from = { createdAt: Number(time), id };
+  const newestFirst = (a: typeof from, b: typeof from) =>
+    b.createdAt - a.createdAt || Number(a.id < b.id) - Number(a.id > b.id);
   const size = Math.min(100, Number(request.query.maxResults ?? 20));
   const rest = entries
-    .map(entry => ({ entry, key: keyOf(entry) }))
-    .filter(({ key }) => key <= from)
-    .sort((a, b) => (a.key < b.key ? 1 : -1));
+    .filter(entry => newestFirst(from, commentOf(entry)) <= 0)
+    .sort((a, b) => newestFirst(commentOf(a), commentOf(b)));
+  const next = rest[size] && commentOf(rest[size]);
   return {
-    entries: rest.slice(0, size).map(({ entry }) => entry),
-    nextPageToken: rest[size]?.key,
+    entries: rest.slice(0, size),
+    nextPageToken: next && `${next.createdAt}|${next.id}`,
   };
 }
 

@@ -1,4 +1,13 @@
+import type { Allowance } from '../platforms/contract';
 import type { Server } from '../server';
+
+/** When the newest items, and all of them, were last looked up at their source. */
+export type Recheck = {
+  newestAt: number;
+  allAt: number;
+  /** The last item reached by a pass over all of them, until that pass ends. */
+  passedUpTo?: [createdAt: number, id: string];
+};
 
 /** A connection's server-only half, under the same id: its tokens, lease and schedule. */
 export type Grant = {
@@ -16,6 +25,10 @@ export type Grant = {
   manualSyncAt: number;
   lastActivityAt: number;
   nextSnapshotAt: number;
+  /** When the platform's rate limit lets replies go again. */
+  pausedUntil?: number;
+  allowance?: Allowance;
+  recheck?: Recheck;
 };
 
 export function grants({ db }: Server) {

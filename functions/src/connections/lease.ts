@@ -7,8 +7,8 @@ import type {
 } from 'firebase-admin/firestore';
 import type { Connection } from '../../../src/domain/records/connection';
 import { MINUTE_MS } from '../../../src/domain/time';
-import type { PlatformAccount } from '../platforms/contract';
-import { isKind } from '../platforms/errors';
+import type { Allowance, PlatformAccount } from '../platforms/contract';
+import { isKind, ReadingPaused, type PlatformError } from '../platforms/errors';
 import { loadAdapter } from '../platforms/registry';
 import type { Server } from '../server';
 import {
@@ -31,13 +31,17 @@ export const LEASE_POLL_MS = 100;
 export class Lease {
   private isReleased = false;
   private opened?: PlatformAccount;
+  private lastCommit: Promise<unknown> = Promise.resolve();
+  private readonly allowance: Allowance;
 
   constructor(
     private readonly server: Server,
     readonly grant: Grant,
     readonly connection: Connection,
     private version: Timestamp,
-  ) {}
+  ) {
+    this.allowance = { day: '', units: 0, ...grant.allowance };
+  }
 
   get connectionRef(): DocumentReference {
     return collectionRef(
@@ -52,6 +56,7 @@ export class Lease {
     return (this.opened ??= (await loadAdapter(server, grant.platformKey)).open(
       {
         credentials: unseal(server, connection.id, grant.sealed),
+        allowance: this.allowance,
         save: async credentials => {
           await this.commit(server.db.batch(), {
             sealed: seal(server, connection.id, credentials),
@@ -62,11 +67,22 @@ export class Lease {
   }
 
   /** Commits only while the lease is still held, and renews it. */
-  async commit(
+  commit(
     batch: WriteBatch,
     changes: Partial<Grant> = {},
   ): Promise<WriteResult[]> {
+    // A token can be refreshed while a page is being stored, and each commit needs the last one's version.
+    const committed = this.lastCommit.then(() => this.write(batch, changes));
+    this.lastCommit = committed.catch(() => {});
+    return committed;
+  }
+
+  private async write(
+    batch: WriteBatch,
+    changes: Partial<Grant>,
+  ): Promise<WriteResult[]> {
     const fields = {
+      ...(this.allowance.day && { allowance: { ...this.allowance } }),
       leaseUntil: this.server.clock.now() + LEASE_MS,
       ...changes,
     };
@@ -89,6 +105,13 @@ export class Lease {
       this.isReleased = true;
     }
   }
+}
+
+/** What a rate limit changes on the grant, so that the account's other calls wait too. */
+export function pauseFor(error: PlatformError): Partial<Grant> {
+  return error.until && !(error instanceof ReadingPaused)
+    ? { pausedUntil: error.until }
+    : {};
 }
 
 type Terms = {
@@ -160,6 +183,8 @@ export async function withLease<Result>(
         }),
       );
       await lease.release(batch, { nextSyncAt: null }).catch(ignoreLostRace);
+    } else if (isKind(error, 'rateLimited')) {
+      await lease.release(undefined, pauseFor(error)).catch(ignoreLostRace);
     }
     return ignoreLostRace(error);
   } finally {

@@ -13,18 +13,19 @@ export async function usableInbox(
   server: Server,
   lease: Lease,
 ): Promise<PlatformInbox> {
-  const { status, problem, resumesAt, handle } = lease.connection;
+  const { status, problem, handle } = lease.connection;
+  const { pausedUntil = 0 } = lease.grant;
   if (needsReconnect({ status })) {
     throw new PlatformError(
       status === 'revoked' ? 'revoked' : 'expired',
       problem ?? `Reconnect ${handle}.`,
     );
   }
-  if (resumesAt && resumesAt > server.clock.now()) {
+  if (pausedUntil > server.clock.now()) {
     throw new PlatformError(
       'rateLimited',
       problem ?? 'The platform asked for a pause.',
-      resumesAt,
+      pausedUntil,
     );
   }
   const { inbox } = await lease.account();
@@ -38,13 +39,15 @@ export async function usableInbox(
 export async function askPlatform<Result>(
   server: Server,
   connectionId: string,
-  ask: (inbox: PlatformInbox) => Promise<Result>,
+  ask: (inbox: PlatformInbox, lease: Lease) => Promise<Result>,
 ): Promise<Result> {
   const outcome = await withLease(
     server,
     connectionId,
     WAIT_FOR_SYNC,
-    async lease => ({ result: await ask(await usableInbox(server, lease)) }),
+    async lease => ({
+      result: await ask(await usableInbox(server, lease), lease),
+    }),
   );
   if (!outcome) {
     throw new AppError(

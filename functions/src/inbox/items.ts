@@ -5,6 +5,10 @@ import { hashId, type Written } from '../store/documents';
 export type StoredItem = InboxItem & {
   /** External ids of the posts known to answer it, so a sync records each only once. */
   answerIds?: string[];
+  /** When it arrived as high priority. Never set by an account's first sync. */
+  alertAt?: number;
+  /** When it was found deleted, and what to restore if it was only hidden. */
+  gone?: { at: number; wasDone: boolean };
 };
 
 export function itemIdOf(connectionId: string, externalId: string): string {

@@ -46,6 +46,9 @@ export type Outgoing = Pick<
   'id' | 'body' | 'audience' | 'warning' | 'createdAt'
 > & { parent?: IncomingItem };
 
+/** A post that still exists. One that could not be read has only its id. */
+export type StillThere = Message | Pick<Message, 'externalId'>;
+
 export type PlatformInbox = {
   fetchSince(cursor: string | null): AsyncIterable<SyncPage>;
   context(item: IncomingItem): Promise<Message[]>;
@@ -54,6 +57,14 @@ export type PlatformInbox = {
   findPosted(outgoing: Outgoing): Promise<Posted[]>;
   /** How many empty searches prove that nothing was posted; a listing may lag. */
   searchesToBeSure: number;
+  /** These posts as they are now, without the deleted ones. */
+  lookUp?(externalIds: string[]): Promise<StillThere[]>;
+  /** How often the newest items are looked up, if not hourly. */
+  recheckEveryMs?: number;
+  /** Set where the platform forbids keeping a deleted post's text. */
+  keepDeletedMs?: number;
+  /** The least time between syncs that a shared quota affords just now. */
+  shortestGap?(): Promise<number>;
 };
 
 /** One signed-in account. It refreshes its own token, and fails only with `PlatformError`. */
@@ -64,8 +75,13 @@ export type PlatformAccount = {
   inbox?: PlatformInbox;
 };
 
+/** Units drawn from a shared daily quota and not spent yet. */
+export type Allowance = { day: string; units: number };
+
 export type Keeper<Credentials> = {
   credentials: Credentials;
+  /** Changed in place, and stored with the connection's next write. */
+  allowance?: Allowance;
   /** Stores refreshed credentials before they are used. */
   save(credentials: Credentials): Promise<void>;
 };

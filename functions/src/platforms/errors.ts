@@ -34,6 +34,13 @@ export class PlatformError extends Error {
   }
 }
 
+/** A shared quota is low. Syncing waits, and replies still go. */
+export class ReadingPaused extends PlatformError {
+  constructor(message: string, until: number) {
+    super('rateLimited', message, until);
+  }
+}
+
 export function isKind(
   error: unknown,
   ...kinds: PlatformErrorKind[]

@@ -1,7 +1,7 @@
 import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { DEFAULT_BACKOFF_MS } from '../../../src/domain/limits';
-import { SECOND_MS } from '../../../src/domain/time';
+import { DAY_MS, SECOND_MS } from '../../../src/domain/time';
 import type { OutboundResponse } from '../outbound/http';
 import { PlatformError } from './errors';
 
@@ -15,6 +15,12 @@ export const InstantSchema = v.pipe(
 export const WebUrlSchema = v.fallback(
   v.optional(v.pipe(v.string(), v.regex(/^https?:\/\//), v.maxLength(2000))),
   undefined,
+);
+
+/** The last choice of a union, so that a malformed post is not taken for a deleted one. */
+export const UnreadableSchema = v.pipe(
+  v.object({ id: v.string() }),
+  v.transform(({ id }) => ({ externalId: id })),
 );
 
 export function isOk({ status }: OutboundResponse): boolean {
@@ -90,7 +96,7 @@ export function failureOf(
     return new PlatformError(
       'rateLimited',
       `${host} asked for a pause.`,
-      until,
+      Math.min(until, now + DAY_MS),
     );
   }
   if (status >= 500 || status === 408) {

@@ -1,22 +1,30 @@
 import { BACKFILL_MS } from '../../../src/domain/limits';
 import { HOUR_MS } from '../../../src/domain/time';
 import { hashId } from '../store/documents';
+import { isKind } from './errors';
 
 /** Listings lag and clocks differ, so each walk rereads this much. */
 const OVERLAP_MS = HOUR_MS;
 /** How often a walk rereads the whole backfill window, for edits and late arrivals. */
 const REREAD_EVERY_MS = 8 * HOUR_MS;
+/** A page that is always refused must not have the pages above it read over and over. */
+const RESTART_GAP_MS = HOUR_MS;
+
+type Run = {
+  floor: number;
+  startedAt: number;
+  isReread: boolean;
+  /** How many more pages to read once the floor is passed. */
+  extraPages: number;
+  pageToken?: string;
+  restartedAt?: number;
+};
 
 export type Walk = {
   caughtUpAt?: number;
   rereadAt?: number;
-  firstPageHash?: string;
-  unfinished?: {
-    pageToken: string;
-    floor: number;
-    startedAt: number;
-    isReread: boolean;
-  };
+  firstPage?: { hash: string; oldestAt?: number };
+  unfinished?: Run;
 };
 
 export type Listing<Entry> = {
@@ -25,8 +33,16 @@ export type Listing<Entry> = {
   nextPageToken?: string;
 };
 
-export function startsReread(walk: Walk, now: number): boolean {
-  return !walk.unfinished && now - (walk.rereadAt ?? 0) >= REREAD_EVERY_MS;
+function newRun(walk: Walk, now: number, extraPages: number): Run {
+  const sinceLastWalk = (walk.caughtUpAt ?? now) - OVERLAP_MS;
+  return now - (walk.rereadAt ?? 0) >= REREAD_EVERY_MS
+    ? {
+        startedAt: now,
+        isReread: true,
+        floor: Math.min(sinceLastWalk, now - BACKFILL_MS),
+        extraPages,
+      }
+    : { startedAt: now, isReread: false, floor: sinceLastWalk, extraPages: 0 };
 }
 
 /**
@@ -37,45 +53,61 @@ export async function* walkNewestFirst<Entry>(
   from: Walk,
   now: number,
   list: (pageToken?: string) => Promise<Listing<Entry>>,
+  pagesPastBackfill = 0,
 ): AsyncGenerator<{ entries: Entry[]; walk: Walk }> {
-  const sinceLastWalk = (from.caughtUpAt ?? now) - OVERLAP_MS;
-  const isReread = startsReread(from, now);
-  const run = from.unfinished ?? {
-    floor: isReread
-      ? Math.min(sinceLastWalk, now - BACKFILL_MS)
-      : sinceLastWalk,
-    startedAt: now,
-    isReread,
-  };
+  let run: Run | undefined =
+    from.unfinished ?? newRun(from, now, pagesPastBackfill);
+  let { firstPage } = from;
+  while (run) {
+    let listing: Listing<Entry>;
+    try {
+      listing = await list(run.pageToken);
+    } catch (error) {
+      if (
+        !run.pageToken ||
+        !isKind(error, 'refused') ||
+        now - (run.restartedAt ?? 0) < RESTART_GAP_MS
+      ) {
+        throw error;
+      }
+      // Page tokens expire. Starting again with the same floor skips nothing.
+      run = { ...run, pageToken: undefined, restartedAt: now };
+      firstPage = undefined;
+      continue;
+    }
 
-  let walk = from;
-  do {
-    const isFirstPage = !walk.unfinished;
-    const {
-      entries,
-      oldestAt = Infinity,
-      nextPageToken,
-    } = await list(walk.unfinished?.pageToken);
-    const firstPageHash = isFirstPage
-      ? hashId(JSON.stringify(entries))
-      : walk.firstPageHash;
-    // A quiet account's first page is the same every time, and need not be compared with Firestore.
-    const isUnchanged =
-      isFirstPage && !run.isReread && firstPageHash === walk.firstPageHash;
-    walk =
-      nextPageToken && oldestAt >= run.floor
+    const { entries, oldestAt, nextPageToken } = listing;
+    let isKnown = false;
+    let hasMoved = true;
+    if (!run.pageToken) {
+      // A quiet account's first page is the same every time, and need not be compared with Firestore.
+      const hash = hashId(JSON.stringify(entries));
+      isKnown = !run.isReread && hash === firstPage?.hash;
+      hasMoved =
+        !isKnown || oldestAt === undefined || oldestAt !== firstPage?.oldestAt;
+      firstPage = { hash, oldestAt };
+    }
+
+    const extraPages: number =
+      run.extraPages - Number((oldestAt ?? Infinity) < run.floor);
+    const walk: Walk =
+      hasMoved &&
+      extraPages >= 0 &&
+      nextPageToken &&
+      nextPageToken !== run.pageToken
         ? {
-            ...walk,
-            firstPageHash,
-            unfinished: { ...run, pageToken: nextPageToken },
+            ...from,
+            firstPage,
+            unfinished: { ...run, extraPages, pageToken: nextPageToken },
           }
         : {
-            firstPageHash,
+            firstPage,
             caughtUpAt: run.startedAt,
-            rereadAt: run.isReread ? run.startedAt : walk.rereadAt,
+            rereadAt: run.isReread ? run.startedAt : from.rereadAt,
           };
-    yield { entries: isUnchanged ? [] : entries, walk };
-  } while (walk.unfinished);
+    yield { entries: isKnown ? [] : entries, walk };
+    run = walk.unfinished;
+  }
 }
 
 /** Opens a stored cursor. `horizon` is the oldest time that the inbox takes items from. */

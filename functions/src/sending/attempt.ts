@@ -4,15 +4,17 @@ import { RETRY_DELAYS_MS } from '../../../src/domain/limits';
 import { SECOND_MS } from '../../../src/domain/time';
 import type { Lease } from '../connections/lease';
 import { usableInbox } from '../inbox/askPlatform';
-import type { Outgoing, PlatformInbox, Posted } from '../platforms/contract';
+import type { PlatformInbox } from '../platforms/contract';
 import { PlatformError } from '../platforms/errors';
 import type { Server } from '../server';
 import { collectionRef, stamped } from '../store/documents';
+import { findEarlierTry } from './findEarlierTry';
 import type { SendJob } from './jobs';
 import { markFailed, recordSent, type Send } from './outcomes';
 
 const MAX_TRIES = RETRY_DELAYS_MS.length + 1;
 const SEARCH_DELAY_MS = 15 * SECOND_MS;
+const LONGEST_TRY_MS = 60 * SECOND_MS;
 const MAX_FAILED_SEARCHES = 6;
 
 const EXHAUSTED: Problem = {
@@ -30,7 +32,6 @@ const CANNOT_TELL: Problem = {
 export class Attempt {
   readonly job: SendJob;
   private version?: Timestamp;
-  private readonly outgoing: Outgoing;
 
   constructor(
     private readonly server: Server,
@@ -40,7 +41,6 @@ export class Attempt {
   ) {
     this.job = snapshot.data() as SendJob;
     this.version = snapshot.updateTime;
-    this.outgoing = { ...send.reply, parent: send.item };
   }
 
   async run(): Promise<void> {
@@ -57,13 +57,15 @@ export class Attempt {
         tries: this.job.tries + 1,
         mayBePosted: true,
         emptySearches: 0,
+        // Reconnecting frees the lease, and nobody may search while this try is on its way.
+        dueAt: this.server.clock.now() + LONGEST_TRY_MS,
       });
       isPosting = true;
       await recordSent(
         this.server,
         this.lease,
         this.send,
-        await inbox.post(this.outgoing),
+        await inbox.post({ ...this.send.reply, parent: this.send.item }),
       );
     } catch (error) {
       if (error instanceof PlatformError) {
@@ -74,11 +76,7 @@ export class Attempt {
   }
 
   private async provesNothingPosted(inbox: PlatformInbox): Promise<boolean> {
-    const posted = await this.firstUnclaimed(
-      await inbox.findPosted(this.outgoing),
-    );
-    if (posted) {
-      await recordSent(this.server, this.lease, this.send, posted);
+    if (await findEarlierTry(this.server, this.lease, inbox, this.send)) {
       return false;
     }
     const emptySearches = this.job.emptySearches + 1;
@@ -90,27 +88,6 @@ export class Attempt {
       return false;
     }
     return true;
-  }
-
-  /** The same words may have been confirmed twice on purpose. Each post belongs to one reply. */
-  private async firstUnclaimed(
-    candidates: Posted[],
-  ): Promise<Posted | undefined> {
-    const replies = collectionRef(this.server, this.job.workspaceId, 'replies');
-    for (const candidate of candidates) {
-      const { docs } = await replies
-        .where('externalId', '==', candidate.externalId)
-        .get();
-      if (
-        !docs.some(
-          other =>
-            other.get('connectionId') === this.job.connectionId &&
-            other.get('authorUserId'),
-        )
-      ) {
-        return candidate;
-      }
-    }
   }
 
   private recover(error: PlatformError, wasPosting: boolean): Promise<void> {

@@ -7,6 +7,7 @@ import { answeredFields, type StoredItem } from '../inbox/items';
 import type { Posted } from '../platforms/contract';
 import type { Server } from '../server';
 import { collectionRef, stamped } from '../store/documents';
+import { nextSyncTime } from '../sync/schedule';
 import { sendJobRef } from './jobs';
 
 export type Send = { reply: Reply; item?: StoredItem };
@@ -31,7 +32,7 @@ export async function recordSent(
   { reply, item }: Send,
   posted: Posted,
 ): Promise<void> {
-  const { workspaceId } = lease.grant;
+  const { workspaceId, nextSyncAt } = lease.grant;
   const now = server.clock.now();
   const batch = server.db.batch();
   markReplySent(server, batch, workspaceId, reply, posted);
@@ -44,7 +45,12 @@ export async function recordSent(
       }),
     );
   }
-  await lease.commit(batch, { lastActivityAt: now });
+  // A reply is often answered, so a quiet account wakes up.
+  const active = { lastActivityAt: now };
+  await lease.commit(batch, {
+    ...active,
+    nextSyncAt: nextSyncAt && Math.min(nextSyncAt, nextSyncTime(active, now)),
+  });
 }
 
 export function markFailed(

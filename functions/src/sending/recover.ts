@@ -4,6 +4,8 @@ import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Reply } from '../../../src/domain/records/reply';
 import { afterVoiding, whileSending } from '../../../src/domain/sendStates';
 import type { Call } from '../api/handler';
+import { askPlatform } from '../inbox/askPlatform';
+import { isKind, PlatformError } from '../platforms/errors';
 import type { Server } from '../server';
 import {
   collectionRef,
@@ -12,6 +14,7 @@ import {
   tombstone,
 } from '../store/documents';
 import { ANSWERED_MEANWHILE, queueSend } from './accept';
+import { findEarlierTry } from './findEarlierTry';
 import { FRESH_COUNTS, sendJobRef, type SendJob } from './jobs';
 
 async function readSend(
@@ -80,12 +83,43 @@ export async function retryReply(
   await queueSend(server, workspaceId, replyId);
 }
 
+/** Editing a failed send that was posted after all would lead to a second post. */
+async function settleDoubt(
+  server: Server,
+  workspaceId: string,
+  replyId: string,
+): Promise<void> {
+  const { reply, job, item } = await server.db.runTransaction(
+    transaction => readSend(server, transaction, workspaceId, replyId),
+    { readOnly: true },
+  );
+  if (reply?.state !== 'failed' || !job?.mayBePosted) {
+    return;
+  }
+  try {
+    await askPlatform(server, reply.connectionId, (inbox, lease) =>
+      findEarlierTry(server, lease, inbox, { reply, item }),
+    );
+  } catch (error) {
+    // A platform that will never say leaves it to the user, who has been told of the doubt.
+    if (!isKind(error, 'refused')) {
+      throw error instanceof PlatformError
+        ? new AppError(
+            'conflict',
+            `This may already be posted, and that cannot be checked yet. ${error.message}`,
+          )
+        : error;
+    }
+  }
+}
+
 /** The tombstone also stops a request for this id that is still on its way. */
-export function voidReply(
+export async function voidReply(
   server: Server,
   { input: { workspaceId, replyId } }: Call<'replies.void'>,
 ): Promise<void> {
-  return server.db.runTransaction(async transaction => {
+  await settleDoubt(server, workspaceId, replyId);
+  await server.db.runTransaction(async transaction => {
     const { replyRef, jobRef, reply, job, item } = await readSend(
       server,
       transaction,

@@ -118,7 +118,9 @@ export function ignoreLostRace(error: unknown): undefined {
     !(
       error instanceof Error &&
       'code' in error &&
-      LOST_RACE_CODES.includes(error.code)
+      LOST_RACE_CODES.includes(error.code) &&
+      // A missing index is a FAILED_PRECONDITION too.
+      !/requires .*index/.test(error.message)
     )
   ) {
     throw error;

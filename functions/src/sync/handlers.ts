@@ -7,6 +7,7 @@ import type { Server } from '../server';
 import { recordsOf } from '../store/documents';
 import { queueSyncs } from './queue';
 import { wantsSync } from './schedule';
+import { summarizeWorkspaces } from './summary';
 import { syncConnection } from './syncConnection';
 
 async function grantsIn(server: Server, workspaceId: string) {
@@ -16,6 +17,8 @@ async function grantsIn(server: Server, workspaceId: string) {
 }
 
 export const syncHandlers: Handlers<typeof syncRoutes> = {
+  'sync.summary': summarizeWorkspaces,
+
   async 'sync.open'(server, { workspace }) {
     const now = server.clock.now();
     if (isSubscribed(workspace.plan, now)) {

@@ -14,6 +14,8 @@ import {
   type Written,
 } from '../store/documents';
 
+const MAX_REPLIES_BACK = 10;
+
 /** An item that a page touches. With no `changes` it is new, and is written whole. */
 export type PendingItem = {
   item: Written<StoredItem>;
@@ -27,17 +29,19 @@ async function unsettledSend(
   item: Written<StoredItem>,
   post: OwnReply,
 ): Promise<Reply | undefined> {
-  const reply = item.lastReplyId
-    ? recordOf<Reply>(
-        await collectionRef(server, workspaceId, 'replies')
-          .doc(item.lastReplyId)
-          .get(),
-      )
-    : undefined;
-  return (reply?.state === 'sending' || reply?.state === 'failed') &&
-    couldBe(reply, post)
-    ? reply
-    : undefined;
+  let replyId = item.lastReplyId;
+  for (let depth = 0; replyId && depth < MAX_REPLIES_BACK; depth++) {
+    const reply: Reply | undefined = recordOf<Reply>(
+      await collectionRef(server, workspaceId, 'replies').doc(replyId).get(),
+    );
+    if (
+      (reply?.state === 'sending' || reply?.state === 'failed') &&
+      couldBe(reply, post)
+    ) {
+      return reply;
+    }
+    replyId = reply?.afterReplyId;
+  }
 }
 
 /** Marks items answered by the account's own posts, and keeps those posts for the thread. */
@@ -77,7 +81,7 @@ export async function recordOwnReplies(
       markReplySent(server, batch, workspaceId, send, post);
       change(sentTo, {
         ...answeredFields(sentTo.item, post.externalId, post.createdAt),
-        sending: false,
+        ...(sentTo.item.lastReplyId === send.id && { sending: false }),
       });
       continue;
     }

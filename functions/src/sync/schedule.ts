@@ -9,6 +9,8 @@ const ACTIVE_FOR_MS = HOUR_MS;
 /** The sweep runs once a minute. Falling due a little early avoids missing one by a moment. */
 const SWEEP_SLACK_MS = 30 * SECOND_MS;
 const FRESH_ENOUGH_MS = 10 * SECOND_MS;
+/** Where a quota holds syncs 15 minutes apart, asking by hand still works once a minute. */
+const MANUAL_SHARE_OF_GAP = 1 / 15;
 
 export function wantsSync(
   grant: Grant,
@@ -24,22 +26,34 @@ export function wantsSync(
     case 'opened':
       return grant.syncedAt <= askedAt - FRESH_ENOUGH_MS;
     case 'manual':
-      return grant.syncedAt <= askedAt;
+      return Math.max(grant.syncedAt, grant.manualSyncAt) <= askedAt;
   }
+}
+
+/** When a platform that wants `gapMs` between syncs can afford the next. */
+export function affordableAt(
+  syncedAt: number,
+  cause: SyncCause,
+  gapMs: number,
+): number {
+  return (
+    syncedAt +
+    (cause === 'manual' ? gapMs * MANUAL_SHARE_OF_GAP : gapMs - SWEEP_SLACK_MS)
+  );
 }
 
 /** Two minutes while an account is active, doubling with each quiet hour up to fifteen. */
 export function nextSyncTime(
-  { platformKey, lastActivityAt }: Grant,
+  { lastActivityAt }: Pick<Grant, 'lastActivityAt'>,
   now: number,
+  gapMs = 0,
 ): number {
   const quietHours = Math.floor(
     Math.max(0, now - lastActivityAt) / ACTIVE_FOR_MS,
   );
-  // All users share YouTube's daily quota.
-  const interval =
-    platformKey === 'youtube'
-      ? QUIET_INTERVAL_MS
-      : Math.min(QUIET_INTERVAL_MS, ACTIVE_INTERVAL_MS * 2 ** quietHours);
-  return now + interval - SWEEP_SLACK_MS;
+  const interval = Math.min(
+    QUIET_INTERVAL_MS,
+    ACTIVE_INTERVAL_MS * 2 ** quietHours,
+  );
+  return now + Math.max(interval, gapMs) - SWEEP_SLACK_MS;
 }

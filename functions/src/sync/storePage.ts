@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-import { FieldValue } from 'firebase-admin/firestore';
 import { priorityOf } from '../../../src/domain/priority';
 import {
   IncomingItemSchema,
@@ -11,33 +9,21 @@ import { sponsorKeywordsOf } from '../inbox/sponsorKeywords';
 import type { SyncPage } from '../platforms/contract';
 import type { Server } from '../server';
 import { collectionRef, readAll, recordsOf, stamped } from '../store/documents';
+import { editsTo, storable } from './edits';
 import { recordOwnReplies, type PendingItem } from './ownReplies';
 
 const PLATFORM_FIELDS = Object.keys(
   IncomingItemSchema.entries,
 ) as (keyof IncomingItem)[];
 
-/** Firestore drops undefined fields, so they must not count as a difference. */
-function asStored(value: unknown): unknown {
-  return typeof value === 'object' ? JSON.parse(JSON.stringify(value)) : value;
-}
-
-/** Only what the platform decides, so a sync never undoes what a user did. */
-function editsTo(
-  stored: StoredItem,
-  fetched: IncomingItem,
-): Record<string, unknown> {
-  const edited = PLATFORM_FIELDS.filter(
-    field => !isEqual(stored[field], asStored(fetched[field])),
-  );
-  return Object.fromEntries(
-    edited.map(field => [field, fetched[field] ?? FieldValue.delete()]),
-  );
-}
-
 /** Stores a page with one read of its ids and one batch of whatever is new or changed. */
 export function pageWriter(server: Server, lease: Lease) {
-  const { id: connectionId, workspaceId, platformKey } = lease.connection;
+  const {
+    id: connectionId,
+    workspaceId,
+    platformKey,
+    lastSyncAt,
+  } = lease.connection;
   const itemRef = (externalId: string) =>
     collectionRef(server, workspaceId, 'items').doc(
       itemIdOf(connectionId, externalId),
@@ -64,7 +50,7 @@ export function pageWriter(server: Server, lease: Lease) {
     );
 
     let { lastActivityAt } = lease.grant;
-    for (const { isAside = false, ...fetched } of page.items) {
+    for (const { isAside = false, ...fetched } of storable(page.items)) {
       const known = pending.get(fetched.externalId);
       const rank = () =>
         priorityOf(
@@ -72,14 +58,19 @@ export function pageWriter(server: Server, lease: Lease) {
           keywords,
         );
       if (!known) {
+        const priority = rank();
         pending.set(fetched.externalId, {
           item: {
             ...fetched,
             connectionId,
             platformKey,
-            priority: rank(),
+            priority,
             state: 'new',
             done: isAside,
+            alertAt:
+              priority === 'high' && lastSyncAt
+                ? server.clock.now()
+                : undefined,
           },
         });
         lastActivityAt = Math.max(
@@ -87,7 +78,7 @@ export function pageWriter(server: Server, lease: Lease) {
           Math.min(fetched.createdAt, server.clock.now()),
         );
       } else if (known.changes) {
-        const edits = editsTo(known.item as StoredItem, fetched);
+        const edits = editsTo(known.item, fetched, PLATFORM_FIELDS);
         known.changes =
           'text' in edits ? { ...edits, priority: rank() } : edits;
       }
@@ -98,7 +89,7 @@ export function pageWriter(server: Server, lease: Lease) {
       server,
       batch,
       lease.connection,
-      page.ownReplies,
+      storable(page.ownReplies),
       pending,
     );
     const writes = [...pending.values()].filter(

@@ -1,26 +1,31 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { DEFAULT_BACKOFF_MS } from '../../../src/domain/limits';
 import type { Connection } from '../../../src/domain/records/connection';
-import { HOUR_MS, SECOND_MS } from '../../../src/domain/time';
+import { HOUR_MS } from '../../../src/domain/time';
 import { takeDailySnapshot } from '../analytics/snapshots';
 import { isCovered } from '../billing/entitlements';
 import type { Grant } from '../connections/grants';
-import { LEASE_POLL_MS, withLease, type Lease } from '../connections/lease';
+import {
+  LEASE_POLL_MS,
+  pauseFor,
+  withLease,
+  type Lease,
+} from '../connections/lease';
 import type { PlatformInbox } from '../platforms/contract';
 import { isKind } from '../platforms/errors';
 import { currentPlatform } from '../platforms/registry';
 import type { Server } from '../server';
 import { stamped } from '../store/documents';
+import { readPages, SLICE_MS } from './readPages';
+import { recheckItems } from './recheck';
 import {
+  affordableAt,
   nextSyncTime,
   QUIET_INTERVAL_MS,
   wantsSync,
   type SyncCause,
 } from './schedule';
-import { pageWriter } from './storePage';
 
-/** A long sync gives up its lease this often, so a reply never waits behind a backfill. */
-const SLICE_MS = 8 * SECOND_MS;
 const RECHECK_PAUSED_MS = HOUR_MS;
 
 async function syncableInbox(
@@ -43,56 +48,62 @@ async function syncSlice(
   cause: SyncCause,
 ): Promise<boolean> {
   const startedAt = server.clock.now();
+  const { resumesAt, cursor } = lease.connection;
+  const progress = { cursor };
+  const putOff = (nextSyncAt: number) =>
+    lease.release(undefined, { nextSyncAt }).then(() => false);
   const finish = (shown: Partial<Connection>, schedule: Partial<Grant>) =>
     lease.release(
       server.db
         .batch()
         .update(
           lease.connectionRef,
-          stamped({ problem: null, resumesAt: null, ...shown }),
+          stamped({ problem: null, resumesAt: null, ...progress, ...shown }),
         ),
-      {
-        ...schedule,
-        ...(cause === 'manual' && { manualSyncAt: startedAt }),
-      },
+      { ...schedule, ...(cause === 'manual' && { manualSyncAt: startedAt }) },
     );
 
-  const { resumesAt } = lease.connection;
-  const isRateLimited = !!resumesAt && resumesAt > startedAt;
-  const inbox = isRateLimited ? undefined : await syncableInbox(server, lease);
+  if (resumesAt && resumesAt > startedAt) {
+    return putOff(resumesAt);
+  }
+  const inbox = await syncableInbox(server, lease);
   if (!inbox) {
-    await lease.release(undefined, {
-      nextSyncAt: isRateLimited ? resumesAt : startedAt + RECHECK_PAUSED_MS,
-    });
-    return false;
+    return putOff(startedAt + RECHECK_PAUSED_MS);
+  }
+  const { syncedAt } = lease.grant;
+  const gapMs = await inbox.shortestGap?.();
+  if (gapMs && startedAt < affordableAt(syncedAt, cause, gapMs)) {
+    return putOff(affordableAt(syncedAt, 'due', gapMs));
   }
 
-  const store = pageWriter(server, lease);
-  let { cursor } = lease.connection;
   try {
-    for await (const page of inbox.fetchSince(cursor)) {
-      await store(page);
-      cursor = page.cursor;
-      if (server.clock.now() > startedAt + SLICE_MS) {
-        await finish({ cursor }, { nextSyncAt: startedAt });
-        return true;
-      }
+    if (await readPages(server, lease, inbox, progress)) {
+      await finish({}, { nextSyncAt: startedAt });
+      return true;
     }
     await takeDailySnapshot(server, lease);
+    const recheck = await recheckItems(server, lease, inbox, cause);
     await finish(
-      { cursor, status: 'active', lastSyncAt: server.clock.now() },
-      { syncedAt: startedAt, nextSyncAt: nextSyncTime(lease.grant, startedAt) },
+      { status: 'active', lastSyncAt: server.clock.now() },
+      {
+        recheck,
+        syncedAt: startedAt,
+        nextSyncAt: nextSyncTime(lease.grant, startedAt, gapMs),
+      },
     );
   } catch (error) {
     const now = server.clock.now();
     if (isKind(error, 'rateLimited', 'unavailable', 'outcomeUnknown')) {
       await finish(
-        { cursor, problem: error.message, resumesAt: error.until ?? null },
-        { nextSyncAt: error.until ?? now + DEFAULT_BACKOFF_MS },
+        { problem: error.message, resumesAt: error.until ?? null },
+        {
+          nextSyncAt: error.until ?? now + DEFAULT_BACKOFF_MS,
+          ...pauseFor(error),
+        },
       );
     } else if (isKind(error, 'refused')) {
       await finish(
-        { cursor, status: 'error', problem: error.message },
+        { status: 'error', problem: error.message },
         { nextSyncAt: now + QUIET_INTERVAL_MS },
       );
     } else {

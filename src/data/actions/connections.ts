@@ -1,6 +1,7 @@
 import type { Connection } from '../../domain/records/connection';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { call, removed } from '../outbox/action';
+import { retryIdOf } from './replies';
 
 export async function disconnect(
   copy: WorkspaceCopy,
@@ -14,9 +15,9 @@ export async function disconnect(
     records
       .filter(record => record.connectionId === connectionId)
       .map(record => record.id);
-  const unsentIds = idsIn(copy.collection('replies').list()).filter(id =>
-    outbox.find(id),
-  );
+  const unsentIds = idsIn(copy.collection('replies').list())
+    .flatMap(id => [id, retryIdOf({ id })])
+    .filter(id => outbox.find(id));
 
   await outbox.add({
     workspaceId,

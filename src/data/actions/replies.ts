@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { unreachable } from '../../api/client';
+import { problemOf } from '../../domain/errors';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import type { Reply } from '../../domain/records/reply';
 import {
@@ -12,7 +14,10 @@ import { localValue } from '../LocalValues';
 import { call, created, patched, removed } from '../outbox/action';
 
 /** What is typed in one thread's reply box. */
-export function typedReply(workspaceId: string, item: InboxItem) {
+export function typedReply(
+  workspaceId: string,
+  item: Pick<InboxItem, 'id' | 'connectionId'>,
+) {
   return localValue(
     `${workspaceId}/${item.connectionId}/typed/${item.id}`,
     v.string(),
@@ -72,18 +77,21 @@ export function sendReply(
   });
 }
 
+/** A reply has one Retry in the outbox at most, however often it is tapped. */
+export const retryIdOf = (reply: Pick<Reply, 'id'>) => `retry-${reply.id}`;
+
 export function retryReply(copy: WorkspaceCopy, reply: Reply): Promise<void> {
   const {
     user: { outbox },
     workspaceId,
   } = copy;
-  if (outbox.find(reply.id)) {
-    return outbox.retry(reply.id);
+  const waiting = outbox.find(reply.id) ?? outbox.find(retryIdOf(reply));
+  if (waiting) {
+    return outbox.retry(waiting.id);
   }
   const item = copy.collection('items').get(reply.inboxItemId ?? '');
-  const actionId = newId();
   return outbox.add({
-    id: actionId,
+    id: retryIdOf(reply),
     workspaceId,
     recordKey: recordKeyOf(reply),
     label: 'Send again',
@@ -92,7 +100,7 @@ export function retryReply(copy: WorkspaceCopy, reply: Reply): Promise<void> {
     operation: call('replies.retry', {
       workspaceId,
       replyId: reply.id,
-      actionId,
+      actionId: newId(),
     }),
     effects: [
       patched('replies', [reply.id], { state: 'sending', problem: null }),
@@ -129,4 +137,37 @@ export async function withdrawReply(
   await runtime.api('replies.void', { workspaceId, replyId: reply.id });
   showVoided();
   await outbox.remove(reply.id);
+  await outbox.remove(retryIdOf(reply));
+}
+
+/** Withdraws a send and puts a reply's words back in its thread's box. */
+export async function takeBackReply(
+  copy: WorkspaceCopy,
+  reply: Reply,
+): Promise<void> {
+  const { local, outbox, runtime } = copy.user;
+  if (outbox.find(reply.id)?.hasLeft !== false && !runtime.online.get()) {
+    throw unreachable();
+  }
+  if (!reply.inboxItemId) {
+    return withdrawReply(copy, reply);
+  }
+  const typed = typedReply(copy.workspaceId, {
+    ...reply,
+    id: reply.inboxItemId,
+  });
+  const before = local.get(typed);
+  const restored = before.includes(reply.body)
+    ? before
+    : [reply.body, before].filter(Boolean).join('\n\n');
+  // The words are saved first: the server may void the reply and its answer be lost.
+  await local.set(typed, restored);
+  try {
+    await withdrawReply(copy, reply);
+  } catch (error) {
+    if (problemOf(error).code === 'conflict' && local.get(typed) === restored) {
+      await local.set(typed, before);
+    }
+    throw error;
+  }
 }

@@ -26,6 +26,7 @@ export class WorkspaceCopy {
   private readonly replicas: Record<CollectionName, Replica>;
   private readonly vanishedConnections = new Set<string>();
   private readonly closers: (() => void)[];
+  private followers: Follower[] = [];
   private saveTimer?: ReturnType<typeof setTimeout>;
   private saving = Promise.resolve();
   private state: 'open' | 'following' | 'closed' = 'open';
@@ -68,6 +69,14 @@ export class WorkspaceCopy {
     }
   }
 
+  /** Whether every collection has been heard from since the phone last connected. */
+  isCaughtUp(): boolean {
+    return (
+      this.followers.length > 0 &&
+      this.followers.every(follower => follower.isCaughtUp)
+    );
+  }
+
   /** For a call made outside the outbox: what this returns shows `effects` once the call has succeeded. */
   expect(effects: Effect[]): () => void {
     return expectEffects(this.source, this.replicas, effects);
@@ -95,6 +104,7 @@ export class WorkspaceCopy {
     const followers = Object.values(this.replicas).map(
       replica => new Follower(this.source, replica, run),
     );
+    this.followers = followers;
     const beganAt = Date.now();
     let serverStart = 0;
 
@@ -174,7 +184,7 @@ export class WorkspaceCopy {
   }
 
   /** One write for all collections, so a watermark is never stored without its records. */
-  private save(): Promise<void> {
+  save(): Promise<void> {
     clearTimeout(this.saveTimer);
     this.saveTimer = undefined;
     if (this.state === 'closed') {

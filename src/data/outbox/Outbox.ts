@@ -3,6 +3,7 @@ import { AppError, problemOf } from '../../domain/errors';
 import { newId } from '../../utils/newId';
 import { Store, type Readable } from '../../utils/store';
 import {
+  OUTBOX_DAMAGED,
   outboxPrefix,
   parseStored,
   readUnder,
@@ -21,6 +22,7 @@ type Parts = {
   storage: KeyValueStorage;
   userId: string;
   online: Readable<boolean>;
+  onProblem(message: string): void;
   perform(action: Action): Promise<Diverted | undefined>;
 };
 
@@ -52,9 +54,17 @@ export class Outbox {
       this.parts.storage,
       outboxPrefix(this.parts.userId),
     );
-    const actions = stored
-      .flatMap(([, text]) => parseStored(ActionSchema, text) ?? [])
-      .sort((a, b) => a.order - b.order);
+    const actions: Action[] = [];
+    for (const [key, text] of stored) {
+      const action = parseStored(ActionSchema, text);
+      if (action) {
+        actions.push(action);
+      } else {
+        this.parts.onProblem(OUTBOX_DAMAGED);
+        await this.parts.storage.removeItem(key);
+      }
+    }
+    actions.sort((a, b) => a.order - b.order);
     this.lastOrder = actions.at(-1)?.order ?? 0;
     this.actions.set(actions);
     this.drain();
@@ -185,6 +195,9 @@ export class Outbox {
         problemOf(error),
         this.networkChanges !== networkChanges,
       );
+      if (changes.problem && !action.label) {
+        return this.remove(action.id);
+      }
       if (waitMs && !this.isStopped) {
         this.resting.set(
           action.id,

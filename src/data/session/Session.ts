@@ -64,6 +64,13 @@ export class Session {
     this.device.storage.setItem(USER_KEY, JSON.stringify(user)).catch(() => {});
   }
 
+  /** The user as Firebase knows them, which can take a while. */
+  async confirmedUser(): Promise<SignedInUser | null> {
+    await this.auth.authStateReady();
+    this.adopt(this.auth.currentUser);
+    return this.user.get() ?? null;
+  }
+
   getToken: TokenSource = async forceRefresh => {
     await this.auth.authStateReady();
     if (!this.auth.currentUser) {

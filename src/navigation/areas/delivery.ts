@@ -1,6 +1,11 @@
 import { NotificationTaps } from '../../notifications/NotificationTaps';
+import { RefreshTriggers } from '../../notifications/RefreshTriggers';
+import { OutboxScreen } from '../../screens/OutboxScreen';
 import type { Area } from '../routes';
 
 export type DeliveryParams = { Outbox: undefined };
 
-export const delivery: Area = { watchers: [NotificationTaps] };
+export const delivery: Area = {
+  screens: { Outbox: OutboxScreen },
+  watchers: [NotificationTaps, RefreshTriggers],
+};

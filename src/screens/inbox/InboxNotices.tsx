@@ -6,6 +6,8 @@ import { useIsOnline, useStore } from '../../context/RuntimeContext';
 import { useUserData } from '../../context/UserContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { needsReconnect } from '../../domain/records/connection';
+import { plural } from '../../domain/text';
+import { useOutbox } from '../../hooks/useOutbox';
 import { usePlan } from '../../hooks/usePlan';
 import { useRecords } from '../../hooks/useRecords';
 import { GUTTER } from '../../theme/measures';
@@ -18,6 +20,11 @@ function useMostPressingNotice() {
   const storageMessage = useStore(storageProblem);
   const { isLapsed } = usePlan();
   const isOnline = useIsOnline();
+  const { waiting, failed } = useOutbox();
+  const openOutbox = {
+    label: 'Outbox',
+    onPress: () => navigation.navigate('Outbox'),
+  };
   const connections = useRecords('connections');
   const troubled =
     connections.find(needsReconnect) ??
@@ -38,6 +45,7 @@ function useMostPressingNotice() {
         icon="cloud-offline-outline"
         title="You’re offline"
         message="Replies you confirm will send on reconnect."
+        action={waiting + failed > 0 ? openOutbox : undefined}
       />
     );
   }
@@ -54,6 +62,19 @@ function useMostPressingNotice() {
           label: 'Reconnect',
           onPress: () => navigation.navigate('Connections'),
         }}
+      />
+    );
+  }
+  if (failed > 0) {
+    return (
+      <Banner
+        tone="error"
+        message={`${plural(
+          failed,
+          'reply or change',
+          'replies or changes',
+        )} did not go through.`}
+        action={openOutbox}
       />
     );
   }

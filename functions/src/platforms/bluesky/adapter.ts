@@ -10,7 +10,7 @@ import type { PlatformAdapter } from '../contract';
 import { PlatformError } from '../errors';
 import { blueskyClient } from './client';
 import { memoryStore, oauthClient, platformErrorWithin } from './oauth';
-import { ActorSchema } from './post';
+import { ActorSchema, getPosts, messageOf } from './post';
 import { conversationOf, createPost, findPost } from './posting';
 import { fetchNotifications } from './sync';
 
@@ -118,6 +118,7 @@ export function blueskyAdapter(
           post: outgoing => createPost(client, outgoing),
           findPosted: outgoing => findPost(client, outgoing),
           searchesToBeSure: 1,
+          lookUp: async uris => (await getPosts(client, uris)).map(messageOf),
         },
       };
     },

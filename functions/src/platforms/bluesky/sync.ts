@@ -15,6 +15,7 @@ import {
 
 const PAGE_SIZE = 100;
 
+const TimeCursorSchema = v.pipe(v.string(), v.isoTimestamp());
 const ReasonSchema = v.object({
   reason: v.picklist(['mention', 'reply', 'quote']),
 });
@@ -29,6 +30,21 @@ const OwnPostSchema = v.object({
   uri: v.string(),
   value: v.object({ ...RecordSchema.entries, createdAt: InstantSchema }),
 });
+
+/**
+ * The cursor is the last entry's time, and the next page starts strictly before it. Asking from a
+ * millisecond later brings the entries that tie with it, unless a whole page of them has just come.
+ */
+function cursorKeepingTies(
+  cursor?: string,
+  asked?: string,
+): string | undefined {
+  if (cursor === asked || !v.is(TimeCursorSchema, cursor)) {
+    return cursor;
+  }
+  const justAfter = new Date(Date.parse(cursor) + 1).toISOString();
+  return justAfter === asked ? cursor : justAfter;
+}
 
 /** Likes and follows are listed too: filtered pages can be empty, with no time to stop paging by. */
 async function listNotifications(
@@ -52,7 +68,7 @@ async function listNotifications(
       v.object({ indexedAt: InstantSchema }),
       notifications.slice(-1),
     )[0]?.indexedAt,
-    nextPageToken: cursor,
+    nextPageToken: cursorKeepingTies(cursor, pageToken),
   };
 }
 
@@ -151,6 +167,10 @@ export async function* fetchNotifications(
       ),
     );
     cursor.notifications = walk;
+    if (items.length > 0) {
+      // An answer may have been listed before the item that it answers.
+      cursor.ownPosts.firstPage = undefined;
+    }
     yield { items, ownReplies: [], cursor: JSON.stringify(cursor) };
   }
 

@@ -12,6 +12,7 @@ import {
   type MastodonClient,
 } from './client';
 import { findInstance, lengthRuleAt } from './instance';
+import { lookUpStatuses } from './lookUp';
 import { conversationOf, findStatuses, postStatus } from './posting';
 import { clientFields, registrationAt, SCOPES } from './registration';
 import { AccountSchema, fullHandle } from './status';
@@ -100,7 +101,10 @@ export function mastodonAdapter(
           context: item => conversationOf(client, self, item),
           post: outgoing => postStatus(client, outgoing),
           findPosted: outgoing => findStatuses(client, self, outgoing),
-          searchesToBeSure: 1,
+
+          // Some servers ignore the idempotency key, and may still be working on the first try.
+          searchesToBeSure: 2,
+          lookUp: ids => lookUpStatuses(client, self, ids),
         },
       };
     },

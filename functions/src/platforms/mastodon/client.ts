@@ -13,6 +13,12 @@ export type Instance = { host: string; domain: string };
 export type Self = Instance & { id: string };
 export type Credentials = Self & { accessToken: string; app: OAuthClient };
 
+export class StatusMissing extends PlatformError {
+  constructor() {
+    super('refused', 'That post was deleted, or is hidden from you.');
+  }
+}
+
 export function mastodonFailure(
   server: Server,
   response: OutboundResponse,
@@ -48,10 +54,7 @@ export function mastodonClient(
       throw signInEnded('revoked', 'Mastodon');
     }
     if (response.status === 404 && path.startsWith('statuses')) {
-      throw new PlatformError(
-        'refused',
-        'That post was deleted, or is hidden from you.',
-      );
+      throw new StatusMissing();
     }
     throw mastodonFailure(server, response, request.method);
   };

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
+import { DAY_MS, HOUR_MS } from '../../../../src/domain/time';
 import { callOut, encodeParams, withQuery } from '../../outbound/http';
 import type { OAuthClient, Server } from '../../server';
 import {
   codeGrant,
+  refreshingCaller,
   requestTokens,
   startCodeFlow,
   type TokenEndpoint,
@@ -12,6 +14,8 @@ import type { Counts, PlatformAdapter, Profile } from '../contract';
 import { PlatformError } from '../errors';
 import { failureOf, isOk, WebUrlSchema } from '../responses';
 import { NO_CHANNEL, youtubeClient, type YoutubeClient } from './client';
+import { lookUpComments } from './comments';
+import { youtubeQuota } from './quota';
 import { conversationOf, findReplies, postReply } from './replies';
 import { fetchComments } from './sync';
 
@@ -100,19 +104,23 @@ export function youtubeAdapter(
           'YouTube access was not granted. Connect again and leave its box ticked.',
         );
       }
+      const withToken = refreshingCaller(server, endpoint, {
+        credentials: tokens,
+        save: async refreshed => {
+          Object.assign(tokens, refreshed);
+        },
+      });
       const { accountId } = await ownChannel(
-        youtubeClient(server, endpoint, {
-          credentials: tokens,
-          save: async refreshed => {
-            Object.assign(tokens, refreshed);
-          },
-        }),
+        youtubeClient(server, withToken, youtubeQuota(server), 'essential'),
       );
       return { credentials: { ...tokens, channelId: accountId }, scopes };
     },
 
     open(keeper) {
-      const client = youtubeClient(server, endpoint, keeper);
+      const withToken = refreshingCaller(server, endpoint, keeper);
+      const quota = youtubeQuota(server, keeper.allowance);
+      const reader = youtubeClient(server, withToken, quota, 'routine');
+      const client = youtubeClient(server, withToken, quota, 'essential');
       const { channelId, refreshToken, accessToken } = keeper.credentials;
       return {
         profile: () => ownChannel(client),
@@ -129,11 +137,15 @@ export function youtubeAdapter(
         },
         inbox: {
           fetchSince: cursor =>
-            fetchComments(client, channelId, cursor, server.clock.now()),
-          context: item => conversationOf(client, item),
+            fetchComments(reader, channelId, cursor, server.clock.now()),
+          context: item => conversationOf(reader, item),
           post: outgoing => postReply(client, outgoing),
           findPosted: outgoing => findReplies(client, channelId, outgoing),
           searchesToBeSure: 2,
+          lookUp: ids => lookUpComments(reader, ids),
+          recheckEveryMs: 8 * HOUR_MS,
+          keepDeletedMs: 14 * DAY_MS,
+          shortestGap: quota.shortestGap,
         },
       };
     },

@@ -1,18 +1,19 @@
 import * as v from 'valibot';
-import { nextMidnight } from '../../../../src/domain/time';
+
 import {
   callOut,
   type OutboundResponse,
   type Params,
 } from '../../outbound/http';
 import type { Server } from '../../server';
-import { refreshingCaller, type TokenEndpoint, type Tokens } from '../codeFlow';
-import type { Keeper } from '../contract';
+import type { refreshingCaller } from '../codeFlow';
 import { PlatformError, signInEnded } from '../errors';
 import { failureOf, isOk, readBody, readEach, tryBody } from '../responses';
+import type { Purpose, YoutubeQuota } from './quota';
 
 const API = 'https://youtube.googleapis.com/youtube/v3/';
-const QUOTA_TIME_ZONE = 'America/Los_Angeles';
+const READ_UNITS = 1;
+const WRITE_UNITS = 50;
 
 export const NO_CHANNEL =
   'There is no YouTube channel on this Google account. Choose the account that owns your channel.';
@@ -51,12 +52,11 @@ function youtubeFailure(
   if (refusal) {
     return new PlatformError('refused', refusal);
   }
-  if (reason === 'quotaExceeded') {
-    return new PlatformError(
-      'rateLimited',
-      'YouTube’s daily quota is used up.',
-      nextMidnight(now, QUOTA_TIME_ZONE),
-    );
+  if (/^(userR|r)ateLimitExceeded$/.test(reason)) {
+    return failureOf({ ...response, status: 429 }, { now });
+  }
+  if (reason === 'processingFailure' && method === 'POST') {
+    return failureOf({ ...response, status: 500 }, { now, method });
   }
   if (response.status === 401 || reason === 'insufficientPermissions') {
     return signInEnded('expired', 'YouTube');
@@ -64,19 +64,20 @@ function youtubeFailure(
   return failureOf(response, { now, method, reason });
 }
 
-export function youtubeClient<Credentials extends Tokens>(
+export function youtubeClient(
   server: Server,
-  endpoint: TokenEndpoint,
-  keeper: Keeper<Credentials>,
+  withToken: ReturnType<typeof refreshingCaller>,
+  quota: YoutubeQuota,
+  purpose: Purpose,
 ) {
-  const withToken = refreshingCaller(server, endpoint, keeper);
-  const call = (
+  async function call(
     method: string,
     resource: string,
     query: Params,
     body?: object,
-  ) =>
-    withToken(authorization =>
+  ) {
+    await quota.spend(method === 'GET' ? READ_UNITS : WRITE_UNITS, purpose);
+    const response = await withToken(authorization =>
       callOut(server, {
         method,
         url: API + resource,
@@ -85,13 +86,22 @@ export function youtubeClient<Credentials extends Tokens>(
         headers: { authorization },
       }),
     );
+    if (!isOk(response) && reasonOf(response) === 'quotaExceeded') {
+      throw await quota.markExhausted();
+    }
+    return response;
+  }
 
   return {
     async list<Schema extends v.GenericSchema>(
       resource: string,
       schema: Schema,
       query: Params,
-    ): Promise<{ entries: v.InferOutput<Schema>[]; nextPageToken?: string }> {
+    ): Promise<{
+      entries: v.InferOutput<Schema>[];
+      nextPageToken?: string;
+      isMissing?: boolean;
+    }> {
       const response = await call('GET', resource, query);
       if (isOk(response)) {
         const { items, nextPageToken } = readBody(ListSchema, response);
@@ -100,7 +110,7 @@ export function youtubeClient<Credentials extends Tokens>(
       if (
         ['commentsDisabled', 'commentNotFound'].includes(reasonOf(response))
       ) {
-        return { entries: [] };
+        return { entries: [], isMissing: true };
       }
       throw youtubeFailure(response, 'GET', server.clock.now());
     },

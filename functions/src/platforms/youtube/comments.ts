@@ -1,7 +1,11 @@
 import * as v from 'valibot';
+import { chunk } from '../../../../src/domain/lists';
 import type { Message } from '../../../../src/domain/records/inboxItem';
-import { InstantSchema, WebUrlSchema } from '../responses';
+import type { StillThere } from '../contract';
+import { InstantSchema, UnreadableSchema, WebUrlSchema } from '../responses';
 import type { YoutubeClient } from './client';
+
+const COMMENTS_PER_CALL = 50;
 
 export const PLAIN_PAGES = { maxResults: 100, textFormat: 'plainText' };
 
@@ -54,4 +58,26 @@ export async function allReplies(
     pageToken = page.nextPageToken;
   } while (pageToken);
   return replies;
+}
+
+export async function lookUpComments(
+  client: YoutubeClient,
+  externalIds: string[],
+  perCall = COMMENTS_PER_CALL,
+): Promise<StillThere[]> {
+  const found: StillThere[] = [];
+  for (const ids of chunk(externalIds, perCall)) {
+    const { entries, isMissing } = await client.list(
+      'comments',
+      v.union([CommentSchema, UnreadableSchema]),
+      { part: 'snippet', id: ids.join(','), textFormat: 'plainText' },
+    );
+    // One missing comment may have the whole call refused, which says nothing of the others.
+    found.push(
+      ...(isMissing && ids.length > 1
+        ? await lookUpComments(client, ids, Math.ceil(ids.length / 2))
+        : entries),
+    );
+  }
+  return found;
 }

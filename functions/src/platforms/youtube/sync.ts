@@ -1,13 +1,17 @@
 import * as v from 'valibot';
 import { chunk } from '../../../../src/domain/lists';
+import { DAY_MS } from '../../../../src/domain/time';
 import type { SyncPage } from '../contract';
 import { readEach, WebUrlSchema } from '../responses';
-import { openCursor, startsReread, walkNewestFirst, type Walk } from '../walk';
+import { openCursor, walkNewestFirst, type Walk } from '../walk';
 import type { YoutubeClient } from './client';
 import { allReplies, CommentSchema, PLAIN_PAGES, watchUrl } from './comments';
 import { addThread } from './thread';
 
 const VIDEOS_PER_CALL = 50;
+/** A new reply does not lift its thread, so rereads go this far into threads from before the backfill. */
+const OLDER_THREAD_PAGES = 10;
+const REMEMBER_MS = 3 * DAY_MS;
 
 const ThreadSchema = v.object({
   id: v.string(),
@@ -36,6 +40,7 @@ type Cursor = {
   /** Titles and reply counts are remembered because every lookup costs quota. */
   videos: Videos;
   longThreads: Partial<Record<string, number>>;
+  rememberedSince: number;
 };
 
 async function learnVideos(
@@ -71,9 +76,15 @@ export async function* fetchComments(
     walk: {},
     videos: {},
     longThreads: {},
+    rememberedSince: now,
   });
-  if (startsReread(cursor.walk, now)) {
-    Object.assign(cursor, { videos: {}, longThreads: {} });
+  // Titles change, and a deleted reply can hide a new one behind the same count.
+  if (now - cursor.rememberedSince >= REMEMBER_MS) {
+    Object.assign(cursor, {
+      videos: {},
+      longThreads: {},
+      rememberedSince: now,
+    });
   }
 
   async function listThreads(pageToken?: string) {
@@ -94,6 +105,7 @@ export async function* fetchComments(
     cursor.walk,
     now,
     listThreads,
+    OLDER_THREAD_PAGES,
   )) {
     await learnVideos(
       client,

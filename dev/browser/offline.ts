@@ -1,0 +1,25 @@
+/** A phone holds the app's code. The preview keeps its own files, so that it too starts offline. */
+export async function keepFilesForOffline(): Promise<void> {
+  const cache = await caches.open('preview');
+  const keep = (urls: string[]) =>
+    Promise.allSettled(
+      urls
+        .filter(url => url.startsWith(`${location.origin}/`))
+        .map(url => cache.add(url)),
+    );
+  new PerformanceObserver(loaded =>
+    keep(loaded.getEntries().map(entry => entry.name)),
+  ).observe({ type: 'resource', buffered: true });
+  await keep([location.href]);
+  await navigator.serviceWorker.register('/offlineWorker.js');
+}
+
+/** NetInfo's web build misses these events in Chromium. */
+export function watchBrowserConnectivity(
+  listener: (isOnline: boolean) => void,
+): void {
+  const report = () => listener(navigator.onLine);
+  addEventListener('online', report);
+  addEventListener('offline', report);
+  report();
+}
