@@ -13,12 +13,12 @@ export function keepSessionThroughAuthOutages(): void {
   }
   isInstalled = true;
   const plainFetch = globalThis.fetch;
-  globalThis.fetch = async (...request: Parameters<typeof plainFetch>) => {
-    const response = await plainFetch(...request);
+  globalThis.fetch = async (address: RequestInfo | URL, init?: RequestInit) => {
+    const response = await plainFetch(address as RequestInfo, init);
     const { status } = response;
     if (
       (status === 408 || status === 429 || status >= 500) &&
-      SESSION_CALLS.test(String(request[0]))
+      SESSION_CALLS.test(String(address))
     ) {
       throw new TypeError(`Firebase Auth answered ${status}.`);
     }

@@ -1,0 +1,226 @@
+import { describe, expect } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import {
+  connectedAccount,
+  messages,
+  sweepFor,
+  syncedAccount,
+  youtubeError,
+} from '../support/accounts';
+import { test } from './fixtures';
+
+describe('YouTube', () => {
+  test('all 12 replies of a thread appear once, and the channel’s own answers it', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(world, creator, 'youtube');
+    const [under] = account.ids;
+    account.receive(
+      messages(11, world.clock.now()).map(reply => ({
+        ...reply,
+        under,
+        from: 'Theo',
+      })),
+    );
+    account.platform.replyElsewhere(account.handle, under, 'The 35 mm');
+    await account.refresh();
+    await account.refresh();
+    expect(await account.items()).toHaveLength(12);
+    expect(await account.replies()).toHaveLength(1);
+    expect(await account.item(under)).toMatchObject({ state: 'answered' });
+  });
+
+  test('a stranger with the channel’s name makes an item and answers nothing', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(world, creator, 'youtube');
+    account.receive([
+      {
+        text: 'Text me for a prize',
+        from: account.handle,
+        under: account.ids[0],
+      },
+    ]);
+    await account.refresh();
+    expect(await account.items()).toMatchObject([
+      { state: 'new' },
+      { state: 'new' },
+    ]);
+  });
+
+  test('a new reply is found under a thread from months ago', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(250, world.clock.now() - 90 * DAY_MS),
+    );
+    account.receive([{ text: 'Still true?', under: account.ids[0] }]);
+    await world.sweepAfter(8 * HOUR_MS);
+    expect(await account.items()).toMatchObject([
+      { text: 'Still true?', parentUri: account.ids[0] },
+    ]);
+  });
+
+  test('an expired page token skips nothing', async ({ world, creator }) => {
+    const account = await connectedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(250, world.clock.now() - DAY_MS),
+    );
+    account.spoilListing({ skip: 1, status: 503 });
+    await world.runTasks();
+    account.spoilListing(youtubeError(400, 'invalidPageToken'));
+    await world.sweepAfter(MINUTE_MS);
+    expect(await account.items()).toHaveLength(250);
+    expect(await account.connection()).toMatchObject({
+      status: 'active',
+      problem: null,
+    });
+  });
+
+  test('comments being turned off leaves the connection active, and deletes nothing', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(4, world.clock.now()),
+    );
+    account.spoilListing(youtubeError(403, 'commentsDisabled'));
+    account.spoilSearching(youtubeError(404, 'commentNotFound'));
+    await account.refresh();
+    expect(await account.connection()).toMatchObject({
+      status: 'active',
+      problem: null,
+    });
+    expect((await account.items()).filter(item => item.done)).toEqual([]);
+  });
+
+  test('stored comments are refreshed long after the backfill window, and a deleted one’s text is erased', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(2, world.clock.now()),
+    );
+    await world.sweepAfter(40 * DAY_MS);
+    account.spoilListing({ status: 200, body: { items: [] }, times: 100 });
+    account.platform.edit(account.handle, account.ids[0], 'Edited late');
+    account.platform.remove(account.handle, account.ids[1]);
+    await world.sweepAfter(7 * DAY_MS);
+    expect(await account.items()).toMatchObject([
+      { text: 'Message 1', deletedAtSource: true },
+      { text: 'Edited late' },
+    ]);
+    await world.sweepAfter(14 * DAY_MS);
+    expect(await account.item(account.ids[1])).toMatchObject({
+      text: '[Deleted]',
+    });
+  });
+});
+
+describe('Bluesky', () => {
+  test('posts with the same time across a page’s edge are all kept', async ({
+    world,
+    creator,
+  }) => {
+    const now = world.clock.now();
+    const tied = messages(230, now).map((message, n) => ({
+      ...message,
+      createdAt: now - Math.floor(n / 30),
+    }));
+    expect(
+      await (await syncedAccount(world, creator, 'bluesky', tied)).items(),
+    ).toHaveLength(230);
+  });
+
+  test('an empty page with a cursor is not the end', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(world, creator, 'bluesky', []);
+    account.receive([{ text: 'Behind it' }]);
+    account.spoilListing({
+      status: 200,
+      body: {
+        notifications: [],
+        cursor: new Date(world.clock.now() + 1000).toISOString(),
+      },
+    });
+    await account.refresh();
+    expect(await account.items()).toHaveLength(1);
+  });
+
+  test('a post that was only hidden comes back unanswered', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(world, creator, 'bluesky');
+    account.inject({ path: 'getPosts', status: 200, body: { posts: [] } });
+    await account.refresh();
+    expect(await account.items()).toMatchObject([{ done: true }]);
+    await account.refresh();
+    const [item] = await account.items();
+    expect([item.done, item.deletedAtSource]).toEqual([false, undefined]);
+  });
+});
+
+describe('Mastodon', () => {
+  test('a notification without a status is passed, and paging goes on from notification ids', async ({
+    world,
+    creator,
+  }) => {
+    const account = await connectedAccount(
+      world,
+      creator,
+      'mastodon',
+      messages(3, world.clock.now()),
+    );
+    account.platform.loseStatus(account.handle, account.ids[2]);
+    await world.runTasks();
+    expect(await account.items()).toHaveLength(2);
+    // The stand-in numbers the account, then each status and its notification in turn.
+    expect(
+      JSON.parse((await account.connection()).cursor).notifications,
+    ).toEqual({ newestId: '7' });
+
+    account.receive([{ text: 'From a stranger', type: 'dm' }]);
+    await sweepFor(world, 2);
+    expect(account.requests('min_id=7')).toHaveLength(1);
+    expect((await account.items())[0]).toMatchObject({
+      text: 'From a stranger',
+      type: 'dm',
+    });
+  });
+
+  test('a server too old to look up many statuses is asked for each', async ({
+    world,
+    creator,
+  }) => {
+    const account = await syncedAccount(
+      world,
+      creator,
+      'mastodon',
+      messages(2, world.clock.now()),
+    );
+    account.platform.remove(account.handle, account.ids[0]);
+    account.inject({ path: 'v1/statuses?', status: 404 });
+    await account.refresh();
+    expect(await account.items()).toMatchObject([
+      { done: false },
+      { done: true, deletedAtSource: true },
+    ]);
+  });
+});

@@ -1,0 +1,103 @@
+import { expect } from 'vitest';
+import { dayOf, HOUR_MS, MINUTE_MS, nextMidnight } from '../../src/domain/time';
+import {
+  connectedAccount,
+  messages,
+  sweepFor,
+  syncedAccount,
+  youtubeError,
+} from '../support/accounts';
+import { test } from './fixtures';
+
+const PACIFIC = 'America/Los_Angeles';
+const resetTime = world => nextMidnight(world.clock.now(), PACIFIC);
+const untilReset = world => resetTime(world) - world.clock.now();
+const ledger = world =>
+  world.db.doc(`quotas/youtube-${dayOf(world.clock.now(), PACIFIC)}`);
+const unitsUsed = account =>
+  account
+    .requests('youtube/v3')
+    .reduce((sum, { method }) => sum + (method === 'POST' ? 50 : 1), 0);
+
+test('when Google says the quota is spent, every channel waits for Pacific midnight and skips nothing', async ({
+  world,
+  creator,
+}) => {
+  world.clock.advance(untilReset(world) + HOUR_MS);
+  const other = await syncedAccount(world, await world.signUp(), 'youtube');
+  const account = await connectedAccount(
+    world,
+    creator,
+    'youtube',
+    messages(150, world.clock.now()),
+  );
+  account.spoilListing({ skip: 1, ...youtubeError(403, 'quotaExceeded') });
+  await world.runTasks();
+
+  const asked = other.requests().length;
+  await other.refresh();
+  await other.confirm('Thanks').then(world.runTasks);
+  expect(other.requests()).toHaveLength(asked);
+  const resumesAt = resetTime(world);
+  expect([
+    await account.connection(),
+    await other.connection(),
+    ...(await other.replies()),
+  ]).toMatchObject([
+    { status: 'active', resumesAt },
+    { status: 'active', resumesAt },
+    { state: 'sending', resumesAt },
+  ]);
+
+  await world.sweepAfter(untilReset(world));
+  expect(await account.items()).toHaveLength(150);
+  expect(other.posted()).toHaveLength(1);
+});
+
+test('refreshing cannot spend the units kept for replies, and replies stop at the ceiling', async ({
+  world,
+  creator,
+}) => {
+  world.server.youtubeDailyUnits = 300;
+  world.clock.advance(untilReset(world) + 22 * HOUR_MS);
+  await ledger(world).set({ drawn: 225 });
+  const account = await syncedAccount(world, creator, 'youtube');
+  for (let pull = 0; pull < 9; pull++) {
+    world.clock.advance(9 * MINUTE_MS);
+    await account.refresh();
+  }
+  expect(unitsUsed(account)).toBe(15);
+  expect(await account.connection()).toMatchObject({
+    status: 'active',
+    resumesAt: resetTime(world),
+    problem: expect.stringContaining('kept for replies'),
+  });
+
+  await account.confirm('First').then(world.runTasks);
+  await account.confirm('Second').then(world.runTasks);
+  expect(account.posted()).toMatchObject([{ text: 'First' }]);
+  await world.sweepAfter(untilReset(world));
+  expect(account.posted()).toHaveLength(2);
+});
+
+test.for([
+  [0, 30],
+  [3000, 4],
+  [6100, 2],
+])(
+  'with %i units drawn early in the day, an active channel is read %i times an hour',
+  async ([drawn, syncs], { world, creator }) => {
+    world.clock.advance(untilReset(world) + 90 * MINUTE_MS);
+    await ledger(world).set({ drawn });
+    const account = await syncedAccount(world, creator, 'youtube');
+    await sweepFor(world, 61);
+    expect(account.requests('commentThreads')).toHaveLength(1 + syncs);
+
+    await creator
+      .api('sync.open', { workspaceId: creator.workspaceId })
+      .then(world.runTasks);
+    expect(account.requests('commentThreads')).toHaveLength(
+      1 + syncs + Number(drawn === 0),
+    );
+  },
+);
