@@ -14,6 +14,11 @@ type Props = {
 
 export function SwitchRow({ value, disabled, onChange, ...row }: Props) {
   const palette = usePalette();
+  // The second is the name that react-native-web reads.
+  const thumb = {
+    thumbColor: palette.markGround,
+    activeThumbColor: palette.markGround,
+  };
   return (
     // The whole row is the touch target. Screen readers use the switch itself.
     <Pressable
@@ -25,6 +30,7 @@ export function SwitchRow({ value, disabled, onChange, ...row }: Props) {
         {...row}
         trailing={
           <Switch
+            {...thumb}
             aria-label={row.title}
             value={value}
             disabled={disabled}
