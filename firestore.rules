@@ -76,7 +76,7 @@ service cloud.firestore {
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
 
       match /{shared}/{id} {
-        allow read: if shared in ['members', 'connections', 'items', 'replies', 'snapshots', 'content', 'knowledge']
+        allow read: if shared in ['members', 'connections', 'items', 'replies', 'snapshots', 'insights', 'content', 'knowledge']
           && isMember();
       }
 
@@ -116,6 +116,14 @@ service cloud.firestore {
             && isList(next.keywords, 50);
         }
         allow create, update: if isOwnRevision() && (isTombstone() || isKnowledge(request.resource.data));
+      }
+
+      match /chats/{id} {
+        function isChat(next) {
+          return setsOnly(['title', 'messages']) && isTitle(next.title) && isList(next.messages, 40);
+        }
+        allow read: if readsOwn();
+        allow create, update: if isOwnRevision() && (isTombstone() || isChat(request.resource.data));
       }
     }
   }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { lengthRuleOf, measure } from '../domain/length';
 import type { Connection } from '../domain/records/connection';
 import type { InboxItem } from '../domain/records/inboxItem';
@@ -10,6 +11,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 import { AudienceFact, ExactText, Fact, FromFact } from './SendFacts';
 
 type Props = {
+  children?: ReactNode;
   item: InboxItem;
   connection: Connection;
   body: string;
@@ -17,7 +19,13 @@ type Props = {
   onClose(): void;
 };
 
-export function ConfirmReplySheet({ item, connection, body, ...sheet }: Props) {
+export function ConfirmReplySheet({
+  item,
+  connection,
+  body,
+  children,
+  ...sheet
+}: Props) {
   const rule = lengthRuleOf(usePlatform(item.platformKey), connection);
   const newcomers = isMorePublic(item.audience, 'followers')
     ? []
@@ -51,6 +59,7 @@ export function ConfirmReplySheet({ item, connection, body, ...sheet }: Props) {
           )} will also be able to read this private reply.`}
         />
       )}
+      {children}
       <ExactText text={body} measured={measure(rule, body, item.warning)} />
     </ConfirmSheet>
   );

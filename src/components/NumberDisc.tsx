@@ -11,4 +11,11 @@ export function NumberDisc({ number, size }: { number: number; size: number }) {
   );
 }
 
-const useStyles = themedStyles(palette => ({ disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule, backgroundColor: palette.fill } }));
+const useStyles = themedStyles(palette => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.capsule,
+    backgroundColor: palette.fill,
+  },
+}));

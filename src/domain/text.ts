@@ -24,3 +24,14 @@ const countFormat = new Intl.NumberFormat('en-US');
 export function formatCount(count: number): string {
   return countFormat.format(count);
 }
+
+/** One line of at most `max` UTF-16 units, never ending in half a character. */
+export function excerpt(text: string, max: number): string {
+  const line = text.replace(/\s+/g, ' ').trim();
+  return line.length > max
+    ? `${line
+        .slice(0, max - 1)
+        .replace(/[\ud800-\udbff]$/, '')
+        .trimEnd()}…`
+    : line;
+}

@@ -1,13 +1,15 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useCopy } from '../context/WorkspaceContext';
 import { localValue } from '../data/LocalValues';
 import {
   InboxFilterSchema,
+  narrow,
   NO_FILTER,
   sortIntoViews,
   type InboxFilter,
 } from '../domain/inboxFilter';
-import { isUnanswered } from '../domain/records/inboxItem';
+import { perObject } from '../domain/memoize';
+import { isUnanswered, type InboxItem } from '../domain/records/inboxItem';
 import { useLocalValue } from './useLocalValue';
 import { useRecords } from './useRecords';
 import { useSponsorKeywords } from './useSponsorKeywords';
@@ -22,16 +24,20 @@ export function useInboxFilter() {
   );
 }
 
-export function useInboxViews({ platformKeys, types }: InboxFilter) {
+export function useInboxViews({ chosen }: InboxFilter, search?: string) {
   const items = useRecords('items');
   const keywords = useSponsorKeywords();
   return useMemo(
-    () => sortIntoViews(items, { platformKeys, types }, keywords),
-    [items, platformKeys, types, keywords],
+    () => sortIntoViews(narrow(items, chosen, search), keywords),
+    [items, chosen, search, keywords],
   );
 }
 
+const countUnanswered = perObject(
+  (items: readonly InboxItem[]) => items.filter(isUnanswered).length,
+);
+
 export function useUnansweredCount(): number {
-  const items = useRecords('items');
-  return useMemo(() => items.filter(isUnanswered).length, [items]);
+  const { subscribe, list } = useCopy().collection('items');
+  return useSyncExternalStore(subscribe, () => countUnanswered(list()));
 }

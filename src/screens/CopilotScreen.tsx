@@ -26,35 +26,68 @@ export function CopilotScreen() {
   const copy = useCopy();
   const currentFacts = useFacts();
   const { withCopilot, consentSheet } = useCopilotGate();
-  const [chatId, openChat] = useLocalValue(localValue(`${copy.workspaceId}/openChat`, v.string(), ''));
+  const [chatId, openChat] = useLocalValue(
+    localValue(`${copy.workspaceId}/openChat`, v.string(), ''),
+  );
   const chat = useRecord('chats', chatId);
   const entryCount = useRecords('knowledge').length;
   const [showsHistory, setShowsHistory] = useState(false);
 
   const submit = useTask(async (question: string, onSaved?: () => void) => {
     const isFull = !!chat && chat.messages.length + 2 > MAX_CHAT_MESSAGES;
-    const askedIn = await addQuestion(copy, isFull ? undefined : chat, question);
+    const askedIn = await addQuestion(
+      copy,
+      isFull ? undefined : chat,
+      question,
+    );
     void answerLastQuestion(copy, askedIn, currentFacts());
-    if (isFull) { showToast('That chat was full, so this starts a new one.'); }
+    if (isFull) {
+      showToast('That chat was full, so this starts a new one.');
+    }
     onSaved?.();
     await openChat(askedIn);
   }, showProblem);
-  const ask = (question: string, onSaved?: () => void) => withCopilot(() => submit.run(question, onSaved));
+  const ask = (question: string, onSaved?: () => void) =>
+    withCopilot(() => submit.run(question, onSaved));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Screen>
-        <TabHeader title="Copilot" subtitle={plural(entryCount, 'knowledge entry', 'knowledge entries')}
+        <TabHeader
+          title="Copilot"
+          subtitle={plural(entryCount, 'knowledge entry', 'knowledge entries')}
           actions={
             <>
-              <IconButton label="Chats" icon="chatbubbles-outline" onPress={() => setShowsHistory(true)} />
-              <IconButton label="Knowledge Base" icon="book-outline" onPress={() => navigation.navigate('KnowledgeBase')} />
+              <IconButton
+                label="Chats"
+                icon="chatbubbles-outline"
+                onPress={() => setShowsHistory(true)}
+              />
+              <IconButton
+                label="Knowledge Base"
+                icon="book-outline"
+                onPress={() => navigation.navigate('KnowledgeBase')}
+              />
             </>
-          } />
-        <ChatLog key={chatId} chatId={chatId} messages={chat?.messages ?? []} onAsk={ask} onAnswerAgain={() => withCopilot(() => answerLastQuestion(copy, chatId, currentFacts()))} />
+          }
+        />
+        <ChatLog
+          key={chatId}
+          chatId={chatId}
+          messages={chat?.messages ?? []}
+          onAsk={ask}
+          onAnswerAgain={() =>
+            withCopilot(() => answerLastQuestion(copy, chatId, currentFacts()))
+          }
+        />
         <QuestionBox chatId={chatId} onAsk={ask} />
       </Screen>
-      {showsHistory && <ChatHistorySheet onOpen={openChat} onClose={() => setShowsHistory(false)} />}
+      {showsHistory && (
+        <ChatHistorySheet
+          onOpen={openChat}
+          onClose={() => setShowsHistory(false)}
+        />
+      )}
       {consentSheet}
     </KeyboardAvoidingView>
   );

@@ -22,7 +22,10 @@ import { CategoryChoice } from './knowledge/CategoryChoice';
 
 const EXCERPT_CHARACTERS = 240;
 
-export function ImportPreviewScreen({ navigation, route: { params } }: ScreenProps<'ImportPreview'>) {
+export function ImportPreviewScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'ImportPreview'>) {
   const copy = useCopy();
   const paddingBottom = useBottomInset();
   const [category, setCategory] = useState(params.category ?? 'product_fact');
@@ -33,36 +36,83 @@ export function ImportPreviewScreen({ navigation, route: { params } }: ScreenPro
 
   const add = useTask(async () => {
     // The list shows the newest first, so the first part is added last.
-    await addEntries(copy, chosen.map(part => ({ ...part, category, keywords: [] })).reverse());
+    await addEntries(
+      copy,
+      chosen.map(part => ({ ...part, category, keywords: [] })).reverse(),
+    );
     navigation.goBack();
     showToast(`Added ${count}`);
   });
 
-  function drawPart({ item: { title, body } }: { item: (typeof params.parts)[number] }) {
+  function drawPart({
+    item: { title, body },
+  }: {
+    item: (typeof params.parts)[number];
+  }) {
     const isChosen = !skipped.includes(title);
     const isCut = body.length > EXCERPT_CHARACTERS && !expanded.includes(title);
     return (
       <Card style={styles.part}>
-        <Touchable role="checkbox" aria-checked={isChosen} label={title} shape={layout.row} onPress={() => setSkipped(toggled(skipped, title))}>
-          <Icon name={isChosen ? 'checkmark-circle' : 'ellipse-outline'} size={24} />
-          <Text variant="row" style={layout.fill}>{title}</Text>
+        <Touchable
+          role="checkbox"
+          aria-checked={isChosen}
+          label={title}
+          shape={layout.row}
+          onPress={() => setSkipped(toggled(skipped, title))}
+        >
+          <Icon
+            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+          />
+          <Text variant="row" style={layout.fill}>
+            {title}
+          </Text>
         </Touchable>
-        <Text color="supporting">{isCut ? `${body.slice(0, EXCERPT_CHARACTERS)}…` : body}</Text>
-        {isCut && <Button kind="plain" size="small" label={`Show all ${plural(body.length, 'character')}`} onPress={() => setExpanded([...expanded, title])} />}
+        <Text color="supporting">
+          {isCut ? `${body.slice(0, EXCERPT_CHARACTERS)}…` : body}
+        </Text>
+        {isCut && (
+          <Button
+            kind="plain"
+            size="small"
+            label={`Show all ${plural(body.length, 'character')}`}
+            onPress={() => setExpanded([...expanded, title])}
+          />
+        )}
       </Card>
     );
   }
 
   return (
     <Screen>
-      <Header closes title="Import preview" subtitle="Nothing is added until you confirm" />
-      <FlashList data={params.parts} keyExtractor={part => part.title} renderItem={drawPart} contentContainerStyle={styles.inset} ListHeaderComponent={<CategoryChoice value={category} onChange={setCategory} />} />
+      <Header
+        closes
+        title="Import preview"
+        subtitle="Nothing is added until you confirm"
+      />
+      <FlashList
+        data={params.parts}
+        keyExtractor={part => part.title}
+        renderItem={drawPart}
+        contentContainerStyle={styles.inset}
+        ListHeaderComponent={
+          <CategoryChoice value={category} onChange={setCategory} />
+        }
+      />
       <View style={[styles.inset, layout.stack, { paddingBottom }]}>
         {add.problem && <Banner tone="error" message={add.problem.message} />}
-        <Button label={`Add ${count}`} disabled={chosen.length === 0} isBusy={add.isBusy} onPress={add.run} />
+        <Button
+          label={`Add ${count}`}
+          disabled={chosen.length === 0}
+          isBusy={add.isBusy}
+          onPress={add.run}
+        />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: GUTTER, paddingVertical: 8 }, part: { marginTop: 12, gap: 0, paddingTop: 4 } });
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  part: { marginTop: 12, gap: 0, paddingTop: 4 },
+});

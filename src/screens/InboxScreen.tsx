@@ -1,96 +1,101 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../components/Chip';
 import { TabHeader } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
+import { SearchBar } from '../components/SearchBar';
 import { showProblem } from '../components/Toast';
-import { useRuntime } from '../context/RuntimeContext';
-import { useWorkspace } from '../context/WorkspaceContext';
+import { useCopy } from '../context/WorkspaceContext';
 import {
   INBOX_VIEWS,
+  isNarrowed,
   NO_FILTER,
+  searchTextOf,
   VIEW_LABELS,
   type InboxView,
 } from '../domain/inboxFilter';
-import type { InboxItem } from '../domain/records/inboxItem';
-import { useBottomSpace } from '../hooks/useBottomSpace';
+import { useBackButton } from '../hooks/useBackButton';
 import { useInboxFilter, useInboxViews } from '../hooks/useInbox';
-import { useNow } from '../hooks/useNow';
+import { usePlanGate } from '../hooks/usePlan';
 import { useLoadState } from '../hooks/useRecords';
-import { useSponsorKeywords } from '../hooks/useSponsorKeywords';
 import { useTask } from '../hooks/useTask';
 import type { TabProps } from '../navigation/routes';
 import { GUTTER, layout } from '../theme/measures';
-import { ageOf } from '../utils/formatTime';
-import { EmptyInbox } from './inbox/EmptyInbox';
+import { inSpareTime } from '../utils/waiting';
 import { FilterSheet } from './inbox/FilterSheet';
+import { InboxList } from './inbox/InboxList';
 import { InboxNotices } from './inbox/InboxNotices';
-import { InboxRow } from './inbox/InboxRow';
+import { InboxTools } from './inbox/InboxTools';
+import { SelectionBar } from './inbox/SelectionBar';
 import { SyncLine } from './inbox/SyncLine';
 
-const idOf = (item: InboxItem) => item.id;
-
 export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
-  const navigation = useNavigation();
-  const { api } = useRuntime();
-  const { id: workspaceId, timeZone } = useWorkspace();
+  const copy = useCopy();
+  const withPlan = usePlanGate();
   const [filter, setFilter] = useInboxFilter();
-  const views = useInboxViews(filter);
-  const isCounted = useLoadState('items') === 'ready';
-  const sponsorKeywords = useSponsorKeywords();
-  const now = useNow();
-  const paddingBottom = useBottomSpace();
+  const [search, setSearch] = useState<string>();
+  const [selected, setSelected] = useState<ReadonlySet<string>>();
   const [isFiltering, setFiltering] = useState(false);
-  const refresh = useTask(
-    () => api('sync.refresh', { workspaceId }),
+  const views = useInboxViews(filter, search);
+  const isCounted = useLoadState('items') === 'ready';
+  const sync = useTask(
+    () =>
+      copy.user.runtime.api('sync.refresh', { workspaceId: copy.workspaceId }),
     showProblem,
   );
-  const isNarrowed = filter.platformKeys.length + filter.types.length > 0;
+  const refresh = () => withPlan('sync', sync.run);
+  const startSelecting = useCallback(() => setSelected(new Set()), []);
 
-  const showOnly = useEffectEvent((view: InboxView) =>
-    setFilter({ ...NO_FILTER, view }),
-  );
+  const showOnly = useEffectEvent((view: InboxView) => {
+    setSearch(undefined);
+    void setFilter({ ...NO_FILTER, view });
+  });
   useEffect(() => {
     if (params?.view) {
-      void showOnly(params.view);
+      showOnly(params.view);
     }
   }, [params]);
 
-  const open = useCallback(
-    (itemId: string) => navigation.navigate('Thread', { itemId }),
-    [navigation],
+  useBackButton(!!selected || search !== undefined, () =>
+    selected ? setSelected(undefined) : setSearch(undefined),
   );
-  const drawRow = useCallback(
-    ({ item }: { item: InboxItem }) => (
-      <InboxRow
-        item={item}
-        age={ageOf(item.createdAt, now, timeZone, 'brief')}
-        sponsorKeywords={sponsorKeywords}
-        onOpen={open}
-      />
-    ),
-    [now, timeZone, sponsorKeywords, open],
-  );
+
+  function startSearching() {
+    setSearch('');
+    // Folds every text while the keyboard rises, so the first keystroke is as quick as the rest.
+    void inSpareTime(copy.collection('items').list(), searchTextOf);
+  }
 
   return (
     <Screen>
-      <TabHeader
-        title="Inbox"
-        subtitle={
-          <SyncLine isRefreshing={refresh.isBusy} onRefresh={refresh.run} />
-        }
-        actions={
-          <IconButton
-            label="Filters"
-            icon="options-outline"
-            kind={isNarrowed ? 'main' : 'floating'}
-            onPress={() => setFiltering(true)}
-          />
-        }
-      />
+      {search === undefined ? (
+        <TabHeader
+          title="Inbox"
+          subtitle={<SyncLine isRefreshing={sync.isBusy} onRefresh={refresh} />}
+          actions={
+            <>
+              <IconButton
+                label="Search"
+                icon="search"
+                onPress={startSearching}
+              />
+              <IconButton
+                label="Filters"
+                icon="options-outline"
+                kind={isNarrowed(filter) ? 'main' : 'floating'}
+                onPress={() => setFiltering(true)}
+              />
+            </>
+          }
+        />
+      ) : (
+        <SearchBar
+          label="Search messages and people"
+          onChange={setSearch}
+          onClose={() => setSearch(undefined)}
+        />
+      )}
       <InboxNotices />
       <View>
         <ScrollView
@@ -98,6 +103,7 @@ export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
           role="radiogroup"
           aria-label="View"
           showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.row, styles.views]}
         >
           {INBOX_VIEWS.map(view => (
@@ -111,21 +117,27 @@ export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
           ))}
         </ScrollView>
       </View>
-      <FlashList
-        data={views[filter.view]}
-        keyExtractor={idOf}
-        renderItem={drawRow}
-        refreshing={refresh.isBusy}
-        onRefresh={refresh.run}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom }}
-        ListEmptyComponent={EmptyInbox}
+      {selected ? (
+        <SelectionBar
+          listed={views[filter.view]}
+          selected={selected}
+          onChange={setSelected}
+        />
+      ) : (
+        views.all.length > 0 && <InboxTools onSelect={startSelecting} />
+      )}
+      <InboxList
+        items={views[filter.view]}
+        filter={filter}
+        search={search}
+        selected={selected}
+        onSelect={setSelected}
+        isRefreshing={sync.isBusy}
+        onRefresh={refresh}
       />
       {isFiltering && <FilterSheet onClose={() => setFiltering(false)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  views: { paddingHorizontal: GUTTER, paddingBottom: 8 },
-});
+const styles = StyleSheet.create({ views: { paddingHorizontal: GUTTER } });

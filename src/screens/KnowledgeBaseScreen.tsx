@@ -15,7 +15,11 @@ import { readPickedFile } from '../data/actions/knowledge';
 import { fold, matcherFor } from '../domain/folding';
 import { CATEGORY_NAMES } from '../domain/knowledge/entryForm';
 import { perObject } from '../domain/memoize';
-import { KNOWLEDGE_CATEGORIES, type KnowledgeCategory, type KnowledgeEntry } from '../domain/records/knowledgeEntry';
+import {
+  KNOWLEDGE_CATEGORIES,
+  type KnowledgeCategory,
+  type KnowledgeEntry,
+} from '../domain/records/knowledgeEntry';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { useLoadState, useRecords } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
@@ -24,9 +28,13 @@ import { GUTTER, layout } from '../theme/measures';
 import { EntryRow } from './knowledge/EntryRow';
 import { VoiceNotesRow } from './knowledge/VoiceNotesRow';
 
-const searchTextOf = perObject(({ title, body, keywords }: KnowledgeEntry) => fold([title, body, ...keywords].join('\n')));
+const searchTextOf = perObject(({ title, body, keywords }: KnowledgeEntry) =>
+  fold([title, body, ...keywords].join('\n')),
+);
 
-export function KnowledgeBaseScreen({ navigation }: ScreenProps<'KnowledgeBase'>) {
+export function KnowledgeBaseScreen({
+  navigation,
+}: ScreenProps<'KnowledgeBase'>) {
   const runtime = useRuntime();
   const entries = useRecords('knowledge');
   const isLoaded = useLoadState('knowledge') === 'ready';
@@ -36,45 +44,108 @@ export function KnowledgeBaseScreen({ navigation }: ScreenProps<'KnowledgeBase'>
 
   const found = useMemo(() => {
     const matches = matcherFor(search ?? '');
-    return search ? entries.filter(entry => matches(searchTextOf(entry))) : entries;
+    return search
+      ? entries.filter(entry => matches(searchTextOf(entry)))
+      : entries;
   }, [entries, search]);
-  const under = (chosen?: KnowledgeCategory) => (chosen ? found.filter(entry => entry.category === chosen) : found);
+  const under = (chosen?: KnowledgeCategory) =>
+    chosen ? found.filter(entry => entry.category === chosen) : found;
   const shown = under(category);
 
   const importFile = useTask(async () => {
     const parts = await readPickedFile(runtime);
-    if (parts) { navigation.navigate('ImportPreview', { parts, category }); }
+    if (parts) {
+      navigation.navigate('ImportPreview', { parts, category });
+    }
   });
 
-  const empty = entries.length > 0
-    ? <EmptyState icon="search-outline" title="No entries match" />
-    : <EmptyState icon="book-outline" title="Teach Copilot about you" message="Add brand rules, FAQs, sponsor notes and product facts. Drafts cite them, and FAQs double as saved replies." />;
+  const empty =
+    entries.length > 0 ? (
+      <EmptyState icon="search-outline" title="No entries match" />
+    ) : (
+      <EmptyState
+        icon="book-outline"
+        title="Teach Copilot about you"
+        message="Add brand rules, FAQs, sponsor notes and product facts. Drafts cite them, and FAQs double as saved replies."
+      />
+    );
 
   return (
     <Screen>
       {search === undefined ? (
-        <Header title="Knowledge Base" subtitle="Copilot drafts from these" actions={<IconButton label="Search" icon="search" onPress={() => setSearch('')} />} />
+        <Header
+          title="Knowledge Base"
+          subtitle="Copilot drafts from these"
+          actions={
+            <IconButton
+              label="Search"
+              icon="search"
+              onPress={() => setSearch('')}
+            />
+          }
+        />
       ) : (
-        <SearchBar label="Search entries" onChange={setSearch} onClose={() => setSearch(undefined)} />
+        <SearchBar
+          label="Search entries"
+          onChange={setSearch}
+          onClose={() => setSearch(undefined)}
+        />
       )}
-      <FlashList data={shown} keyExtractor={entry => entry.id} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" maintainVisibleContentPosition={{ disabled: true }} contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => <EntryRow entry={item} isFirst={index === 0} isLast={index === shown.length - 1} />}
+      <FlashList
+        data={shown}
+        keyExtractor={entry => entry.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        renderItem={({ item, index }) => (
+          <EntryRow
+            entry={item}
+            isFirst={index === 0}
+            isLast={index === shown.length - 1}
+          />
+        )}
         ListHeaderComponent={
           <View style={styles.top}>
             <View role="radiogroup" aria-label="Category" style={layout.wrap}>
               {[undefined, ...KNOWLEDGE_CATEGORIES].map(choice => (
-                <Chip key={choice ?? 'all'} label={choice ? `${CATEGORY_NAMES[choice]}s` : 'All'} count={under(choice).length} isSelected={choice === category} onPress={() => setCategory(choice)} />
+                <Chip
+                  key={choice ?? 'all'}
+                  label={choice ? `${CATEGORY_NAMES[choice]}s` : 'All'}
+                  count={under(choice).length}
+                  isSelected={choice === category}
+                  onPress={() => setCategory(choice)}
+                />
               ))}
             </View>
             {search === undefined && <VoiceNotesRow />}
           </View>
         }
-        ListEmptyComponent={isLoaded ? empty : <SkeletonRows />} />
+        ListEmptyComponent={isLoaded ? empty : <SkeletonRows />}
+      />
       <View style={[styles.dock, { paddingBottom }]}>
-        {importFile.problem && <Banner tone="error" message={importFile.problem.message} />}
+        {importFile.problem && (
+          <Banner tone="error" message={importFile.problem.message} />
+        )}
         <View style={layout.row}>
-          <Button kind="outline" size="capsule" icon="download-outline" label="Import text or PDF" isBusy={importFile.isBusy} onPress={importFile.run} style={styles.action} />
-          <Button size="capsule" icon="add" label="Add entry" onPress={() => navigation.navigate('KnowledgeEntry', { start: { category } })} style={styles.action} />
+          <Button
+            kind="outline"
+            size="capsule"
+            icon="download-outline"
+            label="Import text or PDF"
+            isBusy={importFile.isBusy}
+            onPress={importFile.run}
+            style={styles.action}
+          />
+          <Button
+            size="capsule"
+            icon="add"
+            label="Add entry"
+            onPress={() =>
+              navigation.navigate('KnowledgeEntry', { start: { category } })
+            }
+            style={styles.action}
+          />
         </View>
       </View>
     </Screen>

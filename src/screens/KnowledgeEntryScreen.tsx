@@ -18,26 +18,51 @@ function TeammatesEntry({ entry }: { entry: KnowledgeEntry }) {
       <Header title={CATEGORY_NAMES[entry.category]} />
       <ScreenBody>
         <Card>
-          <Text variant="title" color="heading">{entry.title}</Text>
-          <Text variant="input" selectable>{entry.body}</Text>
-          {entry.keywords.length > 0 && <Text color="quiet">{`Keywords: ${entry.keywords.join(', ')}`}</Text>}
+          <Text variant="title" color="heading">
+            {entry.title}
+          </Text>
+          <Text variant="input" selectable>
+            {entry.body}
+          </Text>
+          {entry.keywords.length > 0 && (
+            <Text color="quiet">{`Keywords: ${entry.keywords.join(
+              ', ',
+            )}`}</Text>
+          )}
         </Card>
-        <Text variant="caption" color="quiet">{`Only ${author?.name ?? 'its author'} can edit this entry.`}</Text>
+        <Text variant="caption" color="quiet">{`Only ${
+          author?.name ?? 'its author'
+        } can edit this entry.`}</Text>
       </ScreenBody>
     </>
   );
 }
 
-export function KnowledgeEntryScreen({ route: { params } }: ScreenProps<'KnowledgeEntry'>) {
+export function KnowledgeEntryScreen({
+  route: { params },
+}: ScreenProps<'KnowledgeEntry'>) {
   const entry = useRecord('knowledge', params.entryId);
   const isOwn = entry?.ownerId === useUser().id;
   // An entry deleted on another phone must not take the open editor with it.
   const [openedToEdit] = useState(isOwn || !params.entryId);
 
-  if (isOwn || (openedToEdit && !entry)) { return <Screen><EntryEditor entry={entry} start={params.start} /></Screen>; }
+  if (isOwn || (openedToEdit && !entry)) {
+    return (
+      <Screen>
+        <EntryEditor entry={entry} start={params.start} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      {entry ? <TeammatesEntry entry={entry} /> : <><Header title="Knowledge Base" /><EmptyState icon="book-outline" title="This entry has been deleted" /></>}
+      {entry ? (
+        <TeammatesEntry entry={entry} />
+      ) : (
+        <>
+          <Header title="Knowledge Base" />
+          <EmptyState icon="book-outline" title="This entry has been deleted" />
+        </>
+      )}
     </Screen>
   );
 }

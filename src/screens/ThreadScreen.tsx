@@ -7,6 +7,7 @@ import { PlatformMark } from '../components/PlatformMark';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
+import { showToast } from '../components/Toast';
 import { useCopy } from '../context/WorkspaceContext';
 import { markRead } from '../data/actions/inbox';
 import type { Connection } from '../domain/records/connection';
@@ -17,13 +18,17 @@ import type { ScreenProps } from '../navigation/routes';
 import { layout } from '../theme/measures';
 import { Conversation } from './thread/Conversation';
 import { ReplyBox } from './thread/ReplyBox';
+import { ThreadMenu } from './thread/ThreadMenu';
+import { useMoveOn } from './thread/useMoveOn';
 
 function Thread({
   item,
   connection,
+  moveOn,
 }: {
   item: InboxItem;
   connection: Connection;
+  moveOn: ReturnType<typeof useMoveOn>;
 }) {
   const copy = useCopy();
   const platform = usePlatform(item.platformKey);
@@ -38,6 +43,7 @@ function Thread({
       <Screen>
         <Header
           title="Thread"
+          actions={<ThreadMenu item={item} onSettled={() => moveOn(item)} />}
           subtitle={
             <View style={layout.tightRow}>
               <PlatformMark platformKey={platform.key} size={12} />
@@ -51,18 +57,33 @@ function Thread({
           }
         />
         <Conversation item={item} connection={connection} />
-        <ReplyBox item={item} connection={connection} />
+        <ReplyBox
+          item={item}
+          connection={connection}
+          onSent={text =>
+            moveOn(item, text) &&
+            showToast(`Your reply to ${item.authorName} is on its way`)
+          }
+        />
       </Screen>
     </KeyboardAvoidingView>
   );
 }
 
-export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
-  const item = useRecord('items', route.params.itemId);
+export function ThreadScreen(props: ScreenProps<'Thread'>) {
+  const moveOn = useMoveOn(props);
+  const item = useRecord('items', props.route.params.itemId);
   const connection = useRecord('connections', item?.connectionId);
   const isLoaded = useLoadState('items') === 'ready';
   if (item && connection) {
-    return <Thread key={item.id} item={item} connection={connection} />;
+    return (
+      <Thread
+        key={item.id}
+        item={item}
+        connection={connection}
+        moveOn={moveOn}
+      />
+    );
   }
   return (
     <Screen>

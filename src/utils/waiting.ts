@@ -1,3 +1,5 @@
+import { chunk } from '../domain/lists';
+
 const LONGEST_BACKOFF_MS = 30_000;
 
 export function pause(ms: number): Promise<void> {
@@ -20,5 +22,16 @@ export async function keepTrying<Result>(
     } catch {
       await pause(backoffMs(failures));
     }
+  }
+}
+
+/** Works through a long list in small steps, so that the screen stays responsive. */
+export async function inSpareTime<Entry>(
+  entries: readonly Entry[],
+  work: (entry: Entry) => unknown,
+): Promise<void> {
+  for (const step of chunk(entries, 500)) {
+    await pause(0);
+    step.forEach(entry => work(entry));
   }
 }

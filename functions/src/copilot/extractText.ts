@@ -2,7 +2,10 @@ import { extname } from 'node:path';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { StreamedInput } from '../../../src/domain/contract/copilot';
 import { AppError } from '../../../src/domain/errors';
-import { MAX_FILE_CHARACTERS, MAX_FILE_PAGES } from '../../../src/domain/knowledge/importing';
+import {
+  MAX_FILE_CHARACTERS,
+  MAX_FILE_PAGES,
+} from '../../../src/domain/knowledge/importing';
 
 const TEXT_ENDINGS = ['', '.txt', '.text', '.md', '.markdown', '.csv'];
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\uFEFF/gu;
@@ -10,21 +13,37 @@ const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\uFEFF/gu;
 const refusal = (message: string) => new AppError('invalid', message);
 
 function checkLength(length: number): void {
-  if (length > MAX_FILE_CHARACTERS) { throw refusal('That file has too much text. The limit is 500,000 characters.'); }
+  if (length > MAX_FILE_CHARACTERS) {
+    throw refusal(
+      'That file has too much text. The limit is 500,000 characters.',
+    );
+  }
 }
 
 async function pdfText(bytes: Uint8Array): Promise<string> {
   const { getDocumentProxy } = await import('unpdf');
   const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
   try {
-    if (pdf.numPages > MAX_FILE_PAGES) { throw refusal(`That PDF has ${pdf.numPages} pages. The limit is ${MAX_FILE_PAGES}.`); }
+    if (pdf.numPages > MAX_FILE_PAGES) {
+      throw refusal(
+        `That PDF has ${pdf.numPages} pages. The limit is ${MAX_FILE_PAGES}.`,
+      );
+    }
     let text = '';
     for (let number = 1; number <= pdf.numPages; number++) {
       const { items } = await (await pdf.getPage(number)).getTextContent();
-      text += `${items.map(item => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('')}\n`;
+      text += `${items
+        .map(item =>
+          'str' in item ? item.str + (item.hasEOL ? '\n' : '') : '',
+        )
+        .join('')}\n`;
       checkLength(text.length);
     }
-    if (!text.trim()) { throw refusal('That PDF has no text, so it is probably a scan. Run it through text recognition first.'); }
+    if (!text.trim()) {
+      throw refusal(
+        'That PDF has no text, so it is probably a scan. Run it through text recognition first.',
+      );
+    }
     // Private-use characters are glyphs that only the PDF's own font can draw.
     return text.replace(/\p{Co}/gu, '');
   } finally {
@@ -33,27 +52,54 @@ async function pdfText(bytes: Uint8Array): Promise<string> {
 }
 
 function explainPdfError(error: Error): never {
-  if (error instanceof AppError) { throw error; }
-  throw refusal(error.name === 'PasswordException' ? 'That PDF is locked with a password. Save a copy without one first.' : 'That file is damaged, or is not really a PDF.');
+  if (error instanceof AppError) {
+    throw error;
+  }
+  throw refusal(
+    error.name === 'PasswordException'
+      ? 'That PDF is locked with a password. Save a copy without one first.'
+      : 'That file is damaged, or is not really a PDF.',
+  );
 }
 
 function plainText(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes);
   if (text.includes('\uFFFD') || text.includes('\0')) {
-    throw refusal('That file’s text encoding could not be read. Save it as UTF-8 and try again.');
+    throw refusal(
+      'That file’s text encoding could not be read. Save it as UTF-8 and try again.',
+    );
   }
   return text;
 }
 
-export async function extractText({ name, base64 }: StreamedInput<'extractText'>): Promise<{ text: string }> {
+export async function extractText({
+  name,
+  base64,
+}: StreamedInput<'extractText'>): Promise<{ text: string }> {
   const bytes = Buffer.from(base64, 'base64');
   const ending = extname(name).toLowerCase();
-  const isPdf = ending === '.pdf' || bytes.subarray(0, 5).toString() === '%PDF-';
-  if (!isPdf && !TEXT_ENDINGS.includes(ending)) { throw refusal(`${ending} files cannot be imported. Choose a text or PDF file.`); }
+  const isPdf =
+    ending === '.pdf' || bytes.subarray(0, 5).toString() === '%PDF-';
+  if (!isPdf && !TEXT_ENDINGS.includes(ending)) {
+    throw refusal(
+      `${ending} files cannot be imported. Choose a text or PDF file.`,
+    );
+  }
 
-  const raw = isPdf ? await pdfText(new Uint8Array(bytes)).catch(explainPdfError) : plainText(bytes);
-  const text = raw.replace(/\r\n?/g, '\n').replace(CONTROL_CHARACTERS, '').split('\n').map(line => line.trimEnd()).join('\n').normalize().trim();
+  const raw = isPdf
+    ? await pdfText(new Uint8Array(bytes)).catch(explainPdfError)
+    : plainText(bytes);
+  const text = raw
+    .replace(/\r\n?/g, '\n')
+    .replace(CONTROL_CHARACTERS, '')
+    .split('\n')
+    .map(line => line.trimEnd())
+    .join('\n')
+    .normalize()
+    .trim();
   checkLength(text.length);
-  if (!text) { throw refusal('That file is empty.'); }
+  if (!text) {
+    throw refusal('That file is empty.');
+  }
   return { text };
 }

@@ -19,17 +19,32 @@ export const aiHandlers: Handlers<typeof aiRoutes> = {
   },
 
   async 'ai.report'(server, { user, input: { reportId, reason, text } }) {
-    await spendAllowance(server, { key: `reports/${user.uid}`, limit: REPORTS_A_DAY, windowMs: DAY_MS }, `You can report ${REPORTS_A_DAY} answers a day.`);
-    const ref = server.db.collection('aiReports').doc(hashId(user.uid, reportId));
-    await ref.set({ userId: user.uid, reason, text, model: server.ai?.model, createdAt: server.clock.now() });
+    await spendAllowance(
+      server,
+      { key: `reports/${user.uid}`, limit: REPORTS_A_DAY, windowMs: DAY_MS },
+      `You can report ${REPORTS_A_DAY} answers a day.`,
+    );
+    const ref = server.db
+      .collection('aiReports')
+      .doc(hashId(user.uid, reportId));
+    await ref.set({
+      userId: user.uid,
+      reason,
+      text,
+      model: server.ai?.model,
+      createdAt: server.clock.now(),
+    });
     warn('An AI answer was reported', { report: ref.path, reason });
   },
 
   'ai.discardDraft': discardDraft,
 
   async 'knowledge.saveVoice'(server, { input }) {
-    await workspaceRef(server, input.workspaceId).update({ 'brandKit.voiceNotes': input.voiceNotes });
+    await workspaceRef(server, input.workspaceId).update({
+      'brandKit.voiceNotes': input.voiceNotes,
+    });
   },
 
-  'knowledge.rerank': (server, { input }) => rerankOpenItems(server, input.workspaceId),
+  'knowledge.rerank': (server, { input }) =>
+    rerankOpenItems(server, input.workspaceId),
 };

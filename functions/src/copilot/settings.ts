@@ -5,16 +5,38 @@ const OptionalTextSchema = v.optional(v.string());
 
 /** Undefined unless the operator has named a model server. There is no default vendor. */
 export function readAiSettings(env: Environment) {
-  const baseUrl = readSetting(env, 'AI_BASE_URL', v.optional(v.pipe(v.string(), v.url())), 'the address of an OpenAI-compatible API');
-  if (!baseUrl) { return undefined; }
-  const apiKey = readSetting(env, 'AI_API_KEY', OptionalTextSchema, 'the model server’s key');
+  const baseUrl = readSetting(
+    env,
+    'AI_BASE_URL',
+    v.optional(v.pipe(v.string(), v.url())),
+    'the address of an OpenAI-compatible API',
+  );
+  if (!baseUrl) {
+    return undefined;
+  }
+  const apiKey = readSetting(
+    env,
+    'AI_API_KEY',
+    OptionalTextSchema,
+    'the model server’s key',
+  );
   return {
     baseUrl: baseUrl.replace(/\/+$/, ''),
     // A Firebase secret cannot be empty.
     apiKey: apiKey === 'none' ? undefined : apiKey,
     model: readSetting(env, 'AI_MODEL', v.string(), 'the model’s name'),
-    provider: readSetting(env, 'AI_PROVIDER_NAME', OptionalTextSchema, 'a name') ?? new URL(baseUrl).host,
-    maxTokensField: readSetting(env, 'AI_MAX_TOKENS_FIELD', v.optional(v.picklist(['max_tokens', 'max_completion_tokens']), 'max_tokens'), 'max_tokens or max_completion_tokens'),
+    provider:
+      readSetting(env, 'AI_PROVIDER_NAME', OptionalTextSchema, 'a name') ??
+      new URL(baseUrl).host,
+    maxTokensField: readSetting(
+      env,
+      'AI_MAX_TOKENS_FIELD',
+      v.optional(
+        v.picklist(['max_tokens', 'max_completion_tokens']),
+        'max_tokens',
+      ),
+      'max_tokens or max_completion_tokens',
+    ),
     maxTokens: readCount(env, 'AI_MAX_TOKENS', 2_000),
     knowledgeCharacters: readCount(env, 'AI_KNOWLEDGE_CHARACTERS', 16_000),
     callsAMinute: readCount(env, 'AI_CALLS_A_MINUTE', 20),

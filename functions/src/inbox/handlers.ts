@@ -8,6 +8,7 @@ import {
   stamped,
 } from '../store/documents';
 import { askPlatform } from './askPlatform';
+import { moderate, setDone } from './triage';
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   async 'inbox.markRead'(server, { input }) {
@@ -22,6 +23,9 @@ export const inboxHandlers: Handlers<typeof inboxRoutes> = {
         .catch(ignoreLostRace);
     }
   },
+
+  'inbox.setDone': setDone,
+  'inbox.moderate': moderate,
 
   async 'inbox.context'(server, { input }) {
     const item = requireRecord<InboxItem>(

@@ -11,7 +11,12 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 export function RulesOverflowNotice() {
-  return <Banner tone="warning" message="Your brand rules alone are longer than Copilot’s budget, so no other entry was used. Shorten them to make room." />;
+  return (
+    <Banner
+      tone="warning"
+      message="Your brand rules alone are longer than Copilot’s budget, so no other entry was used. Shorten them to make room."
+    />
+  );
 }
 
 /** Says that a model wrote what follows, and whose. */
@@ -20,13 +25,27 @@ export function AiByline({ label }: { label: string }) {
   return (
     <View style={[layout.tightRow, layout.shrink]}>
       <Icon name="sparkles" size={14} color="quiet" />
-      <Text variant="caption" weight="semibold" color="quiet" numberOfLines={1} style={layout.shrink}>{status?.provider ? `${label} · ${status.provider}` : label}</Text>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="quiet"
+        numberOfLines={1}
+        style={layout.shrink}
+      >
+        {status?.provider ? `${label} · ${status.provider}` : label}
+      </Text>
     </View>
   );
 }
 
 /** The cited knowledge entries, by title. Each opens its entry. */
-export function SourceChips({ grounding: { citations, rulesOverflow }, onLeave }: { grounding: Grounding; onLeave?(): void }) {
+export function SourceChips({
+  grounding: { citations, rulesOverflow },
+  onLeave,
+}: {
+  grounding: Grounding;
+  onLeave?(): void;
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -34,10 +53,26 @@ export function SourceChips({ grounding: { citations, rulesOverflow }, onLeave }
       {rulesOverflow && <RulesOverflowNotice />}
       <View style={layout.wrap}>
         {citations.map(({ id, title }) => (
-          <Touchable key={id} label={`Source: ${title}`} style={styles.target} shape={[layout.tightRow, styles.chip]}
-            onPress={() => { onLeave?.(); navigation.navigate('KnowledgeEntry', { entryId: id }); }}>
+          <Touchable
+            key={id}
+            label={`Source: ${title}`}
+            style={styles.target}
+            shape={[layout.tightRow, styles.chip]}
+            onPress={() => {
+              onLeave?.();
+              navigation.navigate('KnowledgeEntry', { entryId: id });
+            }}
+          >
             <Icon name="book-outline" size={14} color="quiet" />
-            <Text variant="small" weight="medium" color="supporting" numberOfLines={1} style={layout.shrink}>{title}</Text>
+            <Text
+              variant="small"
+              weight="medium"
+              color="supporting"
+              numberOfLines={1}
+              style={layout.shrink}
+            >
+              {title}
+            </Text>
           </Touchable>
         ))}
       </View>
@@ -47,5 +82,12 @@ export function SourceChips({ grounding: { citations, rulesOverflow }, onLeave }
 
 const useStyles = themedStyles(palette => ({
   target: { maxWidth: '100%' },
-  chip: { paddingVertical: 6, paddingHorizontal: 10, borderRadius: RADIUS.capsule, borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card },
+  chip: {
+    paddingVertical: 6,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.capsule,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
 }));

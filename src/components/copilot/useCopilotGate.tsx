@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useUserData } from '../../context/UserContext';
-import { AI_STATUS, NEEDS_CONNECTION, setAiConsent } from '../../data/copilot/askCopilot';
+import {
+  AI_STATUS,
+  NEEDS_CONNECTION,
+  setAiConsent,
+} from '../../data/copilot/askCopilot';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { usePlanGate } from '../../hooks/usePlan';
 import { useTask } from '../../hooks/useTask';
@@ -11,24 +15,50 @@ import { SkeletonRows } from '../SkeletonRows';
 import { Text } from '../Text';
 import { showToast } from '../Toast';
 
-export function AiConsentSheet({ onAllowed, onClose }: { onAllowed?(): void; onClose(): void }) {
+export function AiConsentSheet({
+  onAllowed,
+  onClose,
+}: {
+  onAllowed?(): void;
+  onClose(): void;
+}) {
   const user = useUserData();
   const [status, setStatus] = useLocalValue(AI_STATUS);
-  const learn = useTask(async () => setStatus(await user.runtime.api('ai.status', {})));
+  const learn = useTask(async () =>
+    setStatus(await user.runtime.api('ai.status', {})),
+  );
   const learnOnce = useEffectEvent(learn.run);
-  useEffect(() => { void learnOnce(); }, []);
+  useEffect(() => {
+    void learnOnce();
+  }, []);
   const provider = status?.provider;
 
   return (
-    <ConfirmSheet title="Use Copilot?" confirmLabel="Allow" disabled={!provider} onConfirm={() => setAiConsent(user, provider ?? null).then(onAllowed)} onClose={onClose}>
+    <ConfirmSheet
+      title="Use Copilot?"
+      confirmLabel="Allow"
+      disabled={!provider}
+      onConfirm={() => setAiConsent(user, provider ?? null).then(onAllowed)}
+      onClose={onClose}
+    >
       {provider && (
         <Card>
-          <Text>Copilot is run by <Text weight="semibold">{provider}</Text>.</Text>
-          <Text color="supporting">When you use it, they receive your question, your knowledge base, your figures and pipeline, some public comments and replies, and any message that you ask it to answer, even a private one.</Text>
-          <Text color="supporting">It never posts anything. You can turn it off in Settings.</Text>
+          <Text>
+            Copilot is run by <Text weight="semibold">{provider}</Text>.
+          </Text>
+          <Text color="supporting">
+            When you use it, they receive your question, your knowledge base,
+            your figures and pipeline, some public comments and replies, and any
+            message that you ask it to answer, even a private one.
+          </Text>
+          <Text color="supporting">
+            It never posts anything. You can turn it off in Settings.
+          </Text>
         </Card>
       )}
-      {provider === null && <Banner message="Copilot has not been set up on this server." />}
+      {provider === null && (
+        <Banner message="Copilot has not been set up on this server." />
+      )}
       {learn.problem && <Banner tone="error" message={learn.problem.message} />}
       {!status && !learn.problem && <SkeletonRows count={2} />}
     </ConfirmSheet>
@@ -42,13 +72,27 @@ export function useCopilotGate() {
   const [waiting, setWaiting] = useState<{ proceed(): void }>();
 
   function withCopilot(proceed: () => unknown): void {
-    const start = () => { void proceed(); };
+    const start = () => {
+      void proceed();
+    };
     if (runtime.online.get()) {
-      withPlan('ai', () => (local.get(AI_STATUS)?.hasConsented ? start() : setWaiting({ proceed: start })));
+      withPlan('ai', () =>
+        local.get(AI_STATUS)?.hasConsented
+          ? start()
+          : setWaiting({ proceed: start }),
+      );
     } else {
       showToast(NEEDS_CONNECTION);
     }
   }
 
-  return { withCopilot, consentSheet: waiting && <AiConsentSheet onAllowed={waiting.proceed} onClose={() => setWaiting(undefined)} /> };
+  return {
+    withCopilot,
+    consentSheet: waiting && (
+      <AiConsentSheet
+        onAllowed={waiting.proceed}
+        onClose={() => setWaiting(undefined)}
+      />
+    ),
+  };
 }

@@ -4,7 +4,11 @@ import { newId } from '../../utils/newId';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { call, removed } from '../outbox/action';
 
-export function discardDraft({ user, workspaceId }: WorkspaceCopy, itemId: string, { id, createdAt }: Reply): Promise<void> {
+export function discardDraft(
+  { user, workspaceId }: WorkspaceCopy,
+  itemId: string,
+  { id, createdAt }: Reply,
+): Promise<void> {
   return user.outbox.add({
     workspaceId,
     recordKey: `items/${itemId}`,
@@ -13,13 +17,21 @@ export function discardDraft({ user, workspaceId }: WorkspaceCopy, itemId: strin
   });
 }
 
-export function reportAnswer({ user, workspaceId }: WorkspaceCopy, text: string, reason: (typeof REPORT_REASONS)[number]): Promise<void> {
+export function reportAnswer(
+  { user, workspaceId }: WorkspaceCopy,
+  text: string,
+  reason: (typeof REPORT_REASONS)[number],
+): Promise<void> {
   const reportId = newId();
   return user.outbox.add({
     workspaceId,
     recordKey: `reports/${reportId}`,
     label: 'Report an AI answer',
-    operation: call('ai.report', { reportId, reason, text: text.slice(0, 20_000) }),
+    operation: call('ai.report', {
+      reportId,
+      reason,
+      text: text.slice(0, 20_000),
+    }),
     effects: [],
   });
 }

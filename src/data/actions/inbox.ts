@@ -1,3 +1,7 @@
+import { MAX_BULK_ITEMS } from '../../domain/limits';
+import { chunk } from '../../domain/lists';
+import type { InboxItem, Moderation } from '../../domain/records/inboxItem';
+import { plural } from '../../domain/text';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { call, patched } from '../outbox/action';
 
@@ -20,6 +24,46 @@ export async function markRead(
         ...patched('items', [itemId], { state: 'read' }),
         only: { state: 'new' },
       },
+    ],
+  });
+}
+
+export async function setDone(
+  { user, workspaceId }: WorkspaceCopy,
+  ids: string[],
+  done: boolean,
+): Promise<void> {
+  await Promise.all(
+    chunk(ids, MAX_BULK_ITEMS).map(itemIds =>
+      user.outbox.add({
+        workspaceId,
+        // One key for all, so that Undo never overtakes what it undoes.
+        recordKey: `done/${workspaceId}`,
+        label: done
+          ? `Mark ${plural(itemIds.length, 'message')} Done`
+          : `Reopen ${plural(itemIds.length, 'message')}`,
+        operation: call('inbox.setDone', { workspaceId, itemIds, done }),
+        effects: [patched('items', itemIds, { done })],
+      }),
+    ),
+  );
+}
+
+export function moderate(
+  { user, workspaceId }: WorkspaceCopy,
+  { id: itemId, authorName }: InboxItem,
+  moderation: Moderation,
+): Promise<void> {
+  return user.outbox.add({
+    workspaceId,
+    recordKey: `items/${itemId}`,
+    label:
+      moderation === 'banned'
+        ? `Ban ${authorName}`
+        : `Hide a comment by ${authorName}`,
+    operation: call('inbox.moderate', { workspaceId, itemId, moderation }),
+    effects: [
+      patched('items', [itemId], { moderated: moderation, done: true }),
     ],
   });
 }

@@ -3,6 +3,7 @@ import { withoutMarkers } from '../../domain/copilot/citations';
 import { problemOf, type Problem } from '../../domain/errors';
 import { perObject } from '../../domain/memoize';
 import type { Chat, ChatMessage } from '../../domain/records/copilot';
+import { excerpt } from '../../domain/text';
 import { Store } from '../../utils/store';
 import { createDocument, updateDocument } from '../actions/documents';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
@@ -11,10 +12,15 @@ import { askCopilot } from './askCopilot';
 
 const TITLE_CHARACTERS = 80;
 
-export type Answering = { state: 'idle' } | { state: 'writing'; text: string; stop(): void } | { state: 'failed'; problem: Problem };
+export type Answering =
+  | { state: 'idle' }
+  | { state: 'writing'; text: string; stop(): void }
+  | { state: 'failed'; problem: Problem };
 
 /** Kept with the user and not with a screen, so an answer lands in its own chat wherever they have gone. */
-const storesOf = perObject((_: UserData) => new Map<string, Store<Answering>>());
+const storesOf = perObject(
+  (_: UserData) => new Map<string, Store<Answering>>(),
+);
 
 export function answeringIn(user: UserData, chatId: string): Store<Answering> {
   const stores = storesOf(user);
@@ -24,43 +30,84 @@ export function answeringIn(user: UserData, chatId: string): Store<Answering> {
 }
 
 /** Saves the question first, so no failure can lose it. Gives the chat's id. */
-export async function addQuestion(copy: WorkspaceCopy, chat: Chat | undefined, text: string): Promise<string> {
+export async function addQuestion(
+  copy: WorkspaceCopy,
+  chat: Chat | undefined,
+  text: string,
+): Promise<string> {
   const question: ChatMessage = { role: 'user', text, citations: [] };
   if (!chat) {
-    return createDocument(copy, 'chats', { title: Array.from(text.replace(/\s+/g, ' ')).slice(0, TITLE_CHARACTERS).join(''), messages: [question] });
+    return createDocument(copy, 'chats', {
+      title: excerpt(text, TITLE_CHARACTERS),
+      messages: [question],
+    });
   }
-  await updateDocument(copy, 'chats', chat, { messages: [...chat.messages, question] });
+  await updateDocument(copy, 'chats', chat, {
+    messages: [...chat.messages, question],
+  });
   return chat.id;
 }
 
 export function upToLastQuestion(messages: ChatMessage[]): ChatMessage[] {
-  return messages.at(-1)?.role === 'assistant' ? messages.slice(0, -1) : messages;
+  return messages.at(-1)?.role === 'assistant'
+    ? messages.slice(0, -1)
+    : messages;
 }
 
 /** Answers a chat's last question. An earlier answer to it is replaced only once there is a new one. */
-export async function answerLastQuestion(copy: WorkspaceCopy, chatId: string, facts: Facts): Promise<void> {
+export async function answerLastQuestion(
+  copy: WorkspaceCopy,
+  chatId: string,
+  facts: Facts,
+): Promise<void> {
   const chats = copy.collection('chats');
   const chat = chats.get(chatId);
   const answering = answeringIn(copy.user, chatId);
   const asked = upToLastQuestion(chat?.messages ?? []);
   const question = asked.at(-1);
-  if (!chat || !question || answering.get().state === 'writing') { return; }
+  if (!chat || !question || answering.get().state === 'writing') {
+    return;
+  }
 
   // Chat templates want turns to alternate, so a question that was never answered is left out.
-  const history = asked.slice(0, -1).filter((message, place) => message.role === 'assistant' || asked[place + 1]?.role === 'assistant');
+  const history = asked
+    .slice(0, -1)
+    .filter(
+      (message, place) =>
+        message.role === 'assistant' || asked[place + 1]?.role === 'assistant',
+    );
   const request = new AbortController();
   let written = '';
   function onWords(words: string) {
     written += words;
-    answering.set({ state: 'writing', text: withoutMarkers(written), stop: () => request.abort() });
+    answering.set({
+      state: 'writing',
+      text: withoutMarkers(written),
+      stop: () => request.abort(),
+    });
   }
 
   try {
     onWords('');
-    const answer = await askCopilot(copy.user, 'chat', { workspaceId: copy.workspaceId, question: question.text, history, facts }, { signal: request.signal, onWords })
-      .catch(error => (request.signal.aborted ? { text: withoutMarkers(written), citations: [], wasStopped: true } : Promise.reject(error)));
+    const answer = await askCopilot(
+      copy.user,
+      'chat',
+      {
+        workspaceId: copy.workspaceId,
+        question: question.text,
+        history,
+        facts,
+      },
+      { signal: request.signal, onWords },
+    ).catch(error =>
+      request.signal.aborted
+        ? { text: withoutMarkers(written), citations: [], wasStopped: true }
+        : Promise.reject(error),
+    );
     if (answer.text && chats.get(chatId)) {
-      await updateDocument(copy, 'chats', chat, { messages: [...asked, { ...answer, role: 'assistant' }] });
+      await updateDocument(copy, 'chats', chat, {
+        messages: [...asked, { ...answer, role: 'assistant' }],
+      });
     }
     answering.set({ state: 'idle' });
   } catch (error) {

@@ -1,9 +1,16 @@
 const NUMBER = /\d+(?:,\d{3})*(?:\.\d+)?(?: ?%| percent|[kKmM]\b)?/g;
-const MULTIPLES = /\b(?:doubl|tripl|quadrupl|halv)(?:e|ed|ing)\b|\b(?:hundred|thousand|million)s?\b/gi;
+const MULTIPLES =
+  /\b(?:doubl|tripl|quadrupl|halv)(?:e|ed|ing)\b|\b(?:hundred|thousand|million)s?\b/gi;
 
 function figuresIn(text: string): string[] {
-  const numbers = (text.match(NUMBER) ?? []).map(figure => parseFloat(figure.replace(/,/g, '')) + figure.replace('percent', '%').replace(/[\d., ]/g, ''));
-  return [...numbers, ...(text.match(MULTIPLES) ?? [])].map(figure => figure.toLowerCase());
+  const numbers = (text.match(NUMBER) ?? []).map(
+    figure =>
+      parseFloat(figure.replace(/,/g, '')) +
+      figure.replace('percent', '%').replace(/[\d., ]/g, ''),
+  );
+  return [...numbers, ...(text.match(MULTIPLES) ?? [])].map(figure =>
+    figure.toLowerCase(),
+  );
 }
 
 /** Whether every figure in a model's text is one that it was given. */

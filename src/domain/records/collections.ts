@@ -3,6 +3,7 @@ import { MemberSchema } from './account';
 import type { Owned } from './common';
 import { ConnectionSchema, MetricSnapshotSchema } from './connection';
 import { ContentItemSchema } from './contentItem';
+import { ChatSchema, InsightSchema } from './copilot';
 import { KnowledgeEntrySchema } from './knowledgeEntry';
 import { InboxItemSchema } from './inboxItem';
 import { MissionSchema } from './mission';
@@ -30,6 +31,8 @@ export const COLLECTIONS = {
   content: { schema: ContentItemSchema },
   knowledge: { schema: KnowledgeEntrySchema },
   missions: { schema: MissionSchema, personal: true, firstWriteWins: true },
+  insights: { schema: InsightSchema },
+  chats: { schema: ChatSchema, personal: true },
 } satisfies Record<string, CollectionTraits>;
 
 export type CollectionName = keyof typeof COLLECTIONS;

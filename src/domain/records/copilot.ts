@@ -12,10 +12,16 @@ export const groundingFields = {
 };
 export type Grounding = { citations: Citation[]; rulesOverflow?: boolean };
 
-const ClaimSchema = v.object({ kind: v.picklist(['price', 'code', 'link', 'handle']), value: v.string() });
+const ClaimSchema = v.object({
+  kind: v.picklist(['price', 'code', 'link', 'handle']),
+  value: v.string(),
+});
 export type Claim = v.InferOutput<typeof ClaimSchema>;
 
-export const AiDraftSchema = v.object({ ...groundingFields, unsupported: v.array(ClaimSchema) });
+export const AiDraftSchema = v.object({
+  ...groundingFields,
+  unsupported: v.array(ClaimSchema),
+});
 
 export const MAX_QUESTION_LENGTH = 8_000;
 export const MAX_CHAT_MESSAGES = 40;
@@ -28,14 +34,32 @@ export const ChatMessageSchema = v.object({
 });
 export type ChatMessage = v.InferOutput<typeof ChatMessageSchema>;
 
-export const ChatSchema = v.object({ ...ownedFields, workspaceId: v.string(), title: v.string(), messages: v.array(ChatMessageSchema), createdAt: TimeSchema });
+export const ChatSchema = v.object({
+  ...ownedFields,
+  workspaceId: v.string(),
+  title: v.string(),
+  messages: v.array(ChatMessageSchema),
+  createdAt: TimeSchema,
+});
 export type Chat = v.InferOutput<typeof ChatSchema>;
 
 export const BRIEF_ID = 'brief';
 /** Where a recommended action is done. Each is a `Link`. */
-export const ACTION_PLACES = ['inbox', 'questions', 'pipeline', 'calendar', 'analytics', 'connections'] as const;
+export const ACTION_PLACES = [
+  'inbox',
+  'questions',
+  'pipeline',
+  'calendar',
+  'analytics',
+  'connections',
+] as const;
 
-const BriefActionSchema = v.object({ id: v.string(), title: v.string(), reason: v.string(), place: v.picklist(ACTION_PLACES) });
+const BriefActionSchema = v.object({
+  id: v.string(),
+  title: v.string(),
+  reason: v.string(),
+  place: v.picklist(ACTION_PLACES),
+});
 export type BriefAction = v.InferOutput<typeof BriefActionSchema>;
 
 export const InsightSchema = v.object({

@@ -59,6 +59,9 @@ export const IncomingItemSchema = v.object({
 });
 export type IncomingItem = v.InferOutput<typeof IncomingItemSchema>;
 
+export const MODERATIONS = ['hidden', 'banned'] as const;
+export type Moderation = (typeof MODERATIONS)[number];
+
 export const InboxItemSchema = v.object({
   ...storedFields,
   ...IncomingItemSchema.entries,
@@ -75,6 +78,7 @@ export const InboxItemSchema = v.object({
   ]),
   /** No reply needed. It never counts as answered. */
   done: v.boolean(),
+  moderated: v.optional(v.picklist(MODERATIONS)),
   sending: v.optional(v.boolean()),
   lastReplyId: v.nullish(v.string()),
   answeredAt: v.optional(TimeSchema),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { ProblemSchema } from '../errors';
 import { storedFields, TimeSchema } from './common';
+import { AiDraftSchema } from './copilot';
 import { AUDIENCES } from './inboxItem';
 
 /** Anything said in the creator's name: an answer to an item, or a post from the pipeline. */
@@ -28,6 +29,8 @@ export const ReplySchema = v.object({
   afterReplyId: v.nullish(v.string()),
   externalId: v.optional(v.string()),
   url: v.optional(v.string()),
+  /** Set on a draft that a model wrote. */
+  ai: v.optional(AiDraftSchema),
   reviewerComment: v.optional(v.string()),
   problem: v.nullish(ProblemSchema),
   /** When a rate limit lets it go. */

@@ -10,11 +10,19 @@ import type { Area } from '../routes';
 export type CopilotParams = {
   KnowledgeBase: undefined;
   KnowledgeEntry: { entryId?: string; start?: EntryStart };
-  ImportPreview: { parts: { title: string; body: string }[]; category?: KnowledgeCategory };
+  ImportPreview: {
+    parts: { title: string; body: string }[];
+    category?: KnowledgeCategory;
+  };
   Brief: undefined;
 };
 
 export const copilot: Area = {
   tabs: { Copilot: CopilotScreen },
-  screens: { KnowledgeBase: KnowledgeBaseScreen, KnowledgeEntry: KnowledgeEntryScreen, ImportPreview: ImportPreviewScreen, Brief: BriefScreen },
+  screens: {
+    KnowledgeBase: KnowledgeBaseScreen,
+    KnowledgeEntry: KnowledgeEntryScreen,
+    ImportPreview: ImportPreviewScreen,
+    Brief: BriefScreen,
+  },
 };

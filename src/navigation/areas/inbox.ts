@@ -5,7 +5,12 @@ import type { Area } from '../routes';
 
 export type InboxTabParams = { Inbox: { view?: InboxView } | undefined };
 export type InboxParams = {
-  Thread: { itemId: string };
+  Thread: {
+    itemId: string;
+    /** The next item is taken from this search's results, or from this group of questions. */
+    search?: string;
+    groupIds?: string[];
+  };
   TopQuestions: undefined;
 };
 

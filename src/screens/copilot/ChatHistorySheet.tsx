@@ -17,7 +17,13 @@ import { ageOf } from '../../utils/formatTime';
 
 const PAGE = 20;
 
-export function ChatHistorySheet({ onOpen, onClose }: { onOpen(chatId: string): void; onClose(): void }) {
+export function ChatHistorySheet({
+  onOpen,
+  onClose,
+}: {
+  onOpen(chatId: string): void;
+  onClose(): void;
+}) {
   const copy = useCopy();
   const { timeZone } = useWorkspace();
   const now = useNow();
@@ -25,7 +31,10 @@ export function ChatHistorySheet({ onOpen, onClose }: { onOpen(chatId: string): 
   const [shownCount, setShownCount] = useState(PAGE);
   const remove = useTask(async (chat: Chat) => {
     await deleteDocument(copy, 'chats', chat);
-    showToast('Chat deleted', { label: 'Undo', onPress: () => restoreDocument(copy, 'chats', chat) });
+    showToast('Chat deleted', {
+      label: 'Undo',
+      onPress: () => restoreDocument(copy, 'chats', chat),
+    });
   }, showProblem);
 
   function open(chatId: string) {
@@ -34,17 +43,45 @@ export function ChatHistorySheet({ onOpen, onClose }: { onOpen(chatId: string): 
   }
 
   return (
-    <Sheet title="Chats" subtitle={chats.length > 0 ? 'Only you can see these.' : 'Questions you ask are kept here.'} onClose={onClose}>
+    <Sheet
+      title="Chats"
+      subtitle={
+        chats.length > 0
+          ? 'Only you can see these.'
+          : 'Questions you ask are kept here.'
+      }
+      onClose={onClose}
+    >
       <Button icon="add" label="New chat" onPress={() => open('')} />
       <RowGroup>
         {chats.slice(0, shownCount).map(chat => (
           <View key={chat.id} style={layout.row}>
-            <View style={layout.fill}><Row icon="chatbubble-outline" title={chat.title} detail={ageOf(chat.createdAt, now, timeZone)} trailing={null} onPress={() => open(chat.id)} /></View>
-            <IconButton kind="plain" size={44} icon="trash-outline" label={`Delete ${chat.title}`} onPress={() => remove.run(chat)} />
+            <View style={layout.fill}>
+              <Row
+                icon="chatbubble-outline"
+                title={chat.title}
+                detail={ageOf(chat.createdAt, now, timeZone)}
+                trailing={null}
+                onPress={() => open(chat.id)}
+              />
+            </View>
+            <IconButton
+              kind="plain"
+              size={44}
+              icon="trash-outline"
+              label={`Delete ${chat.title}`}
+              onPress={() => remove.run(chat)}
+            />
           </View>
         ))}
       </RowGroup>
-      {chats.length > shownCount && <Button kind="outline" label="Show older chats" onPress={() => setShownCount(shownCount + PAGE)} />}
+      {chats.length > shownCount && (
+        <Button
+          kind="outline"
+          label="Show older chats"
+          onPress={() => setShownCount(shownCount + PAGE)}
+        />
+      )}
     </Sheet>
   );
 }

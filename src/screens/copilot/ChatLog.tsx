@@ -15,23 +15,50 @@ import { themedStyles } from '../../hooks/useStyles';
 import { GUTTER, RADIUS } from '../../theme/measures';
 import { Answer } from './Answer';
 
-const FIRST_QUESTIONS = ['What should I post next?', 'What is my audience asking about?', 'How is my growth this month?'];
+const FIRST_QUESTIONS = [
+  'What should I post next?',
+  'What is my audience asking about?',
+  'How is my growth this month?',
+];
 const NEAR_END = 40;
 
-type Props = { chatId: string; messages: ChatMessage[]; onAsk(question: string): void; onAnswerAgain(): void };
+type Props = {
+  chatId: string;
+  messages: ChatMessage[];
+  onAsk(question: string): void;
+  onAnswerAgain(): void;
+};
 
 /** Keeps the newest words in view until the reader scrolls up. */
 function useFollowing(questionCount: number) {
   const ref = useRef<ScrollView>(null);
   const place = useRef({ isFollowing: true, offset: 0 });
-  useEffect(() => { place.current.isFollowing = true; }, [questionCount]);
+  useEffect(() => {
+    place.current.isFollowing = true;
+  }, [questionCount]);
   return {
     ref,
     scrollEventThrottle: 50,
-    onContentSizeChange: () => place.current.isFollowing && questionCount > 0 && ref.current?.scrollToEnd({ animated: false }),
-    onScroll({ nativeEvent: { contentOffset: { y }, contentSize, layoutMeasurement } }: { nativeEvent: NativeScrollEvent }) {
-      const isAtEnd = y + layoutMeasurement.height >= contentSize.height - NEAR_END;
-      place.current = { offset: y, isFollowing: isAtEnd || (place.current.isFollowing && y >= place.current.offset) };
+    onContentSizeChange: () =>
+      place.current.isFollowing &&
+      questionCount > 0 &&
+      ref.current?.scrollToEnd({ animated: false }),
+    onScroll({
+      nativeEvent: {
+        contentOffset: { y },
+        contentSize,
+        layoutMeasurement,
+      },
+    }: {
+      nativeEvent: NativeScrollEvent;
+    }) {
+      const isAtEnd =
+        y + layoutMeasurement.height >= contentSize.height - NEAR_END;
+      place.current = {
+        offset: y,
+        isFollowing:
+          isAtEnd || (place.current.isFollowing && y >= place.current.offset),
+      };
     },
   };
 }
@@ -39,39 +66,89 @@ function useFollowing(questionCount: number) {
 export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
   const styles = useStyles();
   const answering = useStore(answeringIn(useUserData(), chatId));
-  const following = useFollowing(messages.filter(message => message.role === 'user').length);
-  const shown = answering.state === 'writing' ? upToLastQuestion(messages) : messages;
+  const following = useFollowing(
+    messages.filter(message => message.role === 'user').length,
+  );
+  const shown =
+    answering.state === 'writing' ? upToLastQuestion(messages) : messages;
   const tryAgain = { label: 'Try again', onPress: onAnswerAgain };
 
   return (
-    <ScrollView {...following} keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive" contentContainerStyle={styles.log}>
+    <ScrollView
+      {...following}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={styles.log}
+    >
       {messages.length === 0 && (
         <View>
-          <EmptyState icon="sparkles-outline" title="Ask about your content" message="Copilot answers from your figures, your pipeline and your knowledge base, and names its sources." />
-          <RowGroup>{FIRST_QUESTIONS.map(question => <Row key={question} icon="chatbubble-outline" title={question} onPress={() => onAsk(question)} />)}</RowGroup>
+          <EmptyState
+            icon="sparkles-outline"
+            title="Ask about your content"
+            message="Copilot answers from your figures, your pipeline and your knowledge base, and names its sources."
+          />
+          <RowGroup>
+            {FIRST_QUESTIONS.map(question => (
+              <Row
+                key={question}
+                icon="chatbubble-outline"
+                title={question}
+                onPress={() => onAsk(question)}
+              />
+            ))}
+          </RowGroup>
         </View>
       )}
       {shown.map((message, place) =>
         message.role === 'user' ? (
-          <View key={place} style={styles.question}><Text variant="input" color="onBubble" selectable>{message.text}</Text></View>
+          <View key={place} style={styles.question}>
+            <Text variant="input" color="onBubble" selectable>
+              {message.text}
+            </Text>
+          </View>
         ) : (
-          <Answer key={place} message={message} onRegenerate={place === messages.length - 1 ? onAnswerAgain : undefined} />
+          <Answer
+            key={place}
+            message={message}
+            onRegenerate={
+              place === messages.length - 1 ? onAnswerAgain : undefined
+            }
+          />
         ),
       )}
       {answering.state === 'writing' && (
         <View testID="answer-in-progress" aria-busy style={styles.writing}>
           <AiByline label="Copilot" />
-          {answering.text ? <Markdown>{answering.text}</Markdown> : <Text color="quiet">Thinking…</Text>}
+          {answering.text ? (
+            <Markdown>{answering.text}</Markdown>
+          ) : (
+            <Text color="quiet">Thinking…</Text>
+          )}
         </View>
       )}
-      {answering.state === 'failed' && messages.length > 0 && <Banner tone="error" message={answering.problem.message} action={tryAgain} />}
-      {answering.state === 'idle' && messages.at(-1)?.role === 'user' && <Banner message="This question has no answer yet." action={tryAgain} />}
+      {answering.state === 'failed' && messages.length > 0 && (
+        <Banner
+          tone="error"
+          message={answering.problem.message}
+          action={tryAgain}
+        />
+      )}
+      {answering.state === 'idle' && messages.at(-1)?.role === 'user' && (
+        <Banner message="This question has no answer yet." action={tryAgain} />
+      )}
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles(palette => ({
   log: { gap: 16, paddingVertical: 8, paddingHorizontal: GUTTER },
-  question: { alignSelf: 'flex-end', maxWidth: '85%', paddingVertical: 12, paddingHorizontal: 14, borderRadius: RADIUS.card, backgroundColor: palette.bubble },
+  question: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    paddingVertical: 12,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.bubble,
+  },
   writing: { gap: 6 },
 }));

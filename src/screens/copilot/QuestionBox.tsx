@@ -20,31 +20,91 @@ import { themedStyles } from '../../hooks/useStyles';
 import { GUTTER, layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
 
-export function QuestionBox({ chatId, onAsk }: { chatId: string; onAsk(question: string, onSaved: () => void): void }) {
+export function QuestionBox({
+  chatId,
+  onAsk,
+}: {
+  chatId: string;
+  onAsk(question: string, onSaved: () => void): void;
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { user, workspaceId } = useCopy();
   const answering = useStore(answeringIn(user, chatId));
-  const [typed, setTyped] = useLocalValue(localValue(`${workspaceId}/question`, v.string(), ''));
+  const [typed, setTyped] = useLocalValue(
+    localValue(`${workspaceId}/question`, v.string(), ''),
+  );
   const isOnline = useIsOnline();
   const aboveTabs = useBottomSpace();
-  const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible) ? 8 : aboveTabs;
+  const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible)
+    ? 8
+    : aboveTabs;
   const isTooLong = typed.length > MAX_QUESTION_LENGTH;
 
   return (
     <View style={[styles.dock, { paddingBottom }]}>
-      {isOnline ? <LapseNotice /> : <Banner icon="cloud-offline-outline" title={NEEDS_CONNECTION} message="Your chats and knowledge base still open." />}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.shortcuts} contentContainerStyle={[layout.row, styles.inset]}>
-        <Button kind="outline" size="small" icon="reader-outline" label="Generate operating brief" onPress={() => navigation.navigate('Brief')} />
-        <Button kind="outline" size="small" label="Top questions" onPress={() => navigation.navigate('TopQuestions')} />
+      {isOnline ? (
+        <LapseNotice />
+      ) : (
+        <Banner
+          icon="cloud-offline-outline"
+          title={NEEDS_CONNECTION}
+          message="Your chats and knowledge base still open."
+        />
+      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.shortcuts}
+        contentContainerStyle={[layout.row, styles.inset]}
+      >
+        <Button
+          kind="outline"
+          size="small"
+          icon="reader-outline"
+          label="Generate operating brief"
+          onPress={() => navigation.navigate('Brief')}
+        />
+        <Button
+          kind="outline"
+          size="small"
+          label="Top questions"
+          onPress={() => navigation.navigate('TopQuestions')}
+        />
       </ScrollView>
-      {isTooLong && <Text role="alert" variant="caption" color="error">A question can have up to 8,000 characters.</Text>}
+      {isTooLong && (
+        <Text role="alert" variant="caption" color="error">
+          A question can have up to 8,000 characters.
+        </Text>
+      )}
       <View style={styles.capsule}>
-        <GrowingInput label="Your question" placeholder="Ask about your content" value={typed} onChangeText={setTyped} minHeight={44} maxHeight={140} style={layout.fill} />
+        <GrowingInput
+          label="Your question"
+          placeholder="Ask about your content"
+          value={typed}
+          onChangeText={setTyped}
+          minHeight={44}
+          maxHeight={140}
+          style={layout.fill}
+        />
         {answering.state === 'writing' ? (
-          <IconButton kind="main" size={38} icon="stop" label="Stop" onPress={answering.stop} />
+          <IconButton
+            kind="main"
+            size={38}
+            icon="stop"
+            label="Stop"
+            onPress={answering.stop}
+          />
         ) : (
-          <IconButton kind="main" size={38} icon="arrow-up" label="Ask" disabled={!typed.trim() || isTooLong || !isOnline} onPress={() => onAsk(typed.trim(), () => setTyped(''))} />
+          <IconButton
+            kind="main"
+            size={38}
+            icon="arrow-up"
+            label="Ask"
+            disabled={!typed.trim() || isTooLong || !isOnline}
+            onPress={() => onAsk(typed.trim(), () => setTyped(''))}
+          />
         )}
       </View>
     </View>
@@ -55,5 +115,16 @@ const useStyles = themedStyles(palette => ({
   dock: { gap: 6, paddingHorizontal: GUTTER },
   shortcuts: { marginHorizontal: -GUTTER },
   inset: { paddingHorizontal: GUTTER },
-  capsule: { flexDirection: 'row', alignItems: 'flex-end', gap: 4, padding: 4, paddingStart: 18, borderRadius: RADIUS.composer, borderWidth: 1, borderColor: palette.outline, backgroundColor: palette.card, boxShadow: SHADOWS.floating },
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 4,
+    padding: 4,
+    paddingStart: 18,
+    borderRadius: RADIUS.composer,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    boxShadow: SHADOWS.floating,
+  },
 }));

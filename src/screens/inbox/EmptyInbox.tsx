@@ -6,7 +6,7 @@ import { NO_FILTER } from '../../domain/inboxFilter';
 import { useInboxFilter } from '../../hooks/useInbox';
 import { useLoadState, useRecords } from '../../hooks/useRecords';
 
-export function EmptyInbox() {
+export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
   const navigation = useNavigation();
   const [filter, setFilter] = useInboxFilter();
   const loadStates = [useLoadState('items'), useLoadState('connections')];
@@ -37,6 +37,15 @@ export function EmptyInbox() {
         icon="file-tray-outline"
         title="No messages yet"
         message="New ones appear here by themselves."
+      />
+    );
+  }
+  if (isSearching) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing matches this search"
+        message="Try fewer words, or look under All."
       />
     );
   }

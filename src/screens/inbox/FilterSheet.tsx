@@ -1,63 +1,147 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { PlatformMark } from '../../components/PlatformMark';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { NO_FILTER, TYPE_LABELS } from '../../domain/inboxFilter';
+import {
+  countChoices,
+  NO_FILTER,
+  TYPE_LABELS,
+  type Facet,
+} from '../../domain/inboxFilter';
 import { toggled } from '../../domain/lists';
-import { ITEM_TYPES } from '../../domain/records/inboxItem';
+import { platformOf } from '../../domain/platforms';
+import type { ItemType } from '../../domain/records/inboxItem';
 import { plural } from '../../domain/text';
 import { useInboxFilter, useInboxViews } from '../../hooks/useInbox';
 import { usePlatforms } from '../../hooks/usePlatforms';
+import { useRecords } from '../../hooks/useRecords';
+import { useSponsorKeywords } from '../../hooks/useSponsorKeywords';
 import { layout } from '../../theme/measures';
+
+const CHOICES_AT_FIRST = 6;
+
+type ChoicesProps = {
+  title: string;
+  facet: Facet;
+  describe(choice: string): { label?: string; platformKey?: string };
+};
+
+/** The choices that would show something, busiest first, and any that are chosen already. */
+function Choices({ title, facet, describe }: ChoicesProps) {
+  const [filter, setFilter] = useInboxFilter();
+  const counts = countChoices(
+    useRecords('items'),
+    filter,
+    facet,
+    useSponsorKeywords(),
+  );
+  const [shownCount, setShownCount] = useState(CHOICES_AT_FIRST);
+  const chosen = filter.chosen[facet] ?? [];
+  const busiest = [...counts]
+    .sort((a, b) => b[1] - a[1])
+    .map(([choice]) => choice);
+  const shown = [...new Set([...busiest.slice(0, shownCount), ...chosen])];
+
+  return (
+    shown.length > 0 && (
+      <View role="group" aria-label={title}>
+        <Text variant="section">{title}</Text>
+        <View style={layout.wrap}>
+          {shown.map(choice => {
+            const { label = 'No longer here', platformKey } = describe(choice);
+            return (
+              <Chip
+                key={choice}
+                role="checkbox"
+                label={label}
+                count={counts.get(choice) ?? 0}
+                isSelected={chosen.includes(choice)}
+                leading={
+                  platformKey && (
+                    <PlatformMark platformKey={platformKey} size={14} />
+                  )
+                }
+                onPress={() =>
+                  setFilter({
+                    ...filter,
+                    chosen: {
+                      ...filter.chosen,
+                      [facet]: toggled(chosen, choice),
+                    },
+                  })
+                }
+              />
+            );
+          })}
+          {busiest.length > shownCount && (
+            <Button
+              kind="plain"
+              size="small"
+              label="More"
+              spokenLabel={`More: ${title}`}
+              onPress={() => setShownCount(shownCount * 3)}
+            />
+          )}
+        </View>
+      </View>
+    )
+  );
+}
 
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const [filter, setFilter] = useInboxFilter();
   const matching = useInboxViews(filter)[filter.view].length;
-  const platforms = usePlatforms().filter(
-    platform => platform.status === 'live',
-  );
+  const items = useRecords('items');
+  const connections = useRecords('connections');
+  const platforms = usePlatforms();
+
+  function describeAccount(id: string) {
+    const connection = connections.find(candidate => candidate.id === id);
+    return { label: connection?.handle, platformKey: connection?.platformKey };
+  }
+
+  function describeSubject(id: string) {
+    const item = items.find(({ subject }) => subject?.id === id);
+    return { label: item?.subject?.title, platformKey: item?.platformKey };
+  }
+
   return (
     <Sheet title="Filters" onClose={onClose}>
-      <Text variant="section">Platform</Text>
-      <View style={layout.wrap}>
-        {platforms.map(({ key, name }) => (
-          <Chip
-            key={key}
-            role="checkbox"
-            label={name}
-            leading={<PlatformMark platformKey={key} size={14} />}
-            isSelected={filter.platformKeys.includes(key)}
-            onPress={() =>
-              setFilter({
-                ...filter,
-                platformKeys: toggled(filter.platformKeys, key),
-              })
-            }
-          />
-        ))}
-      </View>
-      <Text variant="section">Type</Text>
-      <View style={layout.wrap}>
-        {ITEM_TYPES.map(type => (
-          <Chip
-            key={type}
-            role="checkbox"
-            label={TYPE_LABELS[type]}
-            isSelected={filter.types.includes(type)}
-            onPress={() =>
-              setFilter({ ...filter, types: toggled(filter.types, type) })
-            }
-          />
-        ))}
-      </View>
-      <Button label={`Show ${plural(matching, 'message')}`} onPress={onClose} />
-      <Button
-        kind="outline"
-        label="Clear filters"
-        onPress={() => setFilter(NO_FILTER)}
+      <Choices
+        title="Platform"
+        facet="platform"
+        describe={platformKey => ({
+          platformKey,
+          label: platformOf(platformKey, platforms).name,
+        })}
       />
+      <Choices
+        title="Type"
+        facet="type"
+        describe={type => ({ label: TYPE_LABELS[type as ItemType] })}
+      />
+      <Choices title="Account" facet="account" describe={describeAccount} />
+      <Choices
+        title="Video or post"
+        facet="subject"
+        describe={describeSubject}
+      />
+      <View style={layout.row}>
+        <Button
+          kind="outline"
+          label="Clear"
+          spokenLabel="Clear filters"
+          onPress={() => setFilter({ ...NO_FILTER, view: filter.view })}
+        />
+        <Button
+          label={`Show ${plural(matching, 'message')}`}
+          onPress={onClose}
+          style={layout.fill}
+        />
+      </View>
     </Sheet>
   );
 }

@@ -5,15 +5,22 @@ import { Icon, type IconName } from '../../components/Icon';
 import { ItemBadges } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
+import { ownWords } from '../../domain/priority';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
+import { directionOf } from '../../utils/textDirection';
+import { FailedSend } from './FailedSend';
 
 type Props = {
   item: InboxItem;
   age: string;
   sponsorKeywords: readonly string[];
+  /** Undefined unless the user is selecting. */
+  isSelected?: boolean;
   onOpen(itemId: string): void;
+  onSelect(itemId: string): void;
+  onTouch(item: InboxItem): void;
 };
 
 function placeOf({
@@ -34,81 +41,129 @@ function placeOf({
   );
 }
 
-function previewOf({ warning, text }: InboxItem): string {
-  return warning
-    ? `Content warning: ${warning}`
-    : text.slice(0, 400).replace(/\s+/g, ' ') || 'Shared an attachment';
+export function previewOf({
+  deletedAtSource,
+  warning,
+  text,
+  media,
+}: InboxItem): string {
+  if (deletedAtSource) {
+    return 'Deleted by its author.';
+  }
+  if (warning) {
+    return `Content warning: ${warning}`;
+  }
+  return (
+    ownWords(text.slice(0, 400)).replace(/\s+/g, ' ') ||
+    (media || !text ? 'Shared an attachment' : text)
+  );
 }
 
 export const InboxRow = memo(function Row({
   item,
   age,
   sponsorKeywords,
+  isSelected,
   onOpen,
+  onSelect,
+  onTouch,
 }: Props) {
   const styles = useStyles();
   const place = placeOf(item);
+  const preview = previewOf(item);
+  const isSelecting = isSelected !== undefined;
+  const [open, select, touch] = [
+    () => onOpen(item.id),
+    () => onSelect(item.id),
+    () => onTouch(item),
+  ];
   return (
-    <Pressable
-      role="button"
-      testID="inbox-row"
-      onPress={() => onOpen(item.id)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
-    >
-      {item.state === 'new' && !item.done && (
-        <View role="img" aria-label="New" style={styles.unread} />
+    <View style={styles.frame} onTouchStart={touch} onPointerDown={touch}>
+      <Pressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        testID="inbox-row"
+        onPress={isSelecting ? select : open}
+        onLongPress={select}
+        style={({ pressed }) => [
+          styles.row,
+          (pressed || isSelected) && styles.pressed,
+        ]}
+      >
+        {item.state === 'new' && !item.done && (
+          <View role="img" aria-label="New" style={styles.unread} />
+        )}
+        {isSelecting ? (
+          <View style={styles.tick}>
+            <Icon
+              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={30}
+              color={isSelected ? 'action' : 'quiet'}
+            />
+          </View>
+        ) : (
+          <Avatar
+            name={item.authorName}
+            picture={item.authorAvatar}
+            platformKey={item.platformKey}
+          />
+        )}
+        <View style={styles.content}>
+          <View style={styles.heading}>
+            <Text variant="row" numberOfLines={1} style={layout.shrink}>
+              {item.authorName}
+            </Text>
+            <Text
+              variant="caption"
+              color="quiet"
+              numberOfLines={1}
+              style={styles.type}
+            >
+              {TYPE_LABELS[item.type]}
+            </Text>
+            <Text variant="small" color="quiet">
+              {age}
+            </Text>
+          </View>
+          <Text
+            color="supporting"
+            numberOfLines={2}
+            style={directionOf(preview)}
+          >
+            {preview}
+          </Text>
+          <View style={[layout.tightRow, styles.footer]}>
+            {place && <Icon name={place.icon} size={15} color="quiet" />}
+            <Text
+              variant="caption"
+              color="quiet"
+              numberOfLines={1}
+              style={layout.fill}
+            >
+              {place?.label}
+            </Text>
+            <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+          </View>
+        </View>
+      </Pressable>
+      {item.state === 'failed' && (
+        <FailedSend itemId={item.id} onReview={open} />
       )}
-      <Avatar
-        name={item.authorName}
-        picture={item.authorAvatar}
-        platformKey={item.platformKey}
-      />
-      <View style={styles.content}>
-        <View style={styles.heading}>
-          <Text variant="row" numberOfLines={1} style={layout.shrink}>
-            {item.authorName}
-          </Text>
-          <Text
-            variant="caption"
-            color="quiet"
-            numberOfLines={1}
-            style={styles.type}
-          >
-            {TYPE_LABELS[item.type]}
-          </Text>
-          <Text variant="small" color="quiet">
-            {age}
-          </Text>
-        </View>
-        <Text color="supporting" numberOfLines={2}>
-          {previewOf(item)}
-        </Text>
-        <View style={[layout.tightRow, styles.footer]}>
-          {place && <Icon name={place.icon} size={15} color="quiet" />}
-          <Text
-            variant="caption"
-            color="quiet"
-            numberOfLines={1}
-            style={layout.fill}
-          >
-            {place?.label}
-          </Text>
-          <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
-        </View>
-      </View>
-    </Pressable>
+    </View>
   );
 });
 
 const useStyles = themedStyles(palette => ({
+  frame: {
+    borderTopWidth: 1,
+    borderColor: palette.rule,
+    backgroundColor: palette.card,
+  },
   row: {
     flexDirection: 'row',
     gap: 14,
     paddingVertical: 12,
     paddingHorizontal: 18,
-    borderTopWidth: 1,
-    borderColor: palette.rule,
-    backgroundColor: palette.card,
   },
   pressed: { backgroundColor: palette.fill },
   unread: {
@@ -120,8 +175,14 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.capsule,
     backgroundColor: palette.link,
   },
+  tick: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   content: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   type: { flexGrow: 1, flexShrink: 4 },
-  footer: { marginTop: 2 },
+  footer: { flexWrap: 'wrap', marginTop: 2 },
 }));

@@ -2,7 +2,10 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { CATEGORY_NAMES } from '../../domain/knowledge/entryForm';
-import { KNOWLEDGE_CATEGORIES, type KnowledgeCategory } from '../../domain/records/knowledgeEntry';
+import {
+  KNOWLEDGE_CATEGORIES,
+  type KnowledgeCategory,
+} from '../../domain/records/knowledgeEntry';
 import { NAME_PLACEHOLDER } from '../../domain/savedReplies';
 import { layout } from '../../theme/measures';
 
@@ -13,13 +16,28 @@ const PURPOSES: Record<KnowledgeCategory, string> = {
   product_fact: 'Copilot uses product facts when they match the question.',
 };
 
-export function CategoryChoice({ value, onChange }: { value: KnowledgeCategory; onChange(category: KnowledgeCategory): void }) {
+export function CategoryChoice({
+  value,
+  onChange,
+}: {
+  value: KnowledgeCategory;
+  onChange(category: KnowledgeCategory): void;
+}) {
   return (
     <View>
       <View role="radiogroup" aria-label="Category" style={layout.wrap}>
-        {KNOWLEDGE_CATEGORIES.map(category => <Chip key={category} label={CATEGORY_NAMES[category]} isSelected={category === value} onPress={() => onChange(category)} />)}
+        {KNOWLEDGE_CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            label={CATEGORY_NAMES[category]}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
       </View>
-      <Text variant="caption" color="quiet">{PURPOSES[value]}</Text>
+      <Text variant="caption" color="quiet">
+        {PURPOSES[value]}
+      </Text>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { saveVoiceNotes } from '../../data/actions/knowledge';
 import { localValue } from '../../data/LocalValues';
 import { MAX_VOICE_NOTES_LENGTH } from '../../domain/knowledge/entryForm';
+import { excerpt } from '../../domain/text';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useTask } from '../../hooks/useTask';
 import { useVoiceNotes } from '../../hooks/useVoiceNotes';
@@ -19,15 +20,36 @@ function VoiceNotesForm({ onSaved }: { onSaved(): void }) {
   const copy = useCopy();
   const { isOwner } = useWorkspace();
   const saved = useVoiceNotes();
-  const [typed, setTyped] = useLocalValue(localValue(`${copy.workspaceId}/voiceNotes`, v.nullable(v.string()), null));
+  const [typed, setTyped] = useLocalValue(
+    localValue(`${copy.workspaceId}/voiceNotes`, v.nullable(v.string()), null),
+  );
   const notes = typed ?? saved;
   const isTooLong = notes.length > MAX_VOICE_NOTES_LENGTH;
-  const save = useTask(() => saveVoiceNotes(copy, notes.trim()).then(() => setTyped(null)).then(onSaved));
+  const save = useTask(() =>
+    saveVoiceNotes(copy, notes.trim())
+      .then(() => setTyped(null))
+      .then(onSaved),
+  );
   return (
     <>
-      <Field label="How you sound" placeholder="Warm, short and specific. First names. Never oversell." multiline readOnly={!isOwner} value={notes} onChangeText={setTyped} style={TALL}
-        hint={isOwner ? undefined : 'Only the workspace’s owner can change this.'} error={isTooLong ? 'The limit is 2,000 characters.' : save.problem?.message} />
-      {isOwner && <Button label="Save" disabled={isTooLong} onPress={save.run} />}
+      <Field
+        label="How you sound"
+        placeholder="Warm, short and specific. First names. Never oversell."
+        multiline
+        readOnly={!isOwner}
+        value={notes}
+        onChangeText={setTyped}
+        style={TALL}
+        hint={
+          isOwner ? undefined : 'Only the workspace’s owner can change this.'
+        }
+        error={
+          isTooLong ? 'The limit is 2,000 characters.' : save.problem?.message
+        }
+      />
+      {isOwner && (
+        <Button label="Save" disabled={isTooLong} onPress={save.run} />
+      )}
     </>
   );
 }
@@ -39,9 +61,22 @@ export function VoiceNotesRow() {
   return (
     <>
       <RowGroup>
-        <Row icon="chatbox-ellipses-outline" title="Voice notes" detail={notes.length > 80 ? `${notes.slice(0, 80)}…` : notes || 'Tell Copilot how you sound'} onPress={() => setEditing(true)} />
+        <Row
+          icon="chatbox-ellipses-outline"
+          title="Voice notes"
+          detail={excerpt(notes, 80) || 'Tell Copilot how you sound'}
+          onPress={() => setEditing(true)}
+        />
       </RowGroup>
-      {isEditing && <Sheet title="Voice notes" subtitle="Copilot writes with these and your past public replies." onClose={close}><VoiceNotesForm onSaved={close} /></Sheet>}
+      {isEditing && (
+        <Sheet
+          title="Voice notes"
+          subtitle="Copilot writes with these and your past public replies."
+          onClose={close}
+        >
+          <VoiceNotesForm onSaved={close} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -19,8 +19,25 @@ export function CopilotSection() {
   return (
     <>
       <RowGroup title="AI">
-        <Row icon="sparkles-outline" title="Copilot" detail={isOn ? `Shares data with ${status.provider}` : 'Asks before sharing anything'}
-          trailing={<Button kind="quiet" size="small" label={verb} spokenLabel={`${verb} Copilot`} isBusy={withdraw.isBusy} onPress={isOn ? withdraw.run : () => setAsking(true)} />} />
+        <Row
+          icon="sparkles-outline"
+          title="Copilot"
+          detail={
+            isOn
+              ? `Shares data with ${status.provider}`
+              : 'Asks before sharing anything'
+          }
+          trailing={
+            <Button
+              kind="quiet"
+              size="small"
+              label={verb}
+              spokenLabel={`${verb} Copilot`}
+              isBusy={withdraw.isBusy}
+              onPress={isOn ? withdraw.run : () => setAsking(true)}
+            />
+          }
+        />
       </RowGroup>
       {isAsking && <AiConsentSheet onClose={() => setAsking(false)} />}
     </>

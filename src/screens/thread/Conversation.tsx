@@ -4,6 +4,7 @@ import type { Connection } from '../../domain/records/connection';
 import type { InboxItem, Message } from '../../domain/records/inboxItem';
 import { useRecords } from '../../hooks/useRecords';
 import { GUTTER } from '../../theme/measures';
+import { EarlierExchanges } from './EarlierExchanges';
 import { ItemCard } from './ItemCard';
 import { NearbyMessage } from './NearbyMessage';
 import { ReplyBubble } from './ReplyBubble';
@@ -49,6 +50,7 @@ export function Conversation({
       contentContainerStyle={styles.conversation}
     >
       {item.subject && <SubjectCard subject={item.subject} />}
+      <EarlierExchanges item={item} />
       {others.filter(message => message.createdAt <= item.createdAt).map(draw)}
       <ItemCard item={item} />
       {others.filter(message => message.createdAt > item.createdAt).map(draw)}

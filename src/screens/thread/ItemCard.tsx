@@ -4,57 +4,53 @@ import { Card } from '../../components/Card';
 import { ItemBadges } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { TYPE_LABELS } from '../../domain/inboxFilter';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import { useNow } from '../../hooks/useNow';
 import { useSponsorKeywords } from '../../hooks/useSponsorKeywords';
 import { layout } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
+import { MessageContent } from './MessageContent';
 
 export function ItemCard({ item }: { item: InboxItem }) {
   const age = ageOf(item.createdAt, useNow(), useWorkspace().timeZone);
   const sponsorKeywords = useSponsorKeywords();
   const { authorName, authorHandle } = item;
   return (
-    <Card>
+    <Card testID="thread-item">
       <View style={styles.author}>
         <Avatar
           name={authorName}
           picture={item.authorAvatar}
           platformKey={item.platformKey}
         />
-        <View style={styles.name}>
-          <Text variant="row" numberOfLines={1}>
+        <View style={layout.fill}>
+          <Text variant="row" numberOfLines={2}>
             {authorName}
           </Text>
-          <Text variant="caption" color="quiet">
-            {authorHandle && authorHandle !== authorName
-              ? `${authorHandle} · ${age}`
-              : age}
-          </Text>
-        </View>
-        <View style={layout.tightRow}>
-          <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+          {!!authorHandle && authorHandle !== authorName && (
+            <Text variant="caption" color="quiet">
+              {authorHandle}
+            </Text>
+          )}
         </View>
       </View>
-      {!!item.warning && (
-        <Text
-          variant="section"
-          color="warning"
-        >{`Content warning: ${item.warning}`}</Text>
+      {item.deletedAtSource ? (
+        <Text color="quiet">Deleted by its author.</Text>
+      ) : (
+        <MessageContent message={item} isMain />
       )}
-      <Text variant="body" selectable>
-        {item.text}
-      </Text>
+      <View style={layout.wrap}>
+        <Text variant="caption" color="quiet" style={styles.when}>{`${
+          TYPE_LABELS[item.type]
+        } · ${age}`}</Text>
+        <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  author: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 12,
-  },
-  name: { flex: 1, minWidth: 130 },
+  author: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  when: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import type { Message } from '../../domain/records/inboxItem';
 import { useNow } from '../../hooks/useNow';
 import { layout } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
+import { MessageContent } from './MessageContent';
 
 export function NearbyMessage({
   message,
@@ -31,7 +32,7 @@ export function NearbyMessage({
             {age}
           </Text>
         </View>
-        <Text color="supporting">{message.text}</Text>
+        <MessageContent message={message} />
       </View>
     </View>
   );

@@ -1,34 +1,40 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmReplySheet } from '../../components/ConfirmReplySheet';
-import { Input } from '../../components/Field';
+import { SourceChips } from '../../components/copilot/Sources';
+import { GrowingInput } from '../../components/GrowingInput';
 import { LengthCount } from '../../components/SendFacts';
 import { Text } from '../../components/Text';
 import { useCopy } from '../../context/WorkspaceContext';
-import {
-  sendReply,
-  typedReply,
-  type ConfirmedReply,
-} from '../../data/actions/replies';
+import { sendReply, type ConfirmedReply } from '../../data/actions/replies';
 import { lengthRuleOf, measure } from '../../domain/length';
 import type { Connection } from '../../domain/records/connection';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import type { PlatformDef } from '../../domain/records/platform';
 import { composeReply } from '../../domain/replyText';
 import { useBottomInset } from '../../hooks/useBottomSpace';
-import { useLocalValue } from '../../hooks/useLocalValue';
+import { usePlanGate } from '../../hooks/usePlan';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { themedStyles } from '../../hooks/useStyles';
 import { GUTTER, layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
 import { newId } from '../../utils/newId';
+import { DraftBeside, DraftCheck, DraftLabel } from './AiDraft';
+import { ReplyTools } from './ReplyTools';
+import { useReplyText } from './useReplyText';
 
 function obstacleTo(
   item: InboxItem,
   platform: PlatformDef,
 ): string | undefined {
+  if (item.moderated) {
+    return `This is hidden on ${platform.name}${
+      item.moderated === 'banned' ? ', and its author is banned' : ''
+    }.`;
+  }
   if (item.deletedAtSource) {
     return `This was deleted on ${platform.name}.`;
   }
@@ -43,18 +49,24 @@ function obstacleTo(
 export function ReplyBox({
   item,
   connection,
+  onSent,
 }: {
   item: InboxItem;
   connection: Connection;
+  onSent(text: string): void;
 }) {
   const styles = useStyles();
   const copy = useCopy();
   const platform = usePlatform(item.platformKey);
-  const paddingBottom = useBottomInset();
-  const [typed, setTyped] = useLocalValue(typedReply(copy.workspaceId, item));
+  const withPlan = usePlanGate();
+  const bottomInset = useBottomInset();
+  // With the keyboard up, a small phone has room for the text and Send and little else.
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const reply = useReplyText(item);
   const [confirming, setConfirming] = useState<ConfirmedReply>();
 
-  const body = composeReply(item, typed);
+  const { text, draftInBox, draftBeside } = reply;
+  const body = composeReply(item, text);
   const measured = measure(
     lengthRuleOf(platform, connection),
     body,
@@ -62,19 +74,52 @@ export function ReplyBox({
   );
   const obstacle = obstacleTo(item, platform);
 
+  async function send(confirmed: ConfirmedReply) {
+    await sendReply(copy, confirmed);
+    await reply.clear();
+    onSent(confirmed.body);
+  }
+
   return (
-    <View style={[styles.dock, { paddingBottom }]}>
-      {obstacle && <Banner icon="lock-closed-outline" message={obstacle} />}
-      {(!obstacle || !!typed) && (
+    <View
+      style={[
+        styles.dock,
+        { paddingBottom: isTyping ? GUTTER / 2 : bottomInset },
+      ]}
+    >
+      {reply.write.problem && (
+        <Banner tone="error" message={reply.write.problem.message} />
+      )}
+      {obstacle ? (
+        <Banner icon="lock-closed-outline" message={obstacle} />
+      ) : (
+        <ReplyTools item={item} reply={reply} />
+      )}
+      {draftBeside && !isTyping && (
+        <DraftBeside
+          draft={draftBeside}
+          onTake={reply.takeDraft}
+          onDiscard={reply.discard}
+        />
+      )}
+      {(!obstacle || !!text) && (
         <View style={styles.box}>
-          <Input
+          {draftInBox && (
+            <DraftLabel draft={draftInBox} onDiscard={reply.discard} />
+          )}
+          <GrowingInput
             label="Your reply"
             placeholder={`Reply to ${item.authorName}`}
-            multiline
-            value={typed}
-            onChangeText={setTyped}
+            value={text}
+            onChangeText={reply.setText}
+            minHeight={48}
+            maxHeight={isTyping ? 100 : 180}
             style={styles.input}
           />
+          {draftInBox?.ai && !isTyping && (
+            <SourceChips grounding={draftInBox.ai} />
+          )}
+          {!isTyping && <DraftCheck draft={draftInBox} text={text} />}
           {measured.problem && (
             <Text role="alert" variant="caption" color="error">
               {measured.problem}
@@ -88,8 +133,12 @@ export function ReplyBox({
               size="capsule"
               label="Send"
               iconAfter="arrow-up"
-              disabled={!typed.trim() || !!measured.problem || !!obstacle}
-              onPress={() => setConfirming({ replyId: newId(), item, body })}
+              disabled={!text.trim() || !!measured.problem || !!obstacle}
+              onPress={() =>
+                withPlan('send', () =>
+                  setConfirming({ replyId: newId(), item, body }),
+                )
+              }
             />
           </View>
         </View>
@@ -99,9 +148,11 @@ export function ReplyBox({
           item={confirming.item}
           body={confirming.body}
           connection={connection}
-          onConfirm={() => sendReply(copy, confirming).then(() => setTyped(''))}
+          onConfirm={() => send(confirming)}
           onClose={() => setConfirming(undefined)}
-        />
+        >
+          <DraftCheck draft={draftInBox} text={confirming.body} />
+        </ConfirmReplySheet>
       )}
     </View>
   );
@@ -110,7 +161,7 @@ export function ReplyBox({
 const useStyles = themedStyles(palette => ({
   dock: { gap: 8, paddingHorizontal: GUTTER },
   box: {
-    gap: 6,
+    gap: 4,
     padding: 14,
     borderRadius: RADIUS.composer,
     borderWidth: 1,
@@ -118,5 +169,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: SHADOWS.floating,
   },
-  input: { minHeight: 70, maxHeight: 160, padding: 2 },
+  input: { paddingTop: 2, paddingBottom: 2, paddingHorizontal: 2 },
 }));

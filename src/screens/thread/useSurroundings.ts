@@ -1,33 +1,52 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useIsOnline, useRuntime } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { isSubscribed } from '../../domain/plans';
 import type { Connection } from '../../domain/records/connection';
 import type { InboxItem, Message } from '../../domain/records/inboxItem';
+import { usePlan } from '../../hooks/usePlan';
+import { useRecords } from '../../hooks/useRecords';
 
-/** The rest of the conversation, fetched behind the item, which is drawn from the copy at once. */
+/** The rest of the conversation, oldest first: what the copy holds at once, then what the platform adds. */
 export function useSurroundings(
-  { id: itemId, parentUri, subject }: InboxItem,
+  { id: itemId, externalId, parentUri, subject }: InboxItem,
   connection: Connection,
 ): Message[] {
   const { api } = useRuntime();
-  const { id: workspaceId, plan } = useWorkspace();
-  const [messages, setMessages] = useState<Message[]>([]);
-  const continuesConversation = !!parentUri && parentUri !== subject?.id;
-  const canAsk =
-    useIsOnline() &&
-    connection.status === 'active' &&
-    isSubscribed(plan, Date.now());
+  const workspaceId = useWorkspace().id;
+  const items = useRecords('items');
+  const { isActive } = usePlan();
+  const [fetched, setFetched] = useState<Message[]>([]);
+  const threadId = parentUri === subject?.id ? undefined : parentUri;
+  // Answers to a conversation's first message are items themselves, so asking about it would only spend quota.
+  const shouldAsk =
+    useIsOnline() && isActive && connection.status === 'active' && !!threadId;
 
   useEffect(() => {
-    if (continuesConversation && canAsk) {
+    if (shouldAsk) {
       // The thread can be read and answered without it.
       api('inbox.context', { workspaceId, itemId }).then(
-        context => setMessages(context.messages),
+        context => setFetched(context.messages),
         () => {},
       );
     }
-  }, [api, workspaceId, itemId, continuesConversation, canAsk]);
+  }, [api, workspaceId, itemId, shouldAsk]);
 
-  return messages;
+  return useMemo(() => {
+    const isNear = (other: InboxItem) =>
+      other.parentUri === externalId ||
+      (!!threadId &&
+        (other.externalId === threadId || other.parentUri === threadId));
+    const stored = items.filter(
+      other =>
+        isNear(other) &&
+        other.id !== itemId &&
+        other.connectionId === connection.id &&
+        !other.deletedAtSource,
+    );
+    return [
+      ...new Map(
+        [...stored, ...fetched].map(message => [message.externalId, message]),
+      ).values(),
+    ].sort((a, b) => a.createdAt - b.createdAt);
+  }, [items, fetched, itemId, externalId, threadId, connection.id]);
 }
