@@ -11,7 +11,7 @@ import {
 import { devServerSettings } from './serverSettings';
 import { currentPorts } from './stack/environment';
 
-export const { api, pages, worker, sweep } = createFunctions({
+export const { api, copilot, pages, worker, sweep } = createFunctions({
   // Without an account id, queueing a task asks the metadata server for one.
   app: initializeApp({
     projectId: PROJECT_ID,

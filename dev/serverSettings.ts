@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { PROVIDERS } from '../functions/src/platforms/connectOnly/providers';
+import { readAiSettings } from '../functions/src/copilot/settings';
 import type { Clock, ServerSettings } from '../functions/src/server';
 
 /** Bluesky wants a client id on a public-looking https host. `.alt` can never resolve. */
@@ -59,6 +60,13 @@ export function devServerSettings(
     appReturnUrls: ['creatorinbox://connected', parts.browserReturnUrl],
     tokenKey: createHash('sha256').update('development only').digest(),
     clock: parts.clock,
+    ai:
+      readAiSettings(process.env) ??
+      readAiSettings({
+        AI_BASE_URL: `${parts.standInsUrl}/model.example/v1`,
+        AI_MODEL: 'demo',
+        AI_PROVIDER_NAME: 'Demo model',
+      }),
     outbound: { locate: locator(parts), allowPrivate: true },
     oauthClients: Object.fromEntries(
       ['youtube', ...Object.keys(PROVIDERS)].map(key => [key, STAND_IN_CLIENT]),

@@ -15,6 +15,8 @@ runMain(async () => {
   ];
   const ports = portsFor('test');
   enterStack(ports);
+  // Tests always talk to the stand-in model.
+  delete process.env.AI_BASE_URL;
   // Building the preview sets NODE_ENV, which the test runners must not inherit.
   const env = { ...process.env };
 

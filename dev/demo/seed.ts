@@ -8,6 +8,8 @@ import {
 import type { Ports } from '../ports';
 import { remoteControls } from '../standIns/remote';
 import { FRAME_AND_FIELD } from './audience';
+import { DEMO_KNOWLEDGE, DEMO_VOICE_NOTES } from './knowledge';
+import { seedOwned } from './ownedDocuments';
 import { seedPlanning } from './planning';
 import { seedPlatformAccount } from './platformAccounts';
 
@@ -32,6 +34,11 @@ export async function seedDemo(ports: Ports): Promise<void> {
     name: 'Maya Okoro',
     tier: 'pro',
     timeZone,
+  });
+  await seedOwned(backend, maya, 'knowledge', DEMO_KNOWLEDGE);
+  await maya.api('knowledge.saveVoice', {
+    workspaceId: maya.workspaceId,
+    voiceNotes: DEMO_VOICE_NOTES,
   });
   for (const account of FRAME_AND_FIELD) {
     await seedPlatformAccount(standIns, account);

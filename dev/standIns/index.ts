@@ -11,6 +11,7 @@ import { mastodonStandIn } from './mastodon';
 import { appStoreStandIn } from './stores/appStore';
 import { purchasesPage } from './stores/desk';
 import { playStoreStandIn } from './stores/playStore';
+import { modelStandIn } from './model';
 import { createTraffic } from './traffic';
 import { youtubeStandIn } from './youtube';
 
@@ -19,6 +20,7 @@ const STAND_INS = {
   appStore: appStoreStandIn,
   // Before YouTube, to which it passes the token requests that are not its own.
   playStore: playStoreStandIn,
+  model: modelStandIn,
   youtube: youtubeStandIn,
   bluesky: blueskyStandIn,
   mastodon: mastodonStandIn,

@@ -35,6 +35,15 @@ export function createFunctions({ app, settings, secrets }: Setup) {
     api: onRequest({ ...common, cors: true }, (request, response) =>
       serveApi(server(), request, response),
     ),
+    copilot: onRequest(
+      { ...common, cors: true, memory: '1GiB', timeoutSeconds: 300 },
+      async (request, response) =>
+        (await import('./copilot/serveCopilot')).serveCopilot(
+          server(),
+          request,
+          response,
+        ),
+    ),
     pages: onRequest(common, (request, response) =>
       servePage(server(), request, response),
     ),

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
 import { readBillingSettings } from './billing/readBillingSettings';
+import { readAiSettings } from './copilot/settings';
 import { PUBLIC_HOSTS_ONLY } from './outbound/policy';
 import {
   PrivateKeySchema,
@@ -13,6 +14,7 @@ import type { ServerSettings } from './server';
 
 export const SECRET_NAMES = [
   'TOKEN_KEY',
+  'AI_API_KEY',
   'OAUTH_CLIENTS',
   'PLAY_SERVICE_ACCOUNT',
   'BLUESKY_SIGNING_KEY',
@@ -62,6 +64,7 @@ export function releaseSettings(env: Environment): ServerSettings {
     ),
     clock: { now: Date.now, sleep },
     outbound: PUBLIC_HOSTS_ONLY,
+    ai: readAiSettings(env),
     oauthClients:
       readOptionalSetting(
         env,

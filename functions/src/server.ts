@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { BillingSettings } from './billing/stores';
+import type { AiSettings } from './copilot/settings';
 import type { OutboundPolicy } from './outbound/policy';
 import type { AdapterLoader } from './platforms/contract';
 import type { Task } from './tasks';
@@ -18,6 +19,7 @@ export type ServerSettings = BillingSettings & {
   tokenKey: Uint8Array;
   clock: Clock;
   outbound: OutboundPolicy;
+  ai?: AiSettings;
   oauthClients: Partial<Record<string, OAuthClient>>;
   /** The Cloud project's daily YouTube quota, which all users share. */
   youtubeDailyUnits: number;

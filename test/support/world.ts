@@ -10,6 +10,7 @@ import { currentPorts } from '../../dev/stack/environment';
 import { startStandIns } from '../../dev/standIns';
 import { createTraffic } from '../../dev/standIns/traffic';
 import { serveApi } from '../../functions/src/api/serveApi';
+import { serveCopilot } from '../../functions/src/copilot/serveCopilot';
 import { servePage } from '../../functions/src/pages';
 import { openFirestore } from '../../functions/src/store/documents';
 import { runSweep, runTask } from '../../functions/src/tasks';
@@ -81,6 +82,9 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
     '/api',
     apiTraffic.watch(() => 'api'),
     (request, response) => serveApi(server, request, response),
+  );
+  routes.use('/copilot', (request, response) =>
+    serveCopilot(server, request, response),
   );
   routes.use('/pages', (request, response) =>
     servePage(server, request, response),

@@ -158,12 +158,10 @@ function brief(prompt: Prompt) {
 
 function insights({ figures }: Prompt) {
   return {
-    cards: figures
-      .slice(0, 2)
-      .map(figure => ({
-        title: figure.split(':')[0],
-        text: figure.slice(figure.indexOf(':') + 1).trim(),
-      })),
+    cards: figures.slice(0, 2).map(figure => ({
+      title: figure.split(':')[0],
+      text: figure.slice(figure.indexOf(':') + 1).trim(),
+    })),
   };
 }
 

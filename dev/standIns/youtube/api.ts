@@ -2,7 +2,13 @@ import escapeHtml from 'escape-html';
 import { Router, type Request, type Response } from 'express';
 import { isoTime, mustFind, queryOf, type Kit } from '../kit';
 import type { Authority } from '../oauth';
-import { addReply, threadIdOf, type Channel, type Comment } from './channels';
+import {
+  addReply,
+  removeComment,
+  threadIdOf,
+  type Channel,
+  type Comment,
+} from './channels';
 
 const INLINE_REPLIES = 5;
 
@@ -220,6 +226,26 @@ export function youtubeApi(
     });
     response.json(commentJson(request, channel, reply));
   });
+
+  route(
+    'post',
+    '/comments/setModerationStatus',
+    (channel, request, response) => {
+      const [id = ''] = idsIn(request);
+      if (request.query.moderationStatus !== 'rejected') {
+        return refuse(response, 400, 'banWithoutReject');
+      }
+      if (!channel.threads.has(threadIdOf(id))) {
+        return refuse(response, 404, 'commentNotFound');
+      }
+      removeComment(channel, id);
+      channel.moderated.push({
+        id,
+        isBanned: request.query.banAuthor === 'true',
+      });
+      response.status(204).send();
+    },
+  );
 
   return api;
 }

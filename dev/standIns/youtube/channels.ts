@@ -33,6 +33,7 @@ export type Channel = {
   videos: Map<string, string>;
   threads: Map<string, Thread>;
   posted: SeenPost[];
+  moderated: { id: string; isBanned: boolean }[];
 };
 
 /** A reply's id is its thread's, a dot and its own. */
@@ -42,6 +43,12 @@ export function addReply(thread: Thread, fields: Omit<Comment, 'id'>): Comment {
   const reply = { ...fields, id: `${thread.top.id}.${secret()}` };
   thread.replies.push(reply);
   return reply;
+}
+
+export function removeComment({ threads }: Channel, id: string): void {
+  const thread = mustFind(threads, threadIdOf(id));
+  thread.replies = thread.replies.filter(reply => reply.id !== id);
+  threads.delete(id);
 }
 
 export function createChannels(kit: Kit) {
@@ -73,6 +80,7 @@ export function createChannels(kit: Kit) {
         videos: new Map(),
         threads: new Map(),
         posted: [],
+        moderated: [],
       });
     },
     setFollowers(handle, followers) {
@@ -118,11 +126,7 @@ export function createChannels(kit: Kit) {
         createdAt,
       }).id;
     },
-    remove(handle, id) {
-      const thread = threadOf(handle, id);
-      thread.replies = thread.replies.filter(reply => reply.id !== id);
-      mustFind(channels, handle).threads.delete(id);
-    },
+    remove: (handle, id) => removeComment(mustFind(channels, handle), id),
     posted: handle => mustFind(channels, handle).posted,
   } satisfies Partial<InboxControl>;
 
@@ -130,6 +134,7 @@ export function createChannels(kit: Kit) {
     channels,
     control: {
       ...shared,
+      moderated: (handle: string) => mustFind(channels, handle).moderated,
       edit(handle: string, id: string, text: string) {
         const { top, replies } = threadOf(handle, id);
         Object.assign(replies.find(reply => reply.id === id) ?? top, { text });

@@ -2,6 +2,7 @@ import type { ROUTES } from '../../../src/domain/contract';
 import { accountHandlers } from '../account/handlers';
 import { billingHandlers } from '../billing/handlers';
 import { connectionHandlers } from '../connections/handlers';
+import { aiHandlers } from '../copilot/handlers';
 import { inboxHandlers } from '../inbox/handlers';
 import { postHandlers } from '../posts/handlers';
 import { sendingHandlers } from '../sending/handlers';
@@ -12,6 +13,7 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
   ...billingHandlers,
   ...connectionHandlers,
+  ...aiHandlers,
   ...inboxHandlers,
   ...postHandlers,
   ...sendingHandlers,

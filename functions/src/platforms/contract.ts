@@ -6,6 +6,7 @@ import type {
   Audience,
   IncomingItem,
   Message,
+  Moderation,
 } from '../../../src/domain/records/inboxItem';
 import type { Reply } from '../../../src/domain/records/reply';
 import type { Server } from '../server';
@@ -52,6 +53,7 @@ export type StillThere = Message | Pick<Message, 'externalId'>;
 export type PlatformInbox = {
   fetchSince(cursor: string | null): AsyncIterable<SyncPage>;
   context(item: IncomingItem): Promise<Message[]>;
+  moderate?(item: IncomingItem, moderation: Moderation): Promise<void>;
   post(outgoing: Outgoing): Promise<Posted>;
   /** Posts that an earlier try of `outgoing` may have made. */
   findPosted(outgoing: Outgoing): Promise<Posted[]>;

@@ -2,6 +2,7 @@ import type * as v from 'valibot';
 import { accountRoutes } from './account';
 import { billingRoutes } from './billing';
 import { connectionRoutes } from './connections';
+import { aiRoutes } from './copilot';
 import { inboxRoutes } from './inbox';
 import { postRoutes } from './posts';
 import { sendingRoutes } from './sending';
@@ -12,6 +13,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...billingRoutes,
   ...connectionRoutes,
+  ...aiRoutes,
   ...inboxRoutes,
   ...postRoutes,
   ...sendingRoutes,

@@ -1,6 +1,7 @@
 import type { InboxView } from '../../domain/inboxFilter';
 import { InboxScreen } from '../../screens/InboxScreen';
 import { ThreadScreen } from '../../screens/ThreadScreen';
+import { TopQuestionsScreen } from '../../screens/TopQuestionsScreen';
 import type { Area } from '../routes';
 
 export type InboxTabParams = { Inbox: { view?: InboxView } | undefined };
@@ -16,5 +17,5 @@ export type InboxParams = {
 
 export const inbox: Area = {
   tabs: { Inbox: InboxScreen },
-  screens: { Thread: ThreadScreen },
+  screens: { Thread: ThreadScreen, TopQuestions: TopQuestionsScreen },
 };

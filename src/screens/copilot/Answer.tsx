@@ -9,6 +9,7 @@ import {
 } from '../../components/copilot/Sources';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Markdown } from '../../components/Markdown';
 import { NumberDisc } from '../../components/NumberDisc';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';

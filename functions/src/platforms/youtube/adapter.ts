@@ -146,6 +146,13 @@ export function youtubeAdapter(
           recheckEveryMs: 8 * HOUR_MS,
           keepDeletedMs: 14 * DAY_MS,
           shortestGap: quota.shortestGap,
+          async moderate({ externalId: id }, moderation) {
+            await client.post('comments/setModerationStatus', {
+              id,
+              moderationStatus: 'rejected',
+              banAuthor: moderation === 'banned',
+            });
+          },
         },
       };
     },
