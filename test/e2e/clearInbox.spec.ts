@@ -136,7 +136,7 @@ test('400 mixed items are cleared, partly offline, and every count agrees in two
   await app.field('Search messages and people').fill('SUPERBE video');
   await expect(app.choice('Unanswered 40')).toBeVisible();
   await app.button('Select').click();
-  await app.rows().first().click();
+  await app.row('Superbe vidéo 0').click();
   await expect(app.button('Mark 1 Done')).toBeVisible();
   await app.inspect('inbox-selecting');
   await app.button('Select all 40').click();

@@ -5,9 +5,8 @@ import {
   NEEDS_CONNECTION,
   setAiConsent,
 } from '../../data/copilot/askCopilot';
-import { useLocalValue } from '../../hooks/useLocalValue';
+import { useAiStatus } from '../../hooks/useAiStatus';
 import { usePlanGate } from '../../hooks/usePlan';
-import { useTask } from '../../hooks/useTask';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -23,22 +22,25 @@ export function AiConsentSheet({
   onClose(): void;
 }) {
   const user = useUserData();
-  const [status, setStatus] = useLocalValue(AI_STATUS);
-  const learn = useTask(async () =>
-    setStatus(await user.runtime.api('ai.status', {})),
-  );
-  const learnOnce = useEffectEvent(learn.run);
+  const { status, problem } = useAiStatus();
+  const { provider, hasConsented } = status ?? {};
+  // Consent may also have been given on another phone.
+  const finish = useEffectEvent(() => {
+    onClose();
+    onAllowed?.();
+  });
   useEffect(() => {
-    void learnOnce();
-  }, []);
-  const provider = status?.provider;
+    if (hasConsented) {
+      finish();
+    }
+  }, [hasConsented]);
 
   return (
     <ConfirmSheet
       title="Use Copilot?"
       confirmLabel="Allow"
       disabled={!provider}
-      onConfirm={() => setAiConsent(user, provider ?? null).then(onAllowed)}
+      onConfirm={() => setAiConsent(user, provider ?? null)}
       onClose={onClose}
     >
       {provider && (
@@ -59,8 +61,8 @@ export function AiConsentSheet({
       {provider === null && (
         <Banner message="Copilot has not been set up on this server." />
       )}
-      {learn.problem && <Banner tone="error" message={learn.problem.message} />}
-      {!status && !learn.problem && <SkeletonRows count={2} />}
+      {problem && <Banner tone="error" message={problem.message} />}
+      {!status && !problem && <SkeletonRows count={2} />}
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
+import { clearTimeout, setTimeout } from 'node:timers';
 import axios from 'axios';
 import { createParser } from 'eventsource-parser';
 import * as v from 'valibot';
