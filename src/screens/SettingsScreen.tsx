@@ -10,6 +10,7 @@ import { useRecords } from '../hooks/useRecords';
 import type { ScreenProps } from '../navigation/routes';
 import { AccountSection } from './settings/AccountSection';
 import { AppearanceSection } from './settings/AppearanceSection';
+import { CopilotSection } from './settings/CopilotSection';
 import { PlanSection } from './settings/PlanSection';
 import { RefreshSection } from './settings/RefreshSection';
 import { SignOutSheet } from './settings/SignOutSheet';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         </RowGroup>
         <PlanSection />
         <RefreshSection />
+        <CopilotSection />
         <AppearanceSection />
         <RowGroup>
           <Row

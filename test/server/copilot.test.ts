@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
+import { STREAMED_ROUTES } from '../../src/domain/contract/copilot';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
 import { NO_FACTS, signUpForCopilot } from '../support/copilot';
 import { SOON, test } from './fixtures';
@@ -270,4 +271,21 @@ test('insights keep only supplied figures, and are rewritten daily unless asked'
   world.clock.advance(DAY_MS);
   await creator.ask('insights', { facts, wasAsked: false });
   expect(creator.calls()).toHaveLength(3);
+});
+
+test('every AI route refuses without a plan, before the model is called', async ({
+  world,
+}) => {
+  const creator = await signUpForCopilot(
+    person => world.signUp({ ...person, tier: 'none' }),
+    world,
+  );
+  for (const name of Object.keys(STREAMED_ROUTES).filter(
+    route => route !== 'extractText',
+  )) {
+    await expect(creator.ask(name, {}), name).rejects.toMatchObject({
+      code: 'planRequired',
+    });
+  }
+  expect(world.standIns.model.calls(creator.name)).toEqual([]);
 });

@@ -1,32 +1,34 @@
 import * as v from 'valibot';
-import { readCount, readSetting, type Environment } from '../readSetting';
-
-const OptionalTextSchema = v.optional(v.string());
+import {
+  readCount,
+  readOptionalSetting,
+  readSetting,
+  type Environment,
+} from '../readSetting';
 
 /** Undefined unless the operator has named a model server. There is no default vendor. */
 export function readAiSettings(env: Environment) {
-  const baseUrl = readSetting(
+  const baseUrl = readOptionalSetting(
     env,
     'AI_BASE_URL',
-    v.optional(v.pipe(v.string(), v.url())),
+    v.pipe(v.string(), v.url()),
     'the address of an OpenAI-compatible API',
   );
   if (!baseUrl) {
     return undefined;
   }
-  const apiKey = readSetting(
+  const apiKey = readOptionalSetting(
     env,
     'AI_API_KEY',
-    OptionalTextSchema,
+    v.string(),
     'the model server’s key',
   );
   return {
     baseUrl: baseUrl.replace(/\/+$/, ''),
-    // A Firebase secret cannot be empty.
-    apiKey: apiKey === 'none' ? undefined : apiKey,
+    apiKey,
     model: readSetting(env, 'AI_MODEL', v.string(), 'the model’s name'),
     provider:
-      readSetting(env, 'AI_PROVIDER_NAME', OptionalTextSchema, 'a name') ??
+      readOptionalSetting(env, 'AI_PROVIDER_NAME', v.string(), 'a name') ??
       new URL(baseUrl).host,
     maxTokensField: readSetting(
       env,

@@ -5,13 +5,13 @@ import { AiConsentSheet } from '../../components/copilot/useCopilotGate';
 import { Row } from '../../components/Row';
 import { showProblem } from '../../components/Toast';
 import { useUserData } from '../../context/UserContext';
-import { AI_STATUS, setAiConsent } from '../../data/copilot/askCopilot';
-import { useLocalValue } from '../../hooks/useLocalValue';
+import { setAiConsent } from '../../data/copilot/askCopilot';
+import { useAiStatus } from '../../hooks/useAiStatus';
 import { useTask } from '../../hooks/useTask';
 
 export function CopilotSection() {
   const user = useUserData();
-  const [status] = useLocalValue(AI_STATUS);
+  const { status } = useAiStatus();
   const [isAsking, setAsking] = useState(false);
   const withdraw = useTask(() => setAiConsent(user, null), showProblem);
   const isOn = !!status?.hasConsented;
