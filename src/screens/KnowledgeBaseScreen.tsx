@@ -93,7 +93,6 @@ export function KnowledgeBaseScreen({
       )}
       <FlashList
         data={shown}
-        keyExtractor={entry => entry.id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}

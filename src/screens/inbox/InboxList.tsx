@@ -69,8 +69,9 @@ export function InboxList({
 
   const showNewest = useCallback(() => {
     release();
+    noteScroll(0);
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [release]);
+  }, [release, noteScroll]);
   useEffect(showNewest, [showNewest, filter, search]);
 
   const handlers = useMemo(
@@ -116,10 +117,12 @@ export function InboxList({
         onTouchCancel={() => noteTouch(false)}
       >
         <FlashList
+          // FlashList can leave a stale row behind when all of its keys change at once.
+          key={JSON.stringify([filter, search === undefined])}
           ref={list}
           testID="inbox-list"
           data={shown}
-          keyExtractor={idOf}
+          keyExtractor={search === undefined ? idOf : undefined}
           renderItem={drawRow}
           refreshing={isRefreshing}
           onRefresh={onRefresh}
