@@ -1,9 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useCopy } from '../context/WorkspaceContext';
-import { createDocument } from '../data/actions/documents';
+import { addIdea } from '../data/actions/content';
 import { useRecord } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
-import { openLink } from '../navigation/openLink';
 import { Button } from './Button';
 import { showProblem } from './Toast';
 
@@ -13,31 +13,15 @@ type Props = {
   notes: string;
   label: string;
   kind: 'main' | 'quiet';
+  onLeave?(): void;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Adds an idea to the pipeline once, and from then on opens it. */
-export function AddIdeaButton({ id, title, notes, ...button }: Props) {
+export function AddIdeaButton({ id, title, notes, onLeave, ...button }: Props) {
+  const navigation = useNavigation();
   const copy = useCopy();
-  const add = useTask(
-    () =>
-      createDocument(
-        copy,
-        'content',
-        {
-          title,
-          notes,
-          body: '',
-          platforms: [],
-          stage: 'idea',
-          scheduledAt: null,
-          publishedAt: null,
-          publishedUrl: null,
-        },
-        id,
-      ),
-    showProblem,
-  );
+  const add = useTask(() => addIdea(copy, id, { title, notes }), showProblem);
   return useRecord('content', id) ? (
     <Button
       {...button}
@@ -45,7 +29,10 @@ export function AddIdeaButton({ id, title, notes, ...button }: Props) {
       kind="quiet"
       icon="checkmark"
       label="In pipeline"
-      onPress={() => openLink(`editor/${id}`)}
+      onPress={() => {
+        onLeave?.();
+        navigation.dispatch(StackActions.push('Editor', { contentId: id }));
+      }}
     />
   ) : (
     <Button {...button} size="small" onPress={add.run} />

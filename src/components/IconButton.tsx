@@ -29,10 +29,10 @@ export function IconButton({
   return (
     <Touchable
       {...props}
+      style={props.disabled && styles.disabled}
       shape={[
         styles.circle,
         kind !== 'plain' && styles[kind],
-        props.disabled && styles.disabled,
         { width: size, height: size },
       ]}
     >

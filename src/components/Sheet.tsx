@@ -8,19 +8,13 @@ import {
 import {
   createContext,
   useEffect,
-  useEffectEvent,
   useRef,
   useState,
   type PropsWithChildren,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { themedStyles } from '../hooks/useStyles';
 import { GUTTER, layout, RADIUS } from '../theme/measures';
@@ -78,22 +72,14 @@ export function Sheet({
   const topInset = useSafeAreaInsets().top + GUTTER;
   const { height } = useWindowDimensions();
   const paddingBottom = useBottomInset();
-  const closeOnBack = useEffectEvent(onClose);
+  useBackButton(true, onClose);
 
   useEffect(() => {
     lifetime.isOver = false;
     Keyboard.dismiss();
     modal.current?.present();
-    const back =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            closeOnBack();
-            return true;
-          })
-        : undefined;
     return () => {
       lifetime.isOver = true;
-      back?.remove();
     };
   }, [lifetime]);
 

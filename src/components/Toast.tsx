@@ -4,8 +4,15 @@ import NativeToast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { problemOf, type Problem } from '../domain/errors';
+import { useBottomInset } from '../hooks/useBottomSpace';
 import { themedStyles } from '../hooks/useStyles';
-import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../theme/measures';
+import {
+  GUTTER,
+  HEADER_CIRCLE,
+  layout,
+  RADIUS,
+  TAB_BAR_HEIGHT,
+} from '../theme/measures';
 import { SHADOWS } from '../theme/shadows';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +24,7 @@ export function showToast(message: string, action?: ToastAction): void {
     type: 'note',
     text1: message,
     props: { action },
+    position: action ? 'bottom' : 'top',
     visibilityTime: action ? 7000 : 4000,
   });
 }
@@ -72,12 +80,13 @@ const CONFIG = {
   ),
 };
 
-/** Toasts sit under the header, clear of the keyboard, the tab bar and composers. */
+/** A note sits under the header, clear of composers. One with a button sits above the tab bar, in the thumb's reach. */
 export function ToastHost() {
   return (
     <NativeToast
       config={CONFIG}
       type="note"
+      bottomOffset={useBottomInset() + TAB_BAR_HEIGHT + 10}
       topOffset={useSafeAreaInsets().top + HEADER_CIRCLE + GUTTER}
     />
   );

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { highItems } from './figures/inbox';
 import { fold, matcherFor } from './folding';
 import { perObject } from './memoize';
-import { highReasons } from './priority';
 import {
   isUnanswered,
   type InboxItem,
@@ -54,11 +54,6 @@ export const searchTextOf = perObject(
     fold(`${text}\n${authorName}\n${authorHandle}\n${warning}`),
 );
 
-/** An item's text is examined once for each set of keywords, which keeps a pass over 10,000 cheap. */
-const highTestFor = perObject((keywords: readonly string[]) =>
-  perObject((item: InboxItem) => highReasons(item, keywords).length > 0),
-);
-
 export function narrow(
   items: readonly InboxItem[],
   chosen: Chosen,
@@ -84,7 +79,7 @@ export function sortIntoViews(
   return {
     all,
     unanswered,
-    high: unanswered.filter(highTestFor(sponsorKeywords)),
+    high: highItems(all, sponsorKeywords),
     done: all.filter(item => item.done),
   };
 }

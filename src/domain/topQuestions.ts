@@ -12,7 +12,7 @@ const MAX_QUESTIONS = 2_000;
 const SIMILAR_ENOUGH = 0.27;
 
 export type QuestionGroup = {
-  /** The oldest item's id, which stays the same as more join. */
+  /** From the oldest item, so it stays the same as more join. An FAQ or idea made of the group takes it. */
   id: string;
   /** The question most like the others. */
   title: string;
@@ -107,7 +107,7 @@ function cluster(questions: Member[]): QuestionGroup[] {
       closeness(next) > closeness(best) ? next : best,
     );
     return {
-      id: (group[0] ?? typical).item.id,
+      id: `question-${(group[0] ?? typical).item.id}`,
       title: ownWords(typical.item.text).replace(/\s+/g, ' '),
       items: group.map(member => member.item).reverse(),
     };

@@ -1,29 +1,23 @@
-import { useCopy } from '../context/WorkspaceContext';
+import { useCopy, useWorkspace } from '../context/WorkspaceContext';
 import type { Facts } from '../domain/contract/copilot';
-import { isUnanswered } from '../domain/records/inboxItem';
-import { excerpt } from '../domain/text';
-import { topQuestions } from '../domain/topQuestions';
+import { factsOf } from '../domain/copilot/facts';
+import { useContent } from './useContent';
+import { useSponsorKeywords } from './useSponsorKeywords';
 
-/** Gives a function that describes the workspace as it is now, for a prompt. */
+/** Gives a function, so that the facts are worked out only when a model is about to be asked. */
 export function useFacts(): () => Facts {
   const copy = useCopy();
-  return () => {
-    const items = copy.collection('items').list();
-    return {
-      figures: [
-        `Inbox: ${items.filter(isUnanswered).length} messages are unanswered.`,
-      ],
-      pipeline: copy
-        .collection('content')
-        .list()
-        .slice(0, 20)
-        .map(({ stage, title }) => `${stage}: ${title}`),
-      audienceQuestions: topQuestions(items, Date.now())
-        .slice(0, 5)
-        .map(group => ({
-          text: excerpt(group.title, 200),
-          timesAsked: group.items.length,
-        })),
-    };
-  };
+  const { timeZone } = useWorkspace();
+  const content = useContent();
+  const sponsorKeywords = useSponsorKeywords();
+  return () =>
+    factsOf({
+      now: Date.now(),
+      timeZone,
+      content,
+      sponsorKeywords,
+      items: copy.collection('items').list(),
+      connections: copy.collection('connections').list(),
+      snapshots: copy.collection('snapshots').list(),
+    });
 }

@@ -15,6 +15,7 @@ export function useMission(figures: Figures | undefined) {
   const { isOwner, timeZone } = useWorkspace();
   const today = dayOf(useNow(), timeZone);
   const replies = useRecordsWhileShown('replies');
+  const knowledge = useRecordsWhileShown('knowledge');
   const stored = useRecord('missions', missionId(copy, today))?.actions;
   const isLoaded = useLoadState('missions') === 'ready';
 
@@ -24,6 +25,7 @@ export function useMission(figures: Figures | undefined) {
         ...figures.state,
         figures,
         replies,
+        knowledge,
         isOwner,
         userId: copy.user.userId,
       };
@@ -31,7 +33,7 @@ export function useMission(figures: Figures | undefined) {
         trackAction(action, state),
       );
     }
-  }, [copy, figures, isLoaded, isOwner, replies, stored]);
+  }, [copy, figures, isLoaded, isOwner, replies, knowledge, stored]);
 
   return {
     actions,

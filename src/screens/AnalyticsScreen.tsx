@@ -11,6 +11,7 @@ import { useFigures, type Figures } from '../hooks/useFigures';
 import { openLink } from '../navigation/openLink';
 import { AudienceCard } from './analytics/AudienceCard';
 import { HealthCard } from './analytics/HealthCard';
+import { InsightCards } from './analytics/InsightCards';
 import { RepliesCard } from './analytics/RepliesCard';
 import { TimesCard } from './analytics/TimesCard';
 
@@ -35,7 +36,7 @@ function cardsFor({
   creatorHealth,
 }: Figures): ComponentType<{ figures: Figures }>[] {
   if (accounts.length > 0) {
-    return [AudienceCard, HealthCard, RepliesCard, TimesCard];
+    return [AudienceCard, HealthCard, InsightCards, RepliesCard, TimesCard];
   }
   return creatorHealth === null ? [ConnectPrompt] : [ConnectPrompt, HealthCard];
 }

@@ -23,9 +23,11 @@ import { useTask } from '../hooks/useTask';
 import { layout } from '../theme/measures';
 import { clockTime, shortDate } from '../utils/formatTime';
 import { BriefActionCard } from './copilot/BriefActionCard';
+import { useAddToMission } from './home/useAddToMission';
 
 function Brief({ brief }: { brief: Insight }) {
   const { title, text, actions } = brief;
+  const mission = useAddToMission();
   return (
     <>
       <Text role="heading" variant="title" color="heading">
@@ -36,8 +38,14 @@ function Brief({ brief }: { brief: Insight }) {
         Recommended actions
       </Text>
       {actions.map((action, place) => (
-        <BriefActionCard key={action.id} action={action} number={place + 1} />
+        <BriefActionCard
+          key={action.id}
+          action={action}
+          number={place + 1}
+          mission={mission}
+        />
       ))}
+      {mission.sheet}
       <View>
         <View style={layout.row}>
           <AiByline label="Written by AI" />

@@ -40,6 +40,7 @@ function stateOf({ followers = {}, ...records }) {
     items: [],
     content: [],
     replies: [],
+    knowledge: [],
     sponsorKeywords: ['lumora'],
     connections: Object.keys(followers).map(id => ({
       id,

@@ -12,6 +12,7 @@ import {
   type MissionState,
 } from './kind';
 import { calendarGap, owedPost, waitingIdea } from './pipelineKinds';
+import { topQuestion } from './topQuestion';
 
 /** Most pressing first. The names are stored in missions. */
 const KINDS = new Map<string, MissionKind>(
@@ -21,6 +22,7 @@ const KINDS = new Map<string, MissionKind>(
     failedSend,
     staleMessages,
     weekMessages,
+    topQuestion,
     calendarGap,
     waitingIdea,
   }),

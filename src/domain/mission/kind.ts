@@ -1,11 +1,13 @@
 import type { WorkspaceFigures, WorkspaceState } from '../figures/workspace';
 import type { Link } from '../links';
+import type { KnowledgeEntry } from '../records/knowledgeEntry';
 import type { Reply } from '../records/reply';
 import type { CreatorFigures } from '../scores';
 
 export type MissionState = WorkspaceState & {
   figures: WorkspaceFigures;
   replies: readonly Reply[];
+  knowledge: readonly KnowledgeEntry[];
   userId: string;
   isOwner: boolean;
 };

@@ -1,18 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { AddIdeaButton } from '../../components/AddIdeaButton';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NumberDisc } from '../../components/NumberDisc';
 import { Text } from '../../components/Text';
 import type { BriefAction } from '../../domain/records/copilot';
 import { layout } from '../../theme/measures';
+import type { useAddToMission } from '../home/useAddToMission';
 
 export function BriefActionCard({
   action: { id, title, reason, place },
   number,
+  mission,
 }: {
   action: BriefAction;
   number: number;
+  mission: ReturnType<typeof useAddToMission>;
 }) {
+  const recordId = `brief-${id}`;
   return (
     <Card testID="brief-action" style={styles.card}>
       <NumberDisc number={number} size={26} />
@@ -20,10 +26,27 @@ export function BriefActionCard({
         <Text variant="row">{title}</Text>
         <Text color="supporting">{reason}</Text>
         <View style={layout.wrap}>
+          {mission.has(recordId) ? (
+            <Badge
+              isBare
+              tone="positive"
+              icon="checkmark-circle"
+              label="In today’s mission"
+            />
+          ) : (
+            <Button
+              size="small"
+              kind={place === 'pipeline' ? 'quiet' : 'main'}
+              label="Add to mission"
+              onPress={() =>
+                mission.add({ id: recordId, text: title, link: place })
+              }
+            />
+          )}
           <AddIdeaButton
-            id={`brief-${id}`}
+            id={recordId}
             title={title}
-            notes={reason.slice(0, 2_000)}
+            notes={reason}
             label="Add to pipeline"
             kind={place === 'pipeline' ? 'main' : 'quiet'}
           />

@@ -16,6 +16,7 @@ import { postedFields } from '../../domain/posting';
 import type { Reply } from '../../domain/records/reply';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
+import { CopilotIdeas } from './CopilotIdeas';
 import { PlanFields } from './PlanFields';
 import { PlatformCounts } from './PlatformCounts';
 import { PostingNotice } from './PostingNotice';
@@ -118,6 +119,7 @@ export function ContentEditor({
         )}
         {item && <PostingNotice item={item} posts={posts} onReview={review} />}
         <WritingCard control={form.control} isNew={!contentId} />
+        <CopilotIdeas form={form} />
         <PlatformCounts control={form.control} />
         <PlanFields form={form} isPosted={!!postedFields(posts)} />
         <RowGroup>

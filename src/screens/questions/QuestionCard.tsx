@@ -25,8 +25,7 @@ export function QuestionCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const replies = useCopy().collection('replies');
-  const recordId = `question-${id}`;
-  const faq = useRecord('knowledge', recordId);
+  const faq = useRecord('knowledge', id);
   const title = excerpt(question, MAX_TITLE_LENGTH);
   const waiting = items.filter(awaitsReply);
   const wordings = [
@@ -46,7 +45,7 @@ export function QuestionCard({
       'KnowledgeEntry',
       faq
         ? { entryId: faq.id }
-        : { start: { category: 'faq', ...answer, id: recordId, title } },
+        : { start: { category: 'faq', ...answer, id, title } },
     );
   }
 
@@ -114,7 +113,7 @@ export function QuestionCard({
           style={styles.action}
         />
         <AddIdeaButton
-          id={recordId}
+          id={id}
           title={title}
           notes={`Your audience asked:\n${wordings.join('\n')}`}
           label="Add as idea"
