@@ -30,7 +30,7 @@ test('the brief, ideas and insights rest on the workspace, and each record is cr
   await app.button('Generate operating brief').click();
   const action = page
     .getByTestId('brief-action')
-    .filter({ hasText: 'Make a post on' });
+    .filter({ hasText: 'It came up' });
   await expect(action).toContainText('It came up 3× this week.');
   await action.getByRole('button', { name: 'Add to pipeline' }).click();
   await action.getByRole('button', { name: 'Add to mission' }).click();
