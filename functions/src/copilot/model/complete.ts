@@ -125,7 +125,11 @@ export async function complete(
         response_format: responseFormat,
       },
       {
-        headers: ai.apiKey ? { authorization: `Bearer ${ai.apiKey}` } : {},
+        headers: {
+          // llama.cpp drops a connection after a stream, which would fail the next call to reuse it.
+          connection: 'close',
+          ...(ai.apiKey && { authorization: `Bearer ${ai.apiKey}` }),
+        },
         responseType: 'stream',
         validateStatus: null,
         maxRedirects: 0,
