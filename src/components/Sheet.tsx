@@ -14,6 +14,7 @@ import {
 } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { themedStyles } from '../hooks/useStyles';
@@ -76,7 +77,9 @@ export function Sheet({
 
   useEffect(() => {
     lifetime.isOver = false;
+    // Either would cover the sheet's buttons.
     Keyboard.dismiss();
+    Toast.hide();
     modal.current?.present();
     return () => {
       lifetime.isOver = true;

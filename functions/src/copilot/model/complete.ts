@@ -97,7 +97,7 @@ async function readAnswer(
   }
   // `length` comes with status 200, and so does a stream that simply stops.
   if (!finishReason || finishReason === 'length') {
-    throw content ? cutOff() : malformed();
+    throw content || finishReason ? cutOff() : malformed();
   }
   if (!shown) {
     throw malformed();
