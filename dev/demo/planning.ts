@@ -96,7 +96,8 @@ async function seedHistory({ db }: Backend, workspaceId: string) {
     } = today.data();
     for (let age = 1; age <= 30; age++) {
       const date = addDaysTo(lastDate, -age);
-      const behind = (0.036 + 0.008 * account) * (age / 30) ** 0.7;
+      const unevenAge = age + 0.8 * Math.sin(age * 0.9);
+      const behind = (0.036 + 0.008 * account) * (unevenAge / 30) ** 0.8;
       batch.set(
         snapshots.doc(`${connectionId}_${date}`),
         stamped({

@@ -22,6 +22,7 @@ import { byStage, filterContent, standingOf } from '../domain/pipeline';
 import type { ContentItem } from '../domain/records/contentItem';
 import { formatCount, plural } from '../domain/text';
 import { dayOf } from '../domain/time';
+import { useBackButton } from '../hooks/useBackButton';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useContent } from '../hooks/useContent';
 import { useLocalValue } from '../hooks/useLocalValue';
@@ -69,6 +70,8 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
     () => filterContent(content, typed, platformKeys),
     [content, typed, platformKeys],
   );
+
+  useBackButton(search !== undefined, () => setSearch(undefined));
 
   function showEverything() {
     setSearch(undefined);

@@ -152,8 +152,8 @@ test('a known month gives the expected scores and mission, which move as the wor
     score((100 * 3) / 5 - 2, 100 / 2),
   );
   await expect(mission(app)).toHaveText([
-    /Publish “Lav mic shootout”.*2 days overdue · \+15 points/,
-    /Answer 1 priority message.*\+9 points/,
+    /Publish “Lav mic shootout”.*2 days overdue · \+15\spoints/,
+    /Answer 1 priority message.*\+9\spoints/,
     /Schedule a post by/,
   ]);
 

@@ -1,32 +1,23 @@
 import { emulatedBackend } from '../../dev/actors';
 import { seedPlanning } from '../../dev/demo/planning';
-import { DAY_MS, HOUR_MS } from '../../src/domain/time';
-import { expect, signUp, standIns, test } from './fixtures';
-import { cardIn, moveByControl, seedContent } from './planning';
+import { DAY_MS } from '../../src/domain/time';
+import { expect, signUp, test } from './fixtures';
+import { cardIn, moveByControl, openPipeline, seedContent } from './planning';
 
 const reminders = app => app.page.evaluate('notificationTray.reminders');
 
-async function openPipeline(app, creator) {
-  await app.signIn(creator);
-  await app.tab('Pipeline').click();
-}
-
-/** Holds a card, carries it to the right edge until `hint` shows, and lets go. */
-async function dragRight(app, card, hint) {
+/** Holds a card at the right edge until the board has scrolled to its end, and drops it on Scheduled. */
+async function dragToScheduled(app, card) {
   const { mouse } = app.page;
   await card.hover();
-  const { y } = await card.boundingBox();
   await mouse.down();
   await expect(app.page.getByTestId('carried-card')).toBeVisible();
-  await mouse.move(345, y + 60, { steps: 4 });
-  await app.page.waitForFunction(`document.body.innerText.includes('${hint}')`);
-  await mouse.move(326, y + 60);
-  await expect(async () => {
-    await mouse.move(336, y + 60);
-    await app.page.waitForTimeout(100);
-    await mouse.move(326, y + 60);
-    await expect(app.text(hint)).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await mouse.move(385, 400, { steps: 4 });
+  await expect(app.page.getByTestId('column-published')).toBeInViewport({
+    ratio: 1,
+  });
+  await mouse.move(75, 400);
+  await expect(app.text('Drop to pick a date')).toBeVisible();
   await mouse.up();
 }
 
@@ -52,12 +43,7 @@ for (const [timeZone, phoneZone, locale, firstWeekday] of [
         [
           'Studio tour',
           '23:30',
-          () =>
-            dragRight(
-              app,
-              cardIn(app, 'idea', 'Studio tour'),
-              'Drop to pick a date',
-            ),
+          () => dragToScheduled(app, cardIn(app, 'idea', 'Studio tour')),
         ],
         [
           'Desk tour',
@@ -99,87 +85,6 @@ for (const [timeZone, phoneZone, locale, firstWeekday] of [
     });
   });
 }
-
-test('an idea is posted once to each account, through a lost response and a refusal', async ({
-  app,
-  creator,
-}) => {
-  const bluesky = await creator.addAccount('bluesky');
-  const mastodon = await creator.addAccount('mastodon');
-  await seedContent(creator, [
-    {
-      title: 'Never confirmed',
-      body: 'Not this',
-      platforms: ['bluesky', 'mastodon'],
-      stage: 'scheduled',
-      scheduledAt: Date.now() - HOUR_MS / 2,
-    },
-  ]);
-  await standIns.traffic.inject({
-    account: bluesky.handle,
-    path: 'createRecord',
-    afterEffect: true,
-    drop: true,
-  });
-  await standIns.traffic.inject({
-    account: mastodon.handle,
-    path: '/statuses',
-    method: 'POST',
-    status: 422,
-  });
-  await app.page.route(
-    '**/posts.send',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await openPipeline(app, creator);
-
-  await app.button('New post').click();
-  await app.field('Title').fill('Quiet lights');
-  await app.field('Body').fill('Fans are loud');
-  for (let letter = 0; letter < 4; letter++) {
-    await app.field('Body').press('Shift+ArrowLeft');
-  }
-  await app.button('Bold').click();
-  await app.button('List').click();
-  await expect(app.field('Body')).toHaveValue('- Fans are **loud**');
-  for (const name of ['YouTube', 'Bluesky', 'Mastodon']) {
-    await app.choice(name).click();
-  }
-  await expect(app.choice('Bluesky, 15 of 300 characters')).toBeChecked();
-  await app.button(/^Post now/).click();
-  await expect(app.button('Copy and open YouTube')).toBeVisible();
-  await app.inspect('review');
-  await app.button('Post to 2 accounts').click();
-  await expect(app.sheet('Post this now?')).toContainText('• Fans are loud');
-  await app.inspect('confirm-post');
-  expect(await standIns.bluesky.posted(bluesky.handle)).toEqual([]);
-  await app.sheet('Post this now?').button('Post').dblclick();
-
-  await expect(app.page.getByTestId('post-bluesky')).toContainText('Posted');
-  await expect(app.page.getByTestId('post-mastodon')).toContainText('Failed');
-  await app.inspect('review-failed');
-  await app.button('Retry').click();
-  await expect(app.page.getByTestId('post-mastodon')).toContainText('Posted');
-  await expect(app.button('View post')).toHaveCount(2);
-
-  await expect
-    .poll(() => creator.stored('content'))
-    .toMatchObject([
-      {
-        title: 'Quiet lights',
-        stage: 'published',
-        publishedUrl: expect.stringMatching(/^https:/),
-      },
-      { title: 'Never confirmed', stage: 'scheduled' },
-    ]);
-  expect(await standIns.bluesky.posted(bluesky.handle)).toMatchObject([
-    { text: '• Fans are loud' },
-  ]);
-  expect(await standIns.mastodon.posted(mastodon.handle)).toMatchObject([
-    { text: '• Fans are loud' },
-  ]);
-});
 
 test('the editor explains bad input, and loses nothing to a restart, a deletion or the network', async ({
   app,
@@ -292,6 +197,14 @@ test('a full pipeline is searched, filtered and rescheduled, and another member�
         scheduledAt: Date.parse('2099-07-01T17:00Z'),
       }),
     );
+
+  await app.button('Next month').click();
+  await app.button('Next month').click();
+  await app.choice(/ 20, 0 posts$/).click();
+  await app.button('Plan a post for this day').click();
+  await app.field('Title').fill('Planned ahead');
+  await app.button('Save').click();
+  await expect(app.button('Planned ahead, 5:00 PM, Scheduled')).toBeVisible();
 });
 
 test('the next 40 posts have reminders, which open their post and end at sign-out', async ({

@@ -30,3 +30,8 @@ export async function moveByControl(app, title, stage) {
   await app.button(`Move stage of ${title}`).click();
   await app.sheet('Move stage').button(stage).click();
 }
+
+export async function openPipeline(app, creator) {
+  await app.signIn(creator);
+  await app.tab('Pipeline').click();
+}

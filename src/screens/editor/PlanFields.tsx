@@ -2,8 +2,9 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { FormField, Input } from '../../components/Field';
+import { FormField } from '../../components/Field';
 import { FieldError } from '../../components/FieldError';
+import { GrowingInput } from '../../components/GrowingInput';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
@@ -104,11 +105,12 @@ export function PlanFields({
           <Icon name="reader-outline" size={19} />
           <Text variant="section">Notes</Text>
         </View>
-        <Input
+        <GrowingInput
           ref={notes.field.ref}
           label="Notes"
           placeholder="Shot lists, links, reminders. Never posted."
-          multiline
+          minHeight={TOUCH_TARGET}
+          maxHeight={210}
           value={notes.field.value}
           onChangeText={notes.field.onChange}
           style={styles.notes}
@@ -138,18 +140,13 @@ export function PlanFields({
 
 const useStyles = themedStyles(palette => ({
   card: { gap: 2, paddingVertical: 6 },
-  label: { flexGrow: 1 },
+  label: { flexGrow: 1, paddingVertical: 8 },
   notesHeading: {
     marginTop: 6,
     paddingTop: 12,
     borderTopWidth: 1,
     borderColor: palette.rule,
   },
-  notes: {
-    ...TYPE.text,
-    minHeight: TOUCH_TARGET + 6,
-    marginStart: 27,
-    padding: 0,
-  },
+  notes: { ...TYPE.text, marginStart: 27, paddingTop: 0, paddingHorizontal: 0 },
   heading: { marginTop: 4, marginBottom: -4, marginStart: 2 },
 }));

@@ -129,7 +129,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 54,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.capsule,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -4,6 +4,7 @@ import { View, type TextInput } from 'react-native';
 import { Card } from '../../components/Card';
 import { Input } from '../../components/Field';
 import { FieldError } from '../../components/FieldError';
+import { GrowingInput } from '../../components/GrowingInput';
 import { IconButton } from '../../components/IconButton';
 import { Markdown } from '../../components/Markdown';
 import { Sheet } from '../../components/Sheet';
@@ -20,6 +21,9 @@ import { themedStyles } from '../../hooks/useStyles';
 import { RADIUS, TOUCH_TARGET } from '../../theme/measures';
 import { TYPE } from '../../theme/typography';
 import { AddressForm } from '../pipeline/AddressForm';
+
+// A long body scrolls inside, so the formatting bar stays above the keyboard.
+const BODY_HEIGHT = { minHeight: 154, maxHeight: 242 };
 
 /** The title and the Markdown body, with its formatting bar and preview. */
 export function WritingCard({
@@ -65,7 +69,7 @@ export function WritingCard({
       />
       <FieldError message={title.fieldState.error?.message} />
       {isPreviewing ? (
-        <View testID="preview" style={styles.body}>
+        <View testID="preview" style={styles.preview}>
           {text.trim() ? (
             <Markdown>{text}</Markdown>
           ) : (
@@ -73,14 +77,14 @@ export function WritingCard({
           )}
         </View>
       ) : (
-        <Input
+        <GrowingInput
+          {...BODY_HEIGHT}
           ref={node => {
             input.current = node;
             body.field.ref(node);
           }}
           label="Body"
           placeholder="Write your post"
-          multiline
           value={text}
           selection={placed}
           onChangeText={typed => {
@@ -91,7 +95,7 @@ export function WritingCard({
             selection.current = nativeEvent.selection;
             place(undefined);
           }}
-          style={[styles.body, styles.typing]}
+          style={styles.typing}
         />
       )}
       <FieldError message={body.fieldState.error?.message} />
@@ -164,9 +168,8 @@ const useStyles = themedStyles(palette => ({
     padding: 0,
     color: palette.heading,
   },
-  body: { minHeight: 154, padding: 0 },
-  // A long body scrolls inside, so the formatting bar stays above the keyboard.
-  typing: { maxHeight: 242 },
+  preview: { minHeight: BODY_HEIGHT.minHeight },
+  typing: { paddingTop: 0, paddingBottom: 0, paddingHorizontal: 0 },
   bar: {
     flexDirection: 'row',
     justifyContent: 'space-between',

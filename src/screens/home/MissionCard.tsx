@@ -6,6 +6,8 @@ import { Icon } from '../../components/Icon';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { showFailure } from '../../components/Toast';
+import { useIsOnline } from '../../context/RuntimeContext';
+import { useCopy } from '../../context/WorkspaceContext';
 import type { MissionAction } from '../../domain/records/mission';
 import { SECOND_MS } from '../../domain/time';
 import type { Figures } from '../../hooks/useFigures';
@@ -15,11 +17,13 @@ import { openLink } from '../../navigation/openLink';
 import { layout } from '../../theme/measures';
 import { MissionRow } from './MissionRow';
 
-/** The app opens on yesterday's copy, so a proposal must hold this long before it is fixed for the day. */
+/** A proposal must hold this long before it is fixed for the day, since a sync arrives in pages. */
 const SETTLE_MS = 3 * SECOND_MS;
 
 export function MissionCard({ figures }: { figures: Figures }) {
   const styles = useStyles();
+  const copy = useCopy();
+  const isOnline = useIsOnline();
   const { actions, isAhead, save } = useMission(figures);
   const store = (next: readonly MissionAction[] = actions ?? []) =>
     save(next).catch(showFailure);
@@ -29,11 +33,14 @@ export function MissionCard({ figures }: { figures: Figures }) {
     useIsFocused() &&
     isAhead &&
     actions?.map(({ text, done }) => `${text}${done}`).join();
-  const settle = useEffectEvent(() => store());
+  // The app opens on yesterday's copy, which will do only if there is no way to a newer one.
+  const settle = useEffectEvent(
+    () => (copy.isCaughtUp() || !isOnline) && store(),
+  );
   useEffect(() => {
     if (unsaved) {
-      const timer = setTimeout(() => settle(), SETTLE_MS);
-      return () => clearTimeout(timer);
+      const timer = setInterval(() => settle(), SETTLE_MS);
+      return () => clearInterval(timer);
     }
   }, [unsaved]);
 

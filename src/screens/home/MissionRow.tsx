@@ -29,7 +29,8 @@ export function MissionRow({
   onTick(): void;
 }) {
   const { text, link, done, detail, isUrgent, points, isTickedByHand } = action;
-  const gain = points > 0 && `+${plural(points, 'point')}`;
+  const gain =
+    points > 0 && `+${plural(points, 'point')}`.replace(' ', '\u00a0');
   return (
     <View style={styles.row}>
       {isTickedByHand && (

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp } from 'react-native-reanimated';
@@ -35,6 +41,20 @@ type Props = {
   bottomSpace: number;
 };
 
+/** How many columns either side of the first one shown have cards. It grows frame by frame, so the board opens at once. */
+function useReach(): number {
+  const [reach, setReach] = useState(0);
+  useEffect(() => {
+    if (reach < STAGES.length - 1) {
+      const frame = requestAnimationFrame(() =>
+        startTransition(() => setReach(reach + 1)),
+      );
+      return () => cancelAnimationFrame(frame);
+    }
+  }, [reach]);
+  return reach;
+}
+
 export function Board({
   items,
   actions,
@@ -46,13 +66,17 @@ export function Board({
   const now = useNow();
   const stages = byStage(items);
   const width = Math.min(useWindowDimensions().width, READING_WIDTH);
-  const [shownStage, setShownStage] = useState<Stage>('idea');
+  const [shownStage, setShownStage] = useState(wanted?.stage ?? 'idea');
+  const [firstColumn] = useState(STAGES.indexOf(shownStage));
+  const [landing, setLanding] = useState<{ stage?: Stage }>();
+  const reach = useReach();
 
   const drag = useCardDrag(
     useCallback(
       (id, column) => {
         const item = copy.collection('content').get(id);
         const stage = STAGES[column];
+        setLanding({ stage: stage ?? item?.stage });
         if (item && stage && stage !== item.stage) {
           actions.move(item, stage);
         }
@@ -91,6 +115,9 @@ export function Board({
       reveal(wanted?.stage);
     }
   }, [wanted, isLaidOut]);
+  useEffect(() => {
+    reveal(landing?.stage);
+  }, [landing]);
   useEffect(() => {
     if (isLaidOut && isFiltered) {
       revealMatches();
@@ -135,6 +162,7 @@ export function Board({
                 grip={drag.grip}
                 liftedId={drag.liftedId}
                 isFiltered={isFiltered}
+                hasCards={Math.abs(column - firstColumn) <= reach}
                 isTarget={
                   !!lifted &&
                   lifted.stage !== stage &&

@@ -42,6 +42,7 @@ type Props = {
   liftedId: string | null;
   isTarget: boolean;
   isFiltered: boolean;
+  hasCards: boolean;
 };
 
 export const BoardColumn = memo(function Column({
@@ -53,6 +54,7 @@ export const BoardColumn = memo(function Column({
   liftedId,
   isTarget,
   isFiltered,
+  hasCards,
 }: Props) {
   const styles = useStyles();
   const drawCard = useCallback(
@@ -78,17 +80,19 @@ export const BoardColumn = memo(function Column({
         </Text>
       </View>
       {items.length > 0 ? (
-        <FlashList
-          data={items}
-          keyExtractor={idOf}
-          renderItem={drawCard}
-          drawDistance={80}
-          scrollEnabled={!liftedId}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          showsVerticalScrollIndicator={false}
-          maintainVisibleContentPosition={FREE_POSITION}
-        />
+        hasCards && (
+          <FlashList
+            data={items}
+            keyExtractor={idOf}
+            renderItem={drawCard}
+            drawDistance={80}
+            scrollEnabled={!liftedId}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            showsVerticalScrollIndicator={false}
+            maintainVisibleContentPosition={FREE_POSITION}
+          />
+        )
       ) : (
         <View style={styles.empty}>
           <Icon name={STAGE_ICONS[stage]} size={28} color="quiet" />
