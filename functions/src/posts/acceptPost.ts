@@ -14,11 +14,16 @@ export async function acceptPost(
   post: Confirmed & { contentId: string },
 ): Promise<void> {
   const { docs } = await transaction.get(
-    collectionRef(server, workspaceId, 'replies')
-      .where('contentId', '==', post.contentId)
-      .where('connectionId', '==', post.connectionId),
+    collectionRef(server, workspaceId, 'replies').where(
+      'contentId',
+      '==',
+      post.contentId,
+    ),
   );
-  if (recordsOf<Reply>(docs).some(isConfirmed)) {
+  const toAccount = recordsOf<Reply>(docs).filter(
+    ({ connectionId }) => connectionId === post.connectionId,
+  );
+  if (toAccount.some(isConfirmed)) {
     throw new AppError(
       'conflict',
       'This was already sent to that account from somewhere else.',
