@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowMark } from '../../components/PlatformMarks';
@@ -11,8 +12,9 @@ type Props = { post: Reply; connection: Connection };
 
 /** How one account's post went, and what can be done about it. */
 export function PostResult({ post, connection }: Props) {
+  const navigation = useNavigation();
   const { platformKey, name, handle } = connection;
-  const { url } = post;
+  const { url, contentId } = post;
   return (
     <View testID={`post-${platformKey}`}>
       <Row
@@ -31,7 +33,12 @@ export function PostResult({ post, connection }: Props) {
         }
       />
       <View style={styles.status}>
-        <SendStatus reply={post} />
+        <SendStatus
+          reply={post}
+          onTakenBack={() =>
+            navigation.navigate('Editor', { contentId }, { pop: true })
+          }
+        />
       </View>
     </View>
   );
