@@ -24,6 +24,7 @@ export const { api, copilot, pages, worker, sweep } = createFunctions({
       standInsUrl: originOf(ports.standIns),
       pagesUrl: `${functionsUrlOf(ports)}/pages`,
       browserReturnUrl: browserReturnUrlOf(ports),
+      mailPort: ports.mail,
       signingKey: process.env.BLUESKY_SIGNING_KEY ?? '',
       clock: { now: Date.now, sleep },
     });

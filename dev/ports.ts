@@ -13,6 +13,7 @@ const SERVICES = [
   'logging',
   'eventarc',
   'tasks',
+  'mail',
   'metro',
 ] as const;
 export type Ports = Record<(typeof SERVICES)[number], number>;

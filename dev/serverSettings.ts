@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 import { PROVIDERS } from '../functions/src/platforms/connectOnly/providers';
 import { readAiSettings } from '../functions/src/copilot/settings';
+import { smtpMailer } from '../functions/src/mail/mailer';
 import type { Clock, ServerSettings } from '../functions/src/server';
+import { HOST } from './ports';
 
 /** Bluesky wants a client id on a public-looking https host. `.alt` can never resolve. */
 export const PUBLIC_URL = 'https://creator-inbox.alt';
@@ -53,6 +55,7 @@ export function devServerSettings(
     clock: Clock;
     signingKey: string;
     browserReturnUrl: string;
+    mailPort?: number;
   },
 ): ServerSettings {
   return {
@@ -72,6 +75,19 @@ export function devServerSettings(
       ['youtube', ...Object.keys(PROVIDERS)].map(key => [key, STAND_IN_CLIENT]),
     ),
     stores: standInStores(parts),
+    mailer: parts.mailPort
+      ? smtpMailer(
+          { host: HOST, port: parts.mailPort },
+          'Creator Inbox <hello@demo.test>',
+        )
+      : undefined,
+    appleSignIn: {
+      privateKey: parts.signingKey,
+      keyId: 'DEMOKEY',
+      teamId: 'DEMOTEAM',
+      bundleId: STAND_IN_APP.id,
+    },
+    supportEmail: 'support@demo.test',
     youtubeDailyUnits: 10_000,
     bluesky: {
       signingKey: parts.signingKey,

@@ -1,9 +1,13 @@
 import { Router } from 'express';
 import { html, page } from './html';
 import type { InboxControl } from './kit';
+import type { MailControl } from './mail';
 
-/** Lets a developer write as the audience and see what was posted. */
-export function deskPage(platforms: Record<string, InboxControl>): Router {
+/** Lets a developer write as the audience and see what was posted or mailed. */
+export function deskPage(
+  platforms: Record<string, InboxControl>,
+  mail: MailControl,
+): Router {
   const router = Router();
   const accounts = () =>
     Object.entries(platforms).flatMap(([name, control]) =>
@@ -18,6 +22,12 @@ export function deskPage(platforms: Record<string, InboxControl>): Router {
         .posted(handle)
         .map(({ text }) => html`<li><b>${label}</b>: ${text}</li>`),
     );
+    const mails = mail
+      .received()
+      .map(
+        ({ to, subject, text }) =>
+          html`<li><b>To ${to.join(', ')}: ${subject}</b><br />${text}</li>`,
+      );
     response.send(
       page(
         'Stand-ins',
@@ -41,6 +51,10 @@ export function deskPage(platforms: Record<string, InboxControl>): Router {
           <h2>Posted through the app</h2>
           <ul>
             ${posts.length > 0 ? posts : html`<li>Nothing yet.</li>`}
+          </ul>
+          <h2>Mail</h2>
+          <ul>
+            ${mails.length > 0 ? mails : html`<li>Nothing yet.</li>`}
           </ul>
           <p><a href="/purchases">Renew, end or refund a purchase</a></p>`,
       ),

@@ -3,10 +3,12 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { HOST, originOf } from '../ports';
 import { locator } from '../serverSettings';
+import { appleIdStandIn } from './appleId';
 import { blueskyStandIn } from './bluesky';
 import { CONNECT_ONLY_STAND_INS } from './connectOnly';
 import { deskPage } from './deskPage';
 import type { Kit } from './kit';
+import { startMailStandIn, type MailControl } from './mail';
 import { mastodonStandIn } from './mastodon';
 import { appStoreStandIn } from './stores/appStore';
 import { purchasesPage } from './stores/desk';
@@ -17,6 +19,7 @@ import { youtubeStandIn } from './youtube';
 
 const STAND_INS = {
   ...CONNECT_ONLY_STAND_INS,
+  appleId: appleIdStandIn,
   appStore: appStoreStandIn,
   // Before YouTube, to which it passes the token requests that are not its own.
   playStore: playStoreStandIn,
@@ -30,18 +33,20 @@ export type Controls = {
   [Name in keyof typeof STAND_INS]: ReturnType<
     (typeof STAND_INS)[Name]
   >['control'];
-} & { traffic: ReturnType<typeof createTraffic>['control'] };
+} & { mail: MailControl; traffic: ReturnType<typeof createTraffic>['control'] };
 
 type Options = {
   port: number;
+  mailPort?: number;
   pagesUrl: string;
   now?(): number;
   saved?: Map<string, unknown>;
 };
 
-/** Serves every outside service on one loopback port, each under `/<its host>/`. */
+/** Serves every outside service on one loopback port, each under `/<its host>/`, and mail on another. */
 export async function startStandIns({
   port,
+  mailPort = 0,
   pagesUrl,
   now = Date.now,
   saved = new Map(),
@@ -69,8 +74,10 @@ export async function startStandIns({
     name,
     ...build(kit),
   }));
+  const mail = await startMailStandIn(kit, mailPort);
   const controls = {
     ...Object.fromEntries(built.map(({ name, control }) => [name, control])),
+    mail: mail.control,
     traffic: traffic.control,
   } as Controls;
 
@@ -99,14 +106,25 @@ export async function startStandIns({
     kit.watch(() => 'metadata server'),
   );
   app.use(
-    deskPage({
-      YouTube: controls.youtube,
-      Bluesky: controls.bluesky,
-      Mastodon: controls.mastodon,
-    }),
+    deskPage(
+      {
+        YouTube: controls.youtube,
+        Bluesky: controls.bluesky,
+        Mastodon: controls.mastodon,
+      },
+      mail.control,
+    ),
     purchasesPage({ Apple: controls.appStore, Google: controls.playStore }),
     ...built.map(({ router }) => router),
   );
 
-  return { url, controls, close: () => server.close().closeAllConnections() };
+  return {
+    url,
+    controls,
+    mailPort: mail.port,
+    close() {
+      mail.close();
+      server.close().closeAllConnections();
+    },
+  };
 }

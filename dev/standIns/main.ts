@@ -20,6 +20,7 @@ process.once('SIGINT', () => {
 
 void startStandIns({
   port: ports.standIns,
+  mailPort: ports.mail,
   pagesUrl: `${functionsUrlOf(ports)}/pages`,
   saved,
 }).then(() => console.log('Stand-ins ready'));

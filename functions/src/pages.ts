@@ -1,5 +1,6 @@
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/v2/https';
+import { DELETION_PATH, explainDeletion } from './account/deletionPage';
 import { hearAppStore, hearPlay } from './billing/notifications';
 import { returnToApp } from './connections/returnPage';
 import {
@@ -21,6 +22,7 @@ const blueskyClient = () => import('./platforms/bluesky/clientIdentity');
 
 const PAGES = new Map<string, Page>([
   [`GET ${RETURN_PATH}`, returnToApp],
+  [`GET ${DELETION_PATH}`, explainDeletion],
   [`POST ${APP_STORE_NOTIFICATIONS_PATH}`, hearAppStore],
   [`POST ${PLAY_NOTIFICATIONS_PATH}`, hearPlay],
   [

@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import * as v from 'valibot';
+import { readAppleSignIn } from './account/appleSettings';
 import { readBillingSettings } from './billing/readBillingSettings';
 import { readAiSettings } from './copilot/settings';
+import { readMailer } from './mail/mailer';
 import { PUBLIC_HOSTS_ONLY } from './outbound/policy';
 import {
   PrivateKeySchema,
@@ -18,6 +20,8 @@ export const SECRET_NAMES = [
   'OAUTH_CLIENTS',
   'PLAY_SERVICE_ACCOUNT',
   'BLUESKY_SIGNING_KEY',
+  'SMTP_URL',
+  'APPLE_SIGN_IN_KEY',
 ];
 
 const PublicUrlSchema = v.pipe(
@@ -65,6 +69,14 @@ export function releaseSettings(env: Environment): ServerSettings {
     clock: { now: Date.now, sleep },
     outbound: PUBLIC_HOSTS_ONLY,
     ai: readAiSettings(env),
+    mailer: readMailer(env),
+    appleSignIn: readAppleSignIn(env),
+    supportEmail: readOptionalSetting(
+      env,
+      'SUPPORT_EMAIL',
+      v.pipe(v.string(), v.email()),
+      'an email address',
+    ),
     oauthClients:
       readOptionalSetting(
         env,

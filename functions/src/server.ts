@@ -1,7 +1,9 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { AppleSignInSettings } from './account/appleSettings';
 import type { BillingSettings } from './billing/stores';
 import type { AiSettings } from './copilot/settings';
+import type { Mailer } from './mail/mailer';
 import type { OutboundPolicy } from './outbound/policy';
 import type { AdapterLoader } from './platforms/contract';
 import type { Task } from './tasks';
@@ -20,6 +22,10 @@ export type ServerSettings = BillingSettings & {
   clock: Clock;
   outbound: OutboundPolicy;
   ai?: AiSettings;
+  mailer?: Mailer;
+  appleSignIn?: AppleSignInSettings;
+  /** Where someone without the app can ask for their account to be deleted. */
+  supportEmail?: string;
   oauthClients: Partial<Record<string, OAuthClient>>;
   /** The Cloud project's daily YouTube quota, which all users share. */
   youtubeDailyUnits: number;

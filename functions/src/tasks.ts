@@ -1,4 +1,6 @@
 import { cleanUpConnection, queueDueCleanups } from './connections/disconnect';
+import { erase } from './erasing/erase';
+import { queueDueErasures } from './erasing/erasures';
 import { deliver, queueDueSends } from './sending/deliver';
 import type { Server } from './server';
 import { queueDueSyncs, syncMany } from './sync/queue';
@@ -6,7 +8,8 @@ import { queueDueSyncs, syncMany } from './sync/queue';
 export type Task =
   | { kind: 'sync'; connectionIds: string[]; cause: 'due' | 'opened' }
   | { kind: 'send'; jobId: string }
-  | { kind: 'cleanUp'; connectionId: string };
+  | { kind: 'cleanUp'; connectionId: string }
+  | { kind: 'erase'; erasureId: string };
 
 /** Every task is safe to run twice, and at the same time as itself. */
 export function runTask(server: Server, task: Task): Promise<void> {
@@ -17,6 +20,8 @@ export function runTask(server: Server, task: Task): Promise<void> {
       return deliver(server, task.jobId);
     case 'cleanUp':
       return cleanUpConnection(server, task.connectionId);
+    case 'erase':
+      return erase(server, task.erasureId);
   }
 }
 
@@ -26,5 +31,6 @@ export async function runSweep(server: Server): Promise<void> {
     queueDueSends(server),
     queueDueSyncs(server),
     queueDueCleanups(server),
+    queueDueErasures(server),
   ]);
 }

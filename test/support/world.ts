@@ -65,6 +65,7 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
   const server = {
     ...devServerSettings({
       standInsUrl: standIns.url,
+      mailPort: standIns.mailPort,
       pagesUrl,
       clock,
       signingKey: newSigningKey(),
@@ -106,6 +107,7 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
     runTasks,
     meter,
     firestorePort,
+    mailPort: standIns.mailPort,
     standInsUrl: standIns.url,
     /** Counts and spoils calls from phones to the API, under the account 'api'. */
     apiTraffic: apiTraffic.control,

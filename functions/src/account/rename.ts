@@ -1,6 +1,7 @@
 import type { Call } from '../api/handler';
 import type { Server } from '../server';
 import { collectionRef, stamped } from '../store/documents';
+import { joinedWorkspaces, profileRef } from '../workspaces/queries';
 
 /** Teammates read the name from each workspace's members, which only the server writes. */
 export async function renameAccount(
@@ -9,12 +10,8 @@ export async function renameAccount(
 ): Promise<void> {
   const { db } = server;
   await db.runTransaction(async transaction => {
-    const profile = await transaction.get(db.collection('users').doc(user.uid));
-    const joined = await transaction.get(
-      db
-        .collection('workspaces')
-        .where('memberIds', 'array-contains', user.uid),
-    );
+    const profile = await transaction.get(profileRef(server, user.uid));
+    const joined = await transaction.get(joinedWorkspaces(server, user.uid));
     if (profile.exists) {
       transaction.update(profile.ref, { name });
     }

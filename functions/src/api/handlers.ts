@@ -7,6 +7,7 @@ import { inboxHandlers } from '../inbox/handlers';
 import { postHandlers } from '../posts/handlers';
 import { sendingHandlers } from '../sending/handlers';
 import { syncHandlers } from '../sync/handlers';
+import { workspaceHandlers } from '../workspaces/handlers';
 import type { Handlers } from './handler';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
@@ -18,4 +19,5 @@ export const HANDLERS: Handlers<typeof ROUTES> = {
   ...postHandlers,
   ...sendingHandlers,
   ...syncHandlers,
+  ...workspaceHandlers,
 };

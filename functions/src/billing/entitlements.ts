@@ -17,6 +17,7 @@ import {
   recordsOf,
   workspaceRef,
 } from '../store/documents';
+import { ownedWorkspaces, profileRef } from '../workspaces/queries';
 import { derivePlan, type GrantedPlan } from './derivePlan';
 import { buyers, purchasesOf, type Buyer } from './ledger';
 import type { Purchase } from './purchase';
@@ -33,10 +34,8 @@ async function putEntitlement(
   userId: string,
   plan: Entitlement,
 ): Promise<void> {
-  const profile = await transaction.get(db.collection('users').doc(userId));
-  const owned = await transaction.get(
-    db.collection('workspaces').where('ownerId', '==', userId),
-  );
+  const profile = await transaction.get(profileRef({ db }, userId));
+  const owned = await transaction.get(ownedWorkspaces({ db }, userId));
   transaction.set(entitlementRef({ db }, userId), plan);
   if (profile.exists) {
     transaction.update(profile.ref, { tier: plan.tier });

@@ -8,27 +8,29 @@ import {
   type Written,
 } from '../store/documents';
 
+export function putMember(
+  server: Server,
+  transaction: Transaction,
+  member: Omit<Written<Member>, 'createdAt'>,
+): void {
+  transaction.set(
+    collectionRef(server, member.workspaceId, 'members').doc(member.userId),
+    stamped<Written<Member>>({ ...member, createdAt: server.clock.now() }),
+  );
+}
+
 export function addWorkspace(
   server: Server,
   transaction: Transaction,
   { id, ...fields }: Pick<Workspace, 'id' | 'name' | 'timeZone' | 'plan'>,
   owner: Pick<Member, 'userId' | 'name' | 'email'>,
 ): void {
-  const createdAt = server.clock.now();
   transaction.create(workspaceRef(server, id), {
     ...fields,
-    createdAt,
+    createdAt: server.clock.now(),
     ownerId: owner.userId,
     memberIds: [owner.userId],
     brandKit: { colors: [], voiceNotes: '' },
   } satisfies Written<Workspace>);
-  transaction.create(
-    collectionRef(server, id, 'members').doc(owner.userId),
-    stamped<Written<Member>>({
-      ...owner,
-      workspaceId: id,
-      role: 'owner',
-      createdAt,
-    }),
-  );
+  putMember(server, transaction, { ...owner, workspaceId: id, role: 'owner' });
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { COLLECTION_NAMES } from '../records/collections';
 import { TimeZoneSchema } from '../records/common';
 import { NameSchema } from '../signInForms';
-import { inWorkspace, NothingSchema, type Route } from './route';
+import { inWorkspace, NothingSchema, textUpTo, type Route } from './route';
 
 export const accountRoutes = {
   /** Creates the profile and personal workspace, unless they exist. */
@@ -18,6 +19,33 @@ export const accountRoutes = {
   'account.setTimeZone': {
     access: 'owner',
     input: inWorkspace({ timeZone: TimeZoneSchema }),
+    output: NothingSchema,
+  },
+  /** What an export holds outside its workspaces' collections. */
+  'account.export': {
+    access: 'user',
+    input: NothingSchema,
+    output: v.object({
+      account: v.looseObject({}),
+      workspaces: v.array(v.looseObject({ id: v.string() })),
+    }),
+  },
+  /** Pass `next` as `after` until none comes. */
+  'account.exportPage': {
+    access: 'member',
+    input: inWorkspace({
+      collection: v.picklist(COLLECTION_NAMES),
+      after: v.optional(v.pipe(textUpTo(1500), v.excludes('/'))),
+    }),
+    output: v.object({
+      records: v.array(v.unknown()),
+      next: v.optional(v.string()),
+    }),
+  },
+  /** Needs a sign-in from the last five minutes. `appleCode` is that sign-in's authorization code. */
+  'account.delete': {
+    access: 'user',
+    input: v.object({ appleCode: v.optional(textUpTo(2000)) }),
     output: NothingSchema,
   },
 } as const satisfies Record<string, Route>;

@@ -7,6 +7,7 @@ import { inboxRoutes } from './inbox';
 import { postRoutes } from './posts';
 import { sendingRoutes } from './sending';
 import { syncRoutes } from './sync';
+import { workspaceRoutes } from './workspaces';
 
 /** Every call the app can make, with who may make it. */
 export const ROUTES = {
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...postRoutes,
   ...sendingRoutes,
   ...syncRoutes,
+  ...workspaceRoutes,
 };
 
 export type RouteName = keyof typeof ROUTES;
