@@ -37,6 +37,8 @@ export function standInProviderSignIn(
     requestToken: async () => ({
       idToken: JSON.stringify(claims),
       name: 'Robin Vale',
+      authorizationCode:
+        provider === 'apple' ? `code-${Date.now()}` : undefined,
     }),
   };
 }

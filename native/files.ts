@@ -3,9 +3,11 @@ import {
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  saveDocuments,
   types,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
+import { launchImageLibrary } from 'react-native-image-picker';
 import type { Files } from '../src/device/files';
 import { AppError } from '../src/domain/errors';
 
@@ -43,5 +45,51 @@ export const files: Files = {
       readBase64: () => BlobUtil.fs.readFile(path, 'base64'),
       discard: () => BlobUtil.fs.unlink(path),
     };
+  },
+
+  async pickImage(maxPixels) {
+    const { didCancel, assets } = await launchImageLibrary({
+      mediaType: 'photo',
+      maxWidth: maxPixels,
+      maxHeight: maxPixels,
+      quality: 0.9,
+      includeBase64: true,
+      // Converts HEIC, which not every teammate's phone can draw.
+      assetRepresentationMode: 'compatible',
+    });
+    if (didCancel) {
+      return null;
+    }
+    const { type, base64 } = assets?.[0] ?? {};
+    if (!base64) {
+      throw new AppError(
+        'unavailable',
+        'That picture could not be opened. Choose another.',
+      );
+    }
+    return `data:${type};base64,${base64}`;
+  },
+
+  async save(fileName, mimeType, fill) {
+    const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+    await BlobUtil.fs.writeFile(path, '', 'utf8');
+    try {
+      await fill(text => BlobUtil.fs.appendFile(path, text, 'utf8'));
+      const [saved] = await saveDocuments({
+        sourceUris: [encodeURI(`file://${path}`)],
+        fileName,
+        mimeType,
+        copy: true,
+      }).catch(nothingIfCancelled);
+      if (saved?.error) {
+        throw new AppError(
+          'unavailable',
+          'The file could not be saved there. Choose another place.',
+        );
+      }
+      return !!saved;
+    } finally {
+      await BlobUtil.fs.unlink(path);
+    }
   },
 };

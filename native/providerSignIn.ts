@@ -16,7 +16,7 @@ export const appleSignIn: ProviderSignIn = {
     // Apple signs the hash, and Firebase checks it against the raw value.
     const rawNonce = randomUUID();
     try {
-      const { identityToken, fullName } = await signInAsync({
+      const { identityToken, authorizationCode, fullName } = await signInAsync({
         requestedScopes: [
           AppleAuthenticationScope.FULL_NAME,
           AppleAuthenticationScope.EMAIL,
@@ -27,7 +27,12 @@ export const appleSignIn: ProviderSignIn = {
         .filter(Boolean)
         .join(' ');
       return identityToken
-        ? { idToken: identityToken, rawNonce, name: name || undefined }
+        ? {
+            idToken: identityToken,
+            rawNonce,
+            name: name || undefined,
+            authorizationCode: authorizationCode ?? undefined,
+          }
         : null;
     } catch (error) {
       if ((error as { code?: string }).code === 'ERR_REQUEST_CANCELED') {

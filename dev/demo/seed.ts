@@ -12,11 +12,14 @@ import { DEMO_KNOWLEDGE, DEMO_VOICE_NOTES } from './knowledge';
 import { seedOwned } from './ownedDocuments';
 import { seedPlanning } from './planning';
 import { seedPlatformAccount } from './platformAccounts';
+import { seedTeam } from './team';
 
 export const DEMO_GUIDE = `
 Demo logins, all with the password ${DEMO_PASSWORD}
   maya@demo.test  Pro, with three accounts connected
   sam@demo.test   Starter, with nothing connected
+  nina@demo.test  Elite, an agency lead with three clients
+  leo@demo.test   No plan, a member of Nina’s team
 Handles to connect: frameandfield.test (Bluesky), @maya@lens.example (Mastodon)
 `;
 
@@ -55,4 +58,5 @@ export async function seedDemo(ports: Ports): Promise<void> {
     tier: 'starter',
     timeZone,
   });
+  await seedTeam(backend, standIns, timeZone);
 }

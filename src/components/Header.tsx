@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDisplayName } from '../hooks/useDisplayName';
+import { useIsInvited, useWorkspaces } from '../hooks/useWorkspaces';
 import { GUTTER, HEADER_CIRCLE, layout } from '../theme/measures';
 import { initialsOf } from './Avatar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { WorkspaceCapsule } from './workspaces/WorkspaceCapsule';
 
 type Props = { title: string; subtitle?: ReactNode; actions?: ReactNode };
 
@@ -54,10 +56,12 @@ export function TabHeader({
 }: Props & { above?: ReactNode }) {
   const navigation = useNavigation();
   const name = useDisplayName();
+  const isInvited = useIsInvited();
+  const canSwitch = useWorkspaces().length > 1 || isInvited;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, canSwitch && styles.withCapsule]}>
       <View style={styles.start}>
-        <Subtitle>{above}</Subtitle>
+        {canSwitch ? <WorkspaceCapsule /> : <Subtitle>{above}</Subtitle>}
         <Text role="heading" variant="title" color="heading" numberOfLines={1}>
           {title}
         </Text>
@@ -84,6 +88,8 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     paddingHorizontal: GUTTER,
   },
+  // The capsule's touch target brings its own margin.
+  withCapsule: { paddingTop: 0 },
   center: { flex: 1, alignItems: 'center' },
   start: { flex: 1, paddingStart: 2 },
   actions: { minWidth: HEADER_CIRCLE },

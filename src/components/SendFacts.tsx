@@ -6,6 +6,7 @@ import type { Audience } from '../domain/records/inboxItem';
 import { AUDIENCE_LABELS } from '../domain/replyText';
 import { formatCount } from '../domain/text';
 import { usePlatform } from '../hooks/usePlatforms';
+import { useWorkspaces } from '../hooks/useWorkspaces';
 import { layout } from '../theme/measures';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
@@ -43,15 +44,22 @@ export function Fact({
 }
 
 export function FromFact({
-  connection: { name, handle, avatar, platformKey },
+  connection: { name, handle, avatar, platformKey, workspaceId },
 }: {
   connection: Connection;
 }) {
+  const workspaces = useWorkspaces();
+  const workspace = workspaces.find(({ id }) => id === workspaceId);
+  const account = `${handle} on ${usePlatform(platformKey).name}`;
   return (
     <Fact
       label="From"
       value={name}
-      detail={`${handle} on ${usePlatform(platformKey).name}`}
+      detail={
+        workspace && workspaces.length > 1
+          ? `${account}\nWorkspace: ${workspace.name}`
+          : account
+      }
     >
       <Avatar
         name={name}

@@ -1,12 +1,14 @@
 import { Store } from '../utils/store';
-import { followAccount } from './account';
+import { ACTIVE_WORKSPACE, followAccount, PROFILE } from './account';
 import { WorkspaceCopy } from './copy/WorkspaceCopy';
 import { LocalValues } from './LocalValues';
+import { call } from './outbox/action';
 import { Outbox } from './outbox/Outbox';
 import { perform } from './outbox/perform';
 import type { Runtime } from './runtime';
 import type { SignedInUser } from './session/Session';
 import { removeUnder, userPrefix } from './storage';
+import { forgetLostWorkspaces } from './workspaces/forget';
 
 /** Everything that one signed-in user has on this phone. */
 export class UserData {
@@ -17,7 +19,8 @@ export class UserData {
   /** The open workspace. */
   copy?: WorkspaceCopy;
   isClosed = false;
-  private stopFollowing?: () => void;
+  private closers: (() => void)[] = [];
+  private copiesClosed: Promise<unknown> = Promise.resolve();
 
   constructor(readonly runtime: Runtime, readonly userId: string) {
     const { storage } = runtime.device;
@@ -34,27 +37,61 @@ export class UserData {
   async open(user: SignedInUser): Promise<void> {
     await Promise.all([this.local.load(), this.outbox.load()]);
     if (!this.isClosed) {
-      this.stopFollowing = followAccount(this.runtime, user, this.local);
+      this.closers = [
+        followAccount(this.runtime, user, this.local, {
+          onListed: formerIds =>
+            forgetLostWorkspaces(this, formerIds).catch(console.error),
+          onDeleted: () => this.signOutAndErase().catch(console.error),
+        }),
+        this.local.watch(ACTIVE_WORKSPACE).subscribe(() => this.shareChoice()),
+      ];
+    }
+  }
+
+  /** Keeps the profile in step with this phone's choice. Nothing is lost if that fails. */
+  private shareChoice(): void {
+    const workspaceId = this.local.get(ACTIVE_WORKSPACE);
+    const recordKey = 'activeWorkspace';
+    const isShared =
+      workspaceId === this.local.get(PROFILE)?.activeWorkspaceId &&
+      !this.outbox.actions.get().some(action => action.recordKey === recordKey);
+    if (workspaceId && !isShared) {
+      this.outbox
+        .add({
+          workspaceId,
+          recordKey,
+          operation: call('workspaces.choose', { workspaceId }),
+          effects: [],
+        })
+        .catch(() => {});
     }
   }
 
   /** Only one workspace is open, and listened to, at a time. */
   openWorkspace(workspaceId: string): WorkspaceCopy {
     if (this.copy?.workspaceId !== workspaceId) {
-      void this.copy?.close();
+      void this.closeWorkspace();
       this.copy = new WorkspaceCopy(this, workspaceId);
     }
     return this.copy;
   }
 
+  /** Closes the copy of this workspace if it is open. Once it resolves, no closed copy writes to storage. */
+  closeWorkspace(workspaceId = this.copy?.workspaceId): Promise<unknown> {
+    if (this.copy && this.copy.workspaceId === workspaceId) {
+      this.copiesClosed = Promise.all([this.copiesClosed, this.copy.close()]);
+      this.copy = undefined;
+    }
+    return this.copiesClosed;
+  }
+
   async close(): Promise<void> {
     this.isClosed = true;
-    this.stopFollowing?.();
+    this.closers.splice(0).forEach(close => close());
     this.outbox.stop();
     await this.copy?.close();
   }
 
-  /** The only thing that clears the outbox. */
   async signOutAndErase(): Promise<void> {
     await this.close();
     await this.runtime.session.signOut();

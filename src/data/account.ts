@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {
   UserSchema,
   WorkspaceSchema,
+  type User,
   type Workspace,
 } from '../domain/records/account';
 import { SECOND_MS } from '../domain/time';
@@ -29,6 +30,16 @@ export const ACTIVE_WORKSPACE = localValue(
   v.nullable(v.string()),
   null,
 );
+
+/** Stored apart from `WORKSPACES`, because Android cannot read back a value past 2 MB. */
+export const logoOf = (workspaceId: string) =>
+  localValue(`${workspaceId}/logo`, v.nullable(v.string()), null);
+
+type AccountEvents = {
+  /** The server has listed the user's workspaces. These were stored before it did. */
+  onListed(formerIds: string[]): void;
+  onDeleted(): void;
+};
 
 const WITH_METADATA = { includeMetadataChanges: true };
 const LISTENER_PATIENCE_MS = 4 * SECOND_MS;
@@ -69,11 +80,35 @@ export function followAccount(
   { db, api, online }: Runtime,
   user: SignedInUser,
   local: LocalValues,
+  { onListed, onDeleted }: AccountEvents,
 ): () => void {
   function keep<Value>(declared: LocalValue<Value>, value: Value) {
     if (!isEqual(value, local.get(declared))) {
       void local.set(declared, value);
     }
+  }
+
+  function keepProfile(profile: User | null) {
+    // A switch on another phone must not take this one's screens away.
+    const shownId = local.get(PROFILE)?.activeWorkspaceId;
+    if (
+      shownId &&
+      shownId !== profile?.activeWorkspaceId &&
+      !local.get(ACTIVE_WORKSPACE)
+    ) {
+      keep(ACTIVE_WORKSPACE, shownId);
+    }
+    keep(PROFILE, profile);
+  }
+
+  function keepWorkspaces(workspaces: Workspace[]) {
+    const formerIds = local.get(WORKSPACES)?.map(({ id }) => id) ?? [];
+    for (const { id, brandKit } of workspaces) {
+      keep(logoOf(id), brandKit.logoUri ?? null);
+      delete brandKit.logoUri;
+    }
+    keep(WORKSPACES, workspaces);
+    onListed(formerIds);
   }
 
   return whileOnline(online, ({ isCurrent, restart }) => [
@@ -85,8 +120,10 @@ export function followAccount(
           return;
         }
         if (snapshot.exists()) {
-          keep(PROFILE, readRecord(UserSchema, snapshot) ?? null);
-        } else if (!local.get(PROFILE)) {
+          keepProfile(readRecord(UserSchema, snapshot) ?? null);
+        } else if (local.get(PROFILE)) {
+          onDeleted();
+        } else {
           void keepTrying(
             () =>
               api('account.setUp', {
@@ -107,8 +144,7 @@ export function followAccount(
       WITH_METADATA,
       ({ docs, metadata }) => {
         if (!metadata.fromCache) {
-          keep(
-            WORKSPACES,
+          keepWorkspaces(
             docs
               .flatMap(found => readRecord(WorkspaceSchema, found) ?? [])
               .sort((a, b) => a.createdAt - b.createdAt),

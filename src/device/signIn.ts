@@ -4,6 +4,8 @@ export type ProviderToken = {
   idToken: string;
   rawNonce?: string;
   name?: string;
+  /** Apple's single-use code, with which the server can revoke the sign-in. */
+  authorizationCode?: string;
 };
 
 /** Sign in with Apple on iOS, or with Google on Android. */

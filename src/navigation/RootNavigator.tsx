@@ -1,16 +1,17 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
 import { useRuntime, useStore } from '../context/RuntimeContext';
 import { UserProvider } from '../context/UserContext';
-import { WorkspaceProvider } from '../context/WorkspaceContext';
+import { useWorkspace, WorkspaceProvider } from '../context/WorkspaceContext';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { SCREENS, WATCHERS } from './areas';
 import { guardScreen } from './guardScreen';
+import { useWaitingLink } from './openInWorkspace';
 import { navigationRef } from './openLink';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -18,7 +19,10 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator<StackParams>();
 const DOCUMENT_TITLE = { enabled: false };
 
-function ScreenStack({ children }: PropsWithChildren) {
+function ScreenStack({
+  children,
+  onReady,
+}: PropsWithChildren<{ onReady?(): void }>) {
   const { palette, scheme } = useAppearance();
   const theme = useMemo(
     () => ({
@@ -32,6 +36,7 @@ function ScreenStack({ children }: PropsWithChildren) {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      onReady={onReady}
       documentTitle={DOCUMENT_TITLE}
     >
       <BottomSheetModalProvider>
@@ -44,6 +49,28 @@ function ScreenStack({ children }: PropsWithChildren) {
       </BottomSheetModalProvider>
     </NavigationContainer>
   );
+}
+
+function WorkspaceScreens() {
+  const [isReady, setReady] = useState(false);
+  useWaitingLink(isReady);
+  return (
+    <ScreenStack onReady={() => setReady(true)}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {Object.entries(SCREENS).map(([name, screen]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof StackParams}
+          component={screen}
+        />
+      ))}
+    </ScreenStack>
+  );
+}
+
+/** The key rebuilds every screen and sheet, so that none keeps anything of another workspace. */
+function OpenWorkspace() {
+  return <WorkspaceScreens key={useWorkspace().id} />;
 }
 
 export function RootNavigator() {
@@ -63,16 +90,7 @@ export function RootNavigator() {
   return (
     <UserProvider key={user.id} user={user}>
       <WorkspaceProvider>
-        <ScreenStack>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          {Object.entries(SCREENS).map(([name, screen]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof StackParams}
-              component={screen}
-            />
-          ))}
-        </ScreenStack>
+        <OpenWorkspace />
         {WATCHERS.map((Watcher, index) => (
           <Watcher key={index} />
         ))}

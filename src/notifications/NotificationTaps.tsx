@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
 import { useUserData } from '../context/UserContext';
-import { ACTIVE_WORKSPACE } from '../data/account';
-import { openLink } from '../navigation/openLink';
+import { openInWorkspace } from '../navigation/openInWorkspace';
 
 export function NotificationTaps() {
-  const { runtime, userId, local } = useUserData();
+  const data = useUserData();
   useEffect(
     () =>
-      runtime.device.notifications.onTap(async destination => {
-        if (destination.userId === userId) {
-          await local.set(ACTIVE_WORKSPACE, destination.workspaceId);
-          openLink(destination.link);
-        }
-      }),
-    [runtime, userId, local],
+      data.runtime.device.notifications.onTap(
+        ({ userId, workspaceId, link }) => {
+          if (userId === data.userId) {
+            void openInWorkspace(data, workspaceId, link);
+          }
+        },
+      ),
+    [data],
   );
   return null;
 }

@@ -3,6 +3,7 @@ import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Screen, ScreenBody } from '../components/Screen';
+import { TakeOverButton } from '../components/TakeOverButton';
 import { Text } from '../components/Text';
 import { useUser } from '../context/UserContext';
 import { CATEGORY_NAMES } from '../domain/knowledge/entryForm';
@@ -33,6 +34,7 @@ function TeammatesEntry({ entry }: { entry: KnowledgeEntry }) {
         <Text variant="caption" color="quiet">{`Only ${
           author?.name ?? 'its author'
         } can edit this entry.`}</Text>
+        <TakeOverButton collection="knowledge" record={entry} />
       </ScreenBody>
     </>
   );

@@ -7,16 +7,20 @@ import { Screen, ScreenBody } from '../components/Screen';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { plural } from '../domain/text';
 import { useRecords } from '../hooks/useRecords';
+import { useWorkspaces } from '../hooks/useWorkspaces';
 import type { ScreenProps } from '../navigation/routes';
 import { AccountSection } from './settings/AccountSection';
 import { AppearanceSection } from './settings/AppearanceSection';
 import { CopilotSection } from './settings/CopilotSection';
+import { ExportRow } from './settings/ExportRow';
 import { PlanSection } from './settings/PlanSection';
 import { RefreshSection } from './settings/RefreshSection';
 import { SignOutSheet } from './settings/SignOutSheet';
+import { TeamSection } from './settings/TeamSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { timeZone, isOwner } = useWorkspace();
+  const { name, timeZone, isOwner } = useWorkspace();
+  const hasSeveral = useWorkspaces().length > 1;
   const connections = useRecords('connections');
   const [isSigningOut, setSigningOut] = useState(false);
   return (
@@ -24,7 +28,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Header title="Settings" />
       <ScreenBody>
         <AccountSection />
-        <RowGroup title="Workspace">
+        <RowGroup title={hasSeveral ? name : 'Workspace'}>
           <Row
             icon="link-outline"
             title="Connections"
@@ -40,10 +44,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             }
           />
         </RowGroup>
+        <TeamSection />
         <PlanSection />
         <RefreshSection />
         <CopilotSection />
         <AppearanceSection />
+        <RowGroup title="Your data">
+          <ExportRow />
+          <Row
+            icon="trash-outline"
+            title="Delete my account"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
         <RowGroup>
           <Row
             icon="log-out-outline"

@@ -1,8 +1,10 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   GoogleAuthProvider,
   OAuthProvider,
   onIdTokenChanged,
+  reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
@@ -10,12 +12,14 @@ import {
   signOut,
   updateProfile,
   type Auth,
+  type AuthCredential,
   type User,
 } from 'firebase/auth';
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { unreachable, type TokenSource } from '../../api/client';
 import type { Device } from '../../device';
+import type { ProviderToken } from '../../device/signIn';
 import { AppError } from '../../domain/errors';
 import { Store } from '../../utils/store';
 import { deviceKey, parseStored } from '../storage';
@@ -102,20 +106,63 @@ export class Session {
     ]);
   }
 
-  async signInWithProvider(): Promise<void> {
+  private async askProvider() {
     const { provider, requestToken } = this.device.providerSignIn;
     const token = await requestToken().catch(explainAuthError);
-    if (token) {
-      this.nameBeingSaved = token.name;
-      const credential =
-        provider === 'apple'
-          ? new OAuthProvider('apple.com').credential({
-              idToken: token.idToken,
-              rawNonce: token.rawNonce,
-            })
-          : GoogleAuthProvider.credential(token.idToken);
-      await signInWithCredential(this.auth, credential).catch(explainAuthError);
+    return (
+      token && {
+        ...token,
+        credential:
+          provider === 'apple'
+            ? new OAuthProvider('apple.com').credential({
+                idToken: token.idToken,
+                rawNonce: token.rawNonce,
+              })
+            : GoogleAuthProvider.credential(token.idToken),
+      }
+    );
+  }
+
+  async signInWithProvider(): Promise<void> {
+    const answer = await this.askProvider();
+    if (answer) {
+      this.nameBeingSaved = answer.name;
+      await signInWithCredential(this.auth, answer.credential).catch(
+        explainAuthError,
+      );
     }
+  }
+
+  /** Whether this phone's own sign-in, Apple's or Google's, opens the account. */
+  usesProvider(): boolean {
+    return !!this.auth.currentUser?.providerData.some(
+      ({ providerId }) =>
+        providerId === `${this.device.providerSignIn.provider}.com`,
+    );
+  }
+
+  private async signInAgain(credential: AuthCredential): Promise<void> {
+    if (!this.auth.currentUser) {
+      throw unreachable();
+    }
+    await reauthenticateWithCredential(this.auth.currentUser, credential).catch(
+      explainAuthError,
+    );
+  }
+
+  confirmWithPassword(password: string): Promise<void> {
+    return this.signInAgain(
+      EmailAuthProvider.credential(this.user.get()?.email ?? '', password),
+    );
+  }
+
+  /** Null if the user backs out. */
+  async confirmWithProvider(): Promise<ProviderToken | null> {
+    const answer = await this.askProvider();
+    if (answer) {
+      await this.signInAgain(answer.credential);
+    }
+    return answer;
   }
 
   async sendPasswordReset(email: string): Promise<void> {

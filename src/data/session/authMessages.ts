@@ -14,6 +14,8 @@ const MESSAGES: Partial<Record<string, string>> = {
     'That email already has an account. Sign in with its password.',
   'auth/weak-password': 'Choose a longer password.',
   'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
+  'auth/user-mismatch':
+    'That is a different account. Choose the one you are signed in with.',
   'auth/user-disabled': 'This account has been turned off.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes and try again.',
   'auth/network-request-failed':
