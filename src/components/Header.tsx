@@ -59,24 +59,32 @@ export function TabHeader({
   const isInvited = useIsInvited();
   const canSwitch = useWorkspaces().length > 1 || isInvited;
   return (
-    <View style={[styles.header, canSwitch && styles.withCapsule]}>
-      <View style={styles.start}>
-        {canSwitch ? <WorkspaceCapsule /> : <Subtitle>{above}</Subtitle>}
-        <Text role="heading" variant="title" color="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        <Subtitle>{subtitle}</Subtitle>
+    <>
+      {canSwitch && <WorkspaceCapsule />}
+      <View style={[styles.header, canSwitch && styles.withCapsule]}>
+        <View style={styles.start}>
+          <Subtitle>{above}</Subtitle>
+          <Text
+            role="heading"
+            variant="title"
+            color="heading"
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+          <Subtitle>{subtitle}</Subtitle>
+        </View>
+        {actions}
+        <IconButton
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        >
+          <Text variant="row" weight="bold" allowFontScaling={false}>
+            {initialsOf(name)}
+          </Text>
+        </IconButton>
       </View>
-      {actions}
-      <IconButton
-        label="Settings"
-        onPress={() => navigation.navigate('Settings')}
-      >
-        <Text variant="row" weight="bold" allowFontScaling={false}>
-          {initialsOf(name)}
-        </Text>
-      </IconButton>
-    </View>
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { themedStyles } from '../../hooks/useStyles';
 import { useIsInvited } from '../../hooks/useWorkspaces';
-import { layout, RADIUS } from '../../theme/measures';
+import { GUTTER, layout, RADIUS } from '../../theme/measures';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -63,7 +63,11 @@ export function WorkspaceCapsule() {
 }
 
 const useStyles = themedStyles(palette => ({
-  target: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -4 },
+  target: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: GUTTER,
+  },
   capsule: {
     ...layout.row,
     gap: 6,
