@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../context/RuntimeContext';
 import { useCopy, useWorkspace } from '../context/WorkspaceContext';
-import { retryReply, takeBackReply } from '../data/actions/replies';
+import { retryIdOf, retryReply, takeBackReply } from '../data/actions/replies';
 import type { InboxItem } from '../domain/records/inboxItem';
 import type { Reply } from '../domain/records/reply';
 import { themedStyles } from '../hooks/useStyles';
@@ -43,10 +43,11 @@ type Props = { reply: Reply; item?: InboxItem; onTakenBack?(): void };
 export function SendStatus({ reply, item, onTakenBack }: Props) {
   const copy = useCopy();
   const { timeZone, isOwner } = useWorkspace();
-  const waiting = useStore(copy.user.outbox.actions).find(
-    action => action.id === reply.id,
+  const actions = useStore(copy.user.outbox.actions);
+  const [waiting, retrying] = [reply.id, retryIdOf(reply)].map(id =>
+    actions.find(action => action.id === id),
   );
-  const problem = waiting?.problem ?? reply.problem;
+  const problem = (waiting ?? retrying)?.problem ?? reply.problem;
   const canCancel = isOwner && (waiting ? !waiting.hasLeft : !!reply.resumesAt);
   const canRetry =
     isOwner && problem?.code !== 'confirmAgain' && !item?.deletedAtSource;

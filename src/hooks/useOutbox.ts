@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from '../context/RuntimeContext';
 import { useCopy } from '../context/WorkspaceContext';
+import { retryIdOf } from '../data/actions/replies';
 import { useRecords } from './useRecords';
 
 /** Everything that has not gone through: this workspace's sends, and the phone's other actions. */
@@ -12,16 +13,12 @@ export function useOutbox() {
     const sends = replies.filter(
       ({ state }) => state === 'sending' || state === 'failed',
     );
-    // A send is listed as its reply, unless it failed in a way that the reply does not show.
+    // A send in this workspace is listed as its reply.
+    const listedIds = new Set(
+      sends.flatMap(reply => [reply.id, retryIdOf(reply)]),
+    );
     const changes = actions.filter(
-      action =>
-        action.label &&
-        !sends.some(({ id }) => id === action.id) &&
-        !(
-          action.isSend &&
-          action.workspaceId === workspaceId &&
-          !action.problem
-        ),
+      ({ id, label }) => label && !listedIds.has(id),
     );
     const failed =
       sends.filter(({ state }) => state === 'failed').length +

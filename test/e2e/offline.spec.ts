@@ -92,6 +92,7 @@ test('acceptance 12: an expired YouTube token shows Reconnect and keeps the item
     { status: 'expired' },
   ]);
 
+  await restart(app);
   await app.button('Reconnect').click();
   await app.button(`Reconnect ${handle}`).click();
   const consent = app.page.frameLocator('iframe');
