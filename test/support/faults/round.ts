@@ -146,7 +146,8 @@ export async function faultRound(seed, { sends, items }) {
       incoming: [],
       confirmed: [],
     };
-    await receiveAll(run, items);
+    // The emulator resends a listener's whole result at each change, so most items come after the sends.
+    await receiveAll(run, sends);
 
     phones.push(
       await startPhone(world, creator),
@@ -157,12 +158,13 @@ export async function faultRound(seed, { sends, items }) {
     while (tally.sends < sends) {
       await sendOne(run, open.splice(run.random.below(open.length), 1)[0]);
     }
+    await Promise.all(phones.map(phone => phone.stop()));
+    await receiveAll(run, items);
     for (const minutes of [5, 15]) {
       await recover(run, minutes * MINUTE_MS);
     }
     // What a phone shows is judged after a restart, once it has heard everything.
     for (const [index, phone] of phones.entries()) {
-      await phone.stop();
       phones[index] = await startPhone(world, creator, {
         storage: phone.storage,
       });
