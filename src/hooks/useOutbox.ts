@@ -6,7 +6,7 @@ import { useRecords } from './useRecords';
 
 /** Everything that has not gone through: this workspace's sends, and the phone's other actions. */
 export function useOutbox() {
-  const { user, workspaceId } = useCopy();
+  const { user } = useCopy();
   const actions = useStore(user.outbox.actions);
   const replies = useRecords('replies');
   return useMemo(() => {
@@ -29,5 +29,5 @@ export function useOutbox() {
       failed,
       waiting: sends.length + changes.length - failed,
     };
-  }, [actions, replies, workspaceId]);
+  }, [actions, replies]);
 }

@@ -1,3 +1,4 @@
+import { answerConsent } from './consent';
 import { expect, signUp, standIns, test } from './fixtures';
 
 async function restart(app) {
@@ -35,7 +36,6 @@ test('acceptance 10: a reply sent offline shows sending, survives a reload, and 
 }) => {
   const { handle } = await creator.addAccount('youtube', [
     { text: 'Which lens?' },
-    { text: 'Which mic?', from: 'Theo Marsh' },
   ]);
   const reply = app.page.getByTestId('reply').filter({ visible: true });
   await app.openInbox(creator);
@@ -44,6 +44,10 @@ test('acceptance 10: a reply sent offline shows sending, survives a reload, and 
   await context.setOffline(true);
   await expect(app.text('You’re offline')).toBeVisible();
   await app.row('Which lens?').click();
+  await app.reply('The 50 mm.');
+  await app.button('Cancel sending').click();
+  await expect(reply).toHaveCount(0);
+  await expect(app.field('Your reply')).toHaveValue('The 50 mm.');
   await app.reply('The 35 mm.');
   await expect(reply).toContainText('Sending');
 
@@ -51,12 +55,7 @@ test('acceptance 10: a reply sent offline shows sending, survives a reload, and 
   await expect(app.text('You’re offline')).toBeVisible();
   await expect(app.row('Which lens?')).toContainText('Sending');
   await app.inspect('inbox-offline');
-  await app.row('Which mic?').click();
-  await app.reply('A shotgun mic.');
-  await app.button('Cancel sending').click();
-  await expect(reply).toHaveCount(0);
-  await expect(app.field('Your reply')).toHaveValue('A shotgun mic.');
-  await app.button('Back').click();
+
   await app.button('Outbox').click();
   await expect(app.page.getByTestId('outbox-entry')).toContainText(
     'The 35 mm.',
@@ -95,9 +94,7 @@ test('acceptance 12: an expired YouTube token shows Reconnect and keeps the item
   await restart(app);
   await app.button('Reconnect').click();
   await app.button(`Reconnect ${handle}`).click();
-  const consent = app.page.frameLocator('iframe');
-  await consent.getByLabel('Account').selectOption(handle);
-  await consent.getByRole('button', { name: 'Allow' }).click();
+  await answerConsent(app, handle);
   await expect(app.button(`Reconnect ${handle}`)).toBeHidden();
   await app.button('Back').click();
   await expect(app.rows()).toHaveCount(2);
