@@ -4,6 +4,7 @@ import { transformAsync, type TransformOptions } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
 import { HOST, type Ports } from '../ports';
 
+const APP_FOLDER = 'dev/browser';
 const extensions = [
   '.web.tsx',
   '.web.ts',
@@ -96,7 +97,7 @@ function configFor(
   const address = { host: HOST, port: ports.web, strictPort: true };
   return {
     configFile: false,
-    root: 'dev/browser',
+    root: APP_FOLDER,
     mode,
     define,
     logLevel: 'error',
@@ -138,9 +139,11 @@ export async function servePreview(ports: Ports): Promise<() => Promise<void>> {
 /** The preview as a minified release build, for tests and benchmarks. */
 export async function serveBuiltPreview(
   ports: Ports,
+  root = APP_FOLDER,
 ): Promise<() => Promise<void>> {
   const { build, preview } = await import('vite');
-  await build(configFor(ports, 'production'));
-  const server = await preview(configFor(ports, 'production'));
+  const config = { ...configFor(ports, 'production'), root };
+  await build(config);
+  const server = await preview(config);
   return () => server.close();
 }

@@ -16,7 +16,7 @@ export function signUp(person?) {
 }
 
 /** The app in one browser, driven by what a user can see. Screens underneath stay in the page, hidden. */
-function drive(page) {
+export function drive(page) {
   const named = (role, name, within = page) =>
     within.getByRole(role, { name, exact: typeof name === 'string' });
   const app = {
@@ -46,7 +46,7 @@ function drive(page) {
       await app.field('Email').fill(email);
       await app.field('Password').fill(DEMO_PASSWORD);
       await app.button('Sign in').click();
-      await expect(app.button('Settings')).toBeVisible();
+      await app.button('Settings').waitFor();
     },
 
     async openInbox(creator) {
