@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
-import { clearTimeout, setTimeout } from 'node:timers';
 import axios from 'axios';
 import { createParser } from 'eventsource-parser';
 import * as v from 'valibot';
@@ -112,7 +111,9 @@ export async function complete(
   responseFormat?: object,
 ): Promise<string> {
   const silence = new AbortController();
-  const timer = setTimeout(() => silence.abort(), REQUEST_TIMEOUT_MS);
+  const awaitSilence = () =>
+    setTimeout(() => silence.abort(), REQUEST_TIMEOUT_MS);
+  let timer = awaitSilence();
   let lostConnection = unreachableModel;
   try {
     const { status, headers, data } = await axios.post<Readable>(
@@ -147,7 +148,8 @@ export async function complete(
     }
     lostConnection = cutOff;
     return await readAnswer(data, words => {
-      timer.refresh();
+      clearTimeout(timer);
+      timer = awaitSilence();
       onProgress(words);
     });
   } catch (error) {
