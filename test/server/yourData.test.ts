@@ -1,13 +1,16 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { expect } from 'vitest';
-import { APP_RETURN_URL } from '../../dev/actors';
+import { APP_RETURN_URL, createActor, emulatedBackend } from '../../dev/actors';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
+import { PROJECT_ID } from '../../dev/ports';
 import { createTeam } from '../../dev/teams';
 import { SETTLING_MS } from '../../functions/src/erasing/erasures';
 import { writeExport } from '../../src/data/exportData';
 import { PRODUCTS } from '../../src/domain/products';
 import { MINUTE_MS } from '../../src/domain/time';
 import { documentsNaming } from '../support/everyDocument';
-import { INBOX_PLATFORMS } from '../support/names';
+import { INBOX_PLATFORMS, uniqueName } from '../support/names';
 import { shopAt } from '../support/shopper';
 import { SOON, test } from './fixtures';
 
@@ -113,13 +116,11 @@ test('a deleted account leaves no workspace, token or personal data even if its 
     seedOwned(world, { id: leaver.id, workspaceId: joinedId }, 'chats', [
       { title: 'Private' },
     ]),
-    other
-      .collection('replies', joinedId)
-      .add({
-        authorUserId: leaver.id,
-        state: 'sent',
-        body: 'Approved earlier',
-      }),
+    other.collection('replies', joinedId).add({
+      authorUserId: leaver.id,
+      state: 'sent',
+      body: 'Approved earlier',
+    }),
     leaver.api('ai.report', {
       reportId: 'one',
       reason: 'Something else',
@@ -197,3 +198,32 @@ test.for(['Apple is down', 'no worker starts'])(
     ).toEqual([]);
   },
 );
+
+test('the operator can delete an account whose address is given twice', async () => {
+  const backend = emulatedBackend();
+  const { id, email, api } = await createActor(backend, {
+    email: `${uniqueName()}@demo.test`,
+    name: 'Ada',
+  });
+  const command = [
+    '--import',
+    'tsx',
+    'scripts/deleteAccount.ts',
+    '--project',
+    PROJECT_ID,
+    email,
+  ];
+  const run = words => promisify(execFile)(process.execPath, words);
+  await expect(run(command)).rejects.toThrow('same address twice');
+  await run([...command, email]);
+  await fetch(`${backend.functionsUrl}/sweepNow`);
+  await expect
+    .poll(
+      async () => (await backend.db.doc(`workspaces/${id}`).get()).exists,
+      SOON,
+    )
+    .toBe(false);
+  await expect(api('sync.summary', {})).rejects.toMatchObject({
+    code: 'signedOut',
+  });
+});

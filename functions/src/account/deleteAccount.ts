@@ -2,7 +2,7 @@ import { AppError } from '../../../src/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/time';
 import type { Call } from '../api/handler';
 import { deleteLogin } from '../erasing/eraseAccount';
-import { beginErasure } from '../erasing/erasures';
+import { accountTarget, beginErasure } from '../erasing/erasures';
 import type { Server } from '../server';
 import { seal } from '../store/vault';
 import { emailOf } from '../workspaces/joining';
@@ -18,10 +18,7 @@ export async function deleteAccount(
     throw new AppError('confirmAgain', 'Sign in again to delete your account.');
   }
   await beginErasure(server, {
-    kind: 'account',
-    userId: user.uid,
-    // Invitations to an address that the user never proved may be somebody else's.
-    email: user.email_verified ? emailOf(user) : '',
+    ...accountTarget(user.uid, emailOf(user), user.email_verified),
     sealedAppleCode: appleCode && seal(server, user.uid, appleCode),
   });
   await deleteLogin(server, user.uid);

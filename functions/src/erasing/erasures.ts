@@ -20,11 +20,20 @@ export type Target =
 /** Work that must finish even if its worker dies. */
 export type Erasure = { target: Target; createdAt: number; dueAt: number };
 
-export function erasures({ db }: Server) {
+export function accountTarget(
+  userId: string,
+  email: string,
+  isVerified = false,
+) {
+  // Invitations to an address that the user never proved may be somebody else's.
+  return { kind: 'account', userId, email: isVerified ? email : '' } as const;
+}
+
+export function erasures({ db }: Pick<Server, 'db'>) {
   return db.collection('erasures');
 }
 
-export function erasureRef(server: Server, target: Target) {
+export function erasureRef(server: Pick<Server, 'db'>, target: Target) {
   return erasures(server).doc(
     hashId(
       target.kind,
