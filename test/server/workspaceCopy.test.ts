@@ -6,6 +6,7 @@ import {
   updateDocument,
 } from '../../src/data/actions/documents';
 import { sendReply } from '../../src/data/actions/replies';
+import { messages } from '../support/accounts';
 import { SOON, test } from './fixtures';
 
 const ENTRY = {
@@ -192,4 +193,23 @@ test('a deletion leaves a tombstone with no content, and can be undone', async (
   await restoreDocument(phone.copy, 'knowledge', entry);
   await drained(phone);
   expect(await creator.stored('knowledge')).toMatchObject([{ id, ...ENTRY }]);
+});
+
+test('a phone that missed a burst reads it in pages and misses nothing', async ({
+  world,
+  creator,
+  openPhone,
+}) => {
+  const before = await openPhone(creator);
+  await expect.poll(() => before.copy.isCaughtUp(), SOON).toBe(true);
+  await before.stop();
+  await creator.addAccount('youtube', messages(1_250, Date.now()));
+  await world.runTasks();
+
+  const after = await openPhone(creator, { storage: before.storage });
+  const arrivals = [];
+  after.copy
+    .collection('items')
+    .subscribe(changes => arrivals.push(changes.length));
+  await expect.poll(() => arrivals, SOON).toEqual([1_000, 250]);
 });

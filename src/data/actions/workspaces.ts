@@ -41,20 +41,18 @@ export async function saveBrand(
     operation: call('workspaces.saveBrand', { workspaceId, ...changes }),
     effects: [],
   });
-  const changed = local
-    .get(WORKSPACES)
-    ?.map(workspace =>
-      workspace.id === workspaceId
-        ? {
-            ...workspace,
-            name: name ?? workspace.name,
-            brandKit: {
-              ...workspace.brandKit,
-              colors: colors ?? workspace.brandKit.colors,
-            },
-          }
-        : workspace,
-    );
+  const changed = local.get(WORKSPACES)?.map(workspace =>
+    workspace.id === workspaceId
+      ? {
+          ...workspace,
+          name: name ?? workspace.name,
+          brandKit: {
+            ...workspace.brandKit,
+            colors: colors ?? workspace.brandKit.colors,
+          },
+        }
+      : workspace,
+  );
   await Promise.all([
     local.set(WORKSPACES, changed ?? null),
     logoUri !== undefined && local.set(logoOf(workspaceId), logoUri),

@@ -1,5 +1,7 @@
 import {
   collection,
+  documentId,
+  getCountFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -47,6 +49,8 @@ export class Follower {
   isCaughtUp = false;
   /** The latest server time seen on any document. */
   latestUpdate = 0;
+  /** A write can still commit behind a recent page's edge, so the next connection must reread from there. */
+  sureUpTo = Infinity;
   private unsubscribe?: () => void;
   /** In a full load, the records held from before that the server has not mentioned yet. */
   private readonly unconfirmedIds: Set<string>;
@@ -68,11 +72,16 @@ export class Follower {
     if (from === 0 && keep && !(await this.fill(keep))) {
       from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
     }
+    let changed = query(
+      recordsQuery(this.source, this.replica),
+      where('updatedAt', '>', Timestamp.fromMillis(from)),
+      orderBy('updatedAt'),
+      orderBy(documentId()),
+    );
+    if (keep && from > 0) {
+      changed = await this.readBacklog(changed, startedAt);
+    }
     if (this.run.isCurrent()) {
-      const changed = query(
-        recordsQuery(this.source, this.replica),
-        where('updatedAt', '>', Timestamp.fromMillis(from)),
-      );
       this.unsubscribe = onSnapshot(
         changed,
         { includeMetadataChanges: true },
@@ -83,6 +92,32 @@ export class Follower {
   }
 
   stop = (): void => this.unsubscribe?.();
+
+  /** A listener delivers all or nothing, so a long backlog is read in pages. Gives the query for the rest. */
+  private async readBacklog(
+    changed: Query,
+    startedAt: Promise<number | undefined>,
+  ): Promise<Query> {
+    let rest = changed;
+    while (this.run.isCurrent()) {
+      const page = query(rest, limit(LATER_PAGE));
+      if ((await getCountFromServer(page)).data().count < LATER_PAGE) {
+        break;
+      }
+      const { docs } = await getDocsFromServer(page);
+      const last = docs.at(-1);
+      if (!last || !this.run.isCurrent()) {
+        break;
+      }
+      this.take(docs);
+      rest = query(changed, startAfter(last));
+      const edge: number = last.get('updatedAt').toMillis();
+      if (edge > ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS) {
+        this.sureUpTo = Math.min(this.sureUpTo, edge);
+      }
+    }
+    return rest;
+  }
 
   /** Draws the newest page first and fills in behind it. True if that one page was everything. */
   private async fill(keep: number): Promise<boolean> {

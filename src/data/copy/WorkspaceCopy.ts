@@ -116,8 +116,8 @@ export class WorkspaceCopy {
       );
       followers
         .filter(follower => follower.isCaughtUp)
-        .forEach(({ replica }) =>
-          replica.advanceTo(reached - WATERMARK_MARGIN_MS),
+        .forEach(({ replica, sureUpTo }) =>
+          replica.advanceTo(Math.min(reached, sureUpTo) - WATERMARK_MARGIN_MS),
         );
       this.saveSoon();
     };

@@ -48,7 +48,7 @@ export function previewOf({
   media,
 }: InboxItem): string {
   if (deletedAtSource) {
-    return 'Deleted by its author.';
+    return 'This message was deleted.';
   }
   if (warning) {
     return `Content warning: ${warning}`;
