@@ -4,7 +4,7 @@ import { createSigner } from '../../dev/standIns/signer';
 import { withLease } from '../../functions/src/connections/lease';
 import { setFlags } from '../../functions/src/platforms/flags';
 import { currentPlatform } from '../../functions/src/platforms/registry';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { test } from './fixtures';
 
 const COMING_SOON =
@@ -143,4 +143,18 @@ test('a flag takes effect within a minute, but cannot offer what the server lack
   expect(
     await Promise.all(['twitch', 'tiktok', 'tumblr', 'etsy'].map(statusOf)),
   ).toEqual(['connect_only', 'coming_soon', 'connect_only', 'coming_soon']);
+});
+
+test('a Twitch account has its token checked hourly and its followers counted daily', async ({
+  world,
+  creator,
+}) => {
+  const { handle } = await creator.addAccount('twitch');
+  await world.sweepAfter(DAY_MS);
+  expect(await creator.stored('snapshots')).toHaveLength(2);
+  world.standIns.twitch.revokeAccess(handle);
+  await world.sweepAfter(HOUR_MS);
+  expect(await creator.stored('connections')).toMatchObject([
+    { status: 'expired' },
+  ]);
 });

@@ -73,6 +73,8 @@ export type PlatformInbox = {
 export type PlatformAccount = {
   profile(): Promise<Profile & Counts>;
   revoke(): Promise<void>;
+  /** Set where the platform wants the tokens that an app holds checked every hour. */
+  checkToken?(): Promise<unknown>;
   /** Absent on platforms that can only be connected. */
   inbox?: PlatformInbox;
 };

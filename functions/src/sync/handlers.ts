@@ -1,6 +1,6 @@
 import type { syncRoutes } from '../../../src/domain/contract/sync';
 import { MANUAL_REFRESH_GAP_MS } from '../../../src/domain/limits';
-import { isSubscribed } from '../../../src/domain/plans';
+import { isPaidFor } from '../../../src/domain/plans';
 import type { Handlers } from '../api/handler';
 import { grants, type Grant } from '../connections/grants';
 import type { Server } from '../server';
@@ -21,7 +21,7 @@ export const syncHandlers: Handlers<typeof syncRoutes> = {
 
   async 'sync.open'(server, { workspace }) {
     const now = server.clock.now();
-    if (isSubscribed(workspace.plan, now)) {
+    if (isPaidFor(workspace, now)) {
       const stale = (await grantsIn(server, workspace.id)).filter(grant =>
         wantsSync(grant, 'opened', now),
       );

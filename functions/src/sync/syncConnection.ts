@@ -11,7 +11,6 @@ import {
   withLease,
   type Lease,
 } from '../connections/lease';
-import type { PlatformInbox } from '../platforms/contract';
 import { isKind } from '../platforms/errors';
 import { currentPlatform } from '../platforms/registry';
 import type { Server } from '../server';
@@ -27,19 +26,6 @@ import {
 } from './schedule';
 
 const RECHECK_PAUSED_MS = HOUR_MS;
-
-async function syncableInbox(
-  server: Server,
-  lease: Lease,
-): Promise<PlatformInbox | undefined> {
-  const [platform, isPaidFor] = await Promise.all([
-    currentPlatform(server, lease.grant.platformKey),
-    isCovered(server, lease.connection),
-  ]);
-  return platform.status === 'live' && isPaidFor
-    ? (await lease.account()).inbox
-    : undefined;
-}
 
 /** True if there is more to read. */
 async function syncSlice(
@@ -66,17 +52,31 @@ async function syncSlice(
   if (resumesAt && resumesAt > startedAt) {
     return putOff(resumesAt);
   }
-  const inbox = await syncableInbox(server, lease);
-  if (!inbox) {
+  const [platform, isPaidFor] = await Promise.all([
+    currentPlatform(server, lease.grant.platformKey),
+    isCovered(server, lease.connection),
+  ]);
+  if (!isPaidFor || platform.status === 'coming_soon') {
     return putOff(startedAt + RECHECK_PAUSED_MS);
   }
+  const account = await lease.account();
+  const inbox = platform.status === 'live' ? account.inbox : undefined;
   const { syncedAt } = lease.grant;
-  const gapMs = await inbox.shortestGap?.();
+  const gapMs = await inbox?.shortestGap?.();
   if (gapMs && startedAt < affordableAt(syncedAt, cause, gapMs)) {
     return putOff(affordableAt(syncedAt, 'due', gapMs));
   }
 
   try {
+    if (!inbox) {
+      await account.checkToken?.();
+      await takeDailySnapshot(server, lease);
+      await finish(
+        { status: 'active' },
+        { nextSyncAt: startedAt + RECHECK_PAUSED_MS },
+      );
+      return false;
+    }
     if (await readPages(server, lease, inbox, progress)) {
       await finish({}, { nextSyncAt: startedAt });
       return true;

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { platformOf } from '../../../../src/domain/platforms';
 import { callOut, encodeParams, withQuery } from '../../outbound/http';
 import type { OAuthClient, Server } from '../../server';
@@ -114,6 +115,8 @@ export function connectOnlyAdapter(
     },
 
     open: keeper => ({
+      checkToken: async () =>
+        provider.checkUrl && readerFor(keeper)(provider.checkUrl, v.object({})),
       async profile() {
         const {
           followers = null,

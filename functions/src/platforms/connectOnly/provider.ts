@@ -18,6 +18,8 @@ export type Provider = {
   tokenUrl: string;
   /** Left out where the platform documents no way to give a token back. */
   revokeUrl?: string;
+  /** Set where a held token must be checked every hour. */
+  checkUrl?: string;
   scope: string;
   /** How the client names itself: id and secret as form fields, as HTTP Basic, or by its id alone. */
   clientAuth: 'body' | 'basic' | 'id';

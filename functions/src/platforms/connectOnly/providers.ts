@@ -44,6 +44,7 @@ export const PROVIDERS: Record<string, Provider> = {
     authorizeUrl: 'https://id.twitch.tv/oauth2/authorize',
     tokenUrl: 'https://id.twitch.tv/oauth2/token',
     revokeUrl: 'https://id.twitch.tv/oauth2/revoke',
+    checkUrl: 'https://id.twitch.tv/oauth2/validate',
     scope: '',
     clientAuth: 'body',
     apiHeaders: ({ clientId }) => ({ 'client-id': clientId }),
