@@ -1,1 +1,6 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  // React Native's CLI does not tell the preset that the engine is Hermes.
+  presets: [
+    ['babel-preset-expo', { unstable_transformProfile: 'hermes-stable' }],
+  ],
+};

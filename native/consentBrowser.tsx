@@ -1,6 +1,9 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { WebView } from 'react-native-webview';
 import type { ConsentBrowser, ConsentViewProps } from '../src/device/signIn';
+import { layout } from '../src/theme/measures';
 
 /** Anything outside this list is handed to other apps before `shouldLoad` sees it. */
 const ALL_ORIGINS = ['*'];
@@ -19,15 +22,22 @@ function ConsentWebView({
     return /^(https?|about):/.test(request.url);
   }
   return (
-    <WebView
-      source={{ uri: url }}
-      incognito
-      startInLoadingState
-      setSupportMultipleWindows={false}
-      originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={shouldLoad}
-      onNavigationStateChange={state => onNavigate(state.url)}
-    />
+    // Drawn edge to edge, Android's web view does not make room for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={layout.fill}
+    >
+      <WebView
+        source={{ uri: url }}
+        incognito
+        startInLoadingState
+        setSupportMultipleWindows={false}
+        originWhitelist={ALL_ORIGINS}
+        onShouldStartLoadWithRequest={shouldLoad}
+        onNavigationStateChange={state => onNavigate(state.url)}
+      />
+    </KeyboardAvoidingView>
   );
 }
 

@@ -9,6 +9,13 @@ import notifee, {
 import { Platform } from 'react-native';
 import type { Destination, Notifications } from '../src/device/notifications';
 
+/** Without a press action a tap does not open the app, and without a sound Notifee is silent. */
+const ON_ANDROID = {
+  smallIcon: 'ic_notification',
+  pressAction: { id: 'default' },
+};
+const AUDIBLE = { sound: 'default' };
+
 /** On Android, Notifee reads text as HTML. */
 function literal(text: string): string {
   return Platform.OS === 'android'
@@ -20,10 +27,13 @@ function literal(text: string): string {
 export function phoneNotifications(): Notifications {
   let listener: ((destination: Destination) => void) | undefined;
   let unheardTap: Destination | undefined;
+  // On Android, the tap that starts the app can come before JavaScript runs.
+  let mayHaveMissedTap = Platform.OS === 'android';
 
   async function onEvent({ type, detail }: Event) {
     const destination = detail.notification?.data as Destination | undefined;
     if (type === EventType.PRESS && destination) {
+      mayHaveMissedTap = false;
       unheardTap = listener ? undefined : destination;
       listener?.(destination);
     }
@@ -41,6 +51,7 @@ export function phoneNotifications(): Notifications {
         id: 'alerts',
         name: 'Inbox alerts',
         visibility: AndroidVisibility.PRIVATE,
+        ...AUDIBLE,
       });
       for (const { id, title, subtitle, body, destination } of alerts) {
         const groupId = destination.workspaceId;
@@ -48,7 +59,7 @@ export function phoneNotifications(): Notifications {
           channelId,
           groupId,
           groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN,
-          pressAction: { id: 'default' },
+          ...ON_ANDROID,
         };
         const labelled = subtitle ? { subtitle: literal(subtitle) } : {};
         if (Platform.OS === 'android') {
@@ -67,7 +78,7 @@ export function phoneNotifications(): Notifications {
           body: literal(body),
           data: destination,
           android,
-          ios: { threadId: groupId },
+          ios: { threadId: groupId, ...AUDIBLE },
         });
       }
     },
@@ -77,6 +88,7 @@ export function phoneNotifications(): Notifications {
       const channelId = await notifee.createChannel({
         id: 'reminders',
         name: 'Posts that are due',
+        ...AUDIBLE,
       });
       for (const { id, title, body, at, destination } of reminders) {
         // Notifee throws for a time that has just passed.
@@ -87,7 +99,8 @@ export function phoneNotifications(): Notifications {
               title: literal(title),
               body: literal(body),
               data: destination,
-              android: { channelId, pressAction: { id: 'default' } },
+              android: { channelId, ...ON_ANDROID },
+              ios: AUDIBLE,
             },
             { type: TriggerType.TIMESTAMP, timestamp: at },
           );
@@ -103,6 +116,12 @@ export function phoneNotifications(): Notifications {
         next(unheardTap);
       }
       unheardTap = undefined;
+      if (mayHaveMissedTap) {
+        mayHaveMissedTap = false;
+        void notifee
+          .getInitialNotification()
+          .then(detail => detail && onEvent({ type: EventType.PRESS, detail }));
+      }
       return () => {
         listener = undefined;
       };

@@ -1,8 +1,11 @@
 import { runMain } from '../dev/stack/processes';
 import { buildFunctions } from './buildFunctions';
+import { checkAutolinking } from './checkAutolinking';
 import { buildPhoneBundle } from './phoneBundle';
 
 runMain(async () => {
+  checkAutolinking('ios');
+  checkAutolinking('android');
   await buildFunctions();
   await buildPhoneBundle('ios', '-O0');
   await buildPhoneBundle('android', '-O0');

@@ -1,17 +1,12 @@
-import { copyFileSync, rmSync } from 'node:fs';
+import { copyFileSync, readdirSync, rmSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
 import { build } from 'esbuild';
 import { run } from '../dev/stack/processes';
 import { dependencies } from '../functions/package.json';
 import { functionsBundle, writeFunctionsManifest } from './functionsBundle';
+import { refuseAny } from './refuseAny';
 
 const FOLDER = 'functions/build/prod';
-
-export function refuseAny(problem: string, offenders: string[]): void {
-  if (offenders.length > 0) {
-    throw new Error(`${problem}: ${[...new Set(offenders)].join(', ')}`);
-  }
-}
 
 export async function buildFunctions(): Promise<void> {
   rmSync(FOLDER, { recursive: true, force: true });
@@ -41,6 +36,15 @@ export async function buildFunctions(): Promise<void> {
   );
 
   writeFunctionsManifest(FOLDER);
+  // Deploying loads the functions without their secrets, to list them.
+  await run(process.execPath, ['index.js'], {
+    cwd: FOLDER,
+    env: { NODE_ENV: 'production' },
+  });
+  // The Firebase CLI reads settings from the folder that it deploys.
+  readdirSync('functions')
+    .filter(name => name.startsWith('.env'))
+    .forEach(name => copyFileSync(`functions/${name}`, `${FOLDER}/${name}`));
   // Pruning the project's lock file deploys exactly the versions that were tested.
   copyFileSync('package-lock.json', `${FOLDER}/package-lock.json`);
   await run(

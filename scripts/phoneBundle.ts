@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { run } from '../dev/stack/processes';
-import { refuseAny } from './buildFunctions';
+import { refuseAny } from './refuseAny';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${
   process.platform === 'darwin' ? 'osx' : 'linux64'
@@ -41,6 +41,11 @@ export async function buildPhoneBundle(
   refuseAny(
     'The release bundle holds development code',
     files.filter(file => /^\/(dev|test|bench|scripts|functions)\//.test(file)),
+  );
+  // Auth would register with one copy, and be looked for in the other at launch.
+  refuseAny(
+    'The release bundle holds a second copy of Firebase',
+    files.filter(file => file.includes('/@firebase/app/')).slice(1),
   );
   // As in a native release build, debug information goes to a source map.
   await runStep(HERMESC, [

@@ -12,11 +12,14 @@ export async function runPhoneApp(
   const metroPort = ['--port', String(ports.metro)];
 
   async function launch() {
-    await run('react-native', [
-      `run-${platform}`,
-      '--no-packager',
-      ...metroPort,
-    ]);
+    await run(
+      'react-native',
+      [`run-${platform}`, '--no-packager', ...metroPort],
+      {
+        // The CLI gives Xcode the port only when it starts Metro itself.
+        env: { ...process.env, RCT_METRO_PORT: String(ports.metro) },
+      },
+    );
     if (platform === 'android') {
       // Makes the phone's loopback reach this machine's.
       for (const port of [
