@@ -1,12 +1,12 @@
 import { Linking } from 'react-native';
+import { parseAddress } from '../utils/parseAddress';
 import { Card } from './Card';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Text } from './Text';
 
-/** The address as a browser will read it, so look-alike letters show as punycode. */
 function webAddress(url: string): URL | undefined {
   try {
-    const address = new URL(url);
+    const address = parseAddress(url);
     return /^https?:$/.test(address.protocol) ? address : undefined;
   } catch {
     return undefined;

@@ -5,7 +5,12 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import {
+  Appearance as SystemAppearance,
+  Platform,
+  StatusBar,
+  useColorScheme,
+} from 'react-native';
 import { deviceKey } from '../data/storage';
 import { PALETTES, type Palette, type Scheme } from '../theme/palette';
 import { useRuntime } from './RuntimeContext';
@@ -36,6 +41,15 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
         setChoice(stored && stored in PALETTES ? (stored as Scheme) : 'system'),
       );
   }, [storage]);
+
+  useEffect(() => {
+    // The system draws the keyboard and its dialogs. A browser cannot be told.
+    if (choice && Platform.OS !== 'web') {
+      SystemAppearance.setColorScheme(
+        choice === 'system' ? 'unspecified' : choice,
+      );
+    }
+  }, [choice]);
 
   const appearance = useMemo((): Appearance | undefined => {
     const scheme = choice === 'system' ? systemScheme : choice;

@@ -9,6 +9,7 @@ import {
 } from '../domain/records/account';
 import { SECOND_MS } from '../domain/time';
 import { phoneTimeZone } from '../utils/formatTime';
+import { knownTimeZone } from '../utils/knownTimeZone';
 import { keepTrying } from '../utils/waiting';
 import { readRecord } from './copy/readRecord';
 import { localValue, type LocalValue, type LocalValues } from './LocalValues';
@@ -107,7 +108,13 @@ export function followAccount(
       keep(logoOf(id), brandKit.logoUri ?? null);
       delete brandKit.logoUri;
     }
-    keep(WORKSPACES, workspaces);
+    keep(
+      WORKSPACES,
+      workspaces.map(workspace => ({
+        ...workspace,
+        timeZone: knownTimeZone(workspace.timeZone),
+      })),
+    );
     onListed(formerIds);
   }
 

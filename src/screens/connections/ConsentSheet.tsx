@@ -8,6 +8,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { themedStyles } from '../../hooks/useStyles';
 import { useTask } from '../../hooks/useTask';
 import { GUTTER, layout } from '../../theme/measures';
+import { parseAddress } from '../../utils/parseAddress';
 
 type Props = {
   url: string;
@@ -25,7 +26,7 @@ export function ConsentSheet({ url, renewUrl, onReturn }: Props) {
     settings: { returnUrl },
   } = useRuntime();
   const [shownUrl, setShownUrl] = useState(url);
-  const { host, protocol } = new URL(shownUrl);
+  const { host, protocol } = parseAddress(shownUrl);
   const cancel = () => onReturn(null);
   const openInBrowser = useTask(
     async () =>
