@@ -64,6 +64,7 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    { files: ['test/native/**'], env: { jest: true, node: true } },
     {
       files: ['*.mjs', '*.cjs'],
       env: { node: true, es2022: true },
