@@ -1,5 +1,8 @@
+import { awaitsReply } from '../domain/inboxFilter';
 import { highReasons, type HighReason } from '../domain/priority';
 import { isUnanswered, type InboxItem } from '../domain/records/inboxItem';
+import { excerpt } from '../domain/text';
+import { useMemberName } from '../hooks/useMemberName';
 import { Badge, type BadgeProps } from './Badge';
 
 const REASON_LABELS: Record<HighReason, string> = {
@@ -35,7 +38,12 @@ function stateBadgeOf({
   return state === 'new' || state === 'read' ? undefined : STATE_BADGES[state];
 }
 
-/** Why an item matters, then its state. */
+function AssigneeBadge({ userId }: { userId: string }) {
+  const [firstName = ''] = useMemberName()(userId).split(' ');
+  return <Badge icon="person" label={`For ${excerpt(firstName, 10)}`} />;
+}
+
+/** Why an item matters, who has it, then its state. */
 export function ItemBadges({
   item,
   sponsorKeywords,
@@ -50,6 +58,9 @@ export function ItemBadges({
         highReasons(item, sponsorKeywords).map(reason => (
           <Badge key={reason} tone="warning" label={REASON_LABELS[reason]} />
         ))}
+      {!!item.assigneeId && awaitsReply(item) && (
+        <AssigneeBadge userId={item.assigneeId} />
+      )}
       {state && <Badge {...state} isBare />}
     </>
   );

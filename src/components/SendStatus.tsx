@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../context/RuntimeContext';
 import { useCopy, useWorkspace } from '../context/WorkspaceContext';
+import { decisionIdOf } from '../data/actions/approvals';
 import { retryIdOf, retryReply, takeBackReply } from '../data/actions/replies';
 import type { InboxItem } from '../domain/records/inboxItem';
 import type { Reply } from '../domain/records/reply';
@@ -44,16 +45,23 @@ export function SendStatus({ reply, item, onTakenBack }: Props) {
   const copy = useCopy();
   const { timeZone, isOwner } = useWorkspace();
   const actions = useStore(copy.user.outbox.actions);
-  const [waiting, retrying] = [reply.id, retryIdOf(reply)].map(id =>
-    actions.find(action => action.id === id),
-  );
-  const problem = (waiting ?? retrying)?.problem ?? reply.problem;
+  const [sending, retrying, approving] = [
+    reply.id,
+    retryIdOf(reply),
+    decisionIdOf(reply),
+  ].map(id => actions.find(action => action.id === id));
+  const waiting = sending ?? approving;
+  const problem = (sending ?? retrying)?.problem ?? reply.problem;
   const canCancel = isOwner && (waiting ? !waiting.hasLeft : !!reply.resumesAt);
   const canRetry =
     isOwner && problem?.code !== 'confirmAgain' && !item?.deletedAtSource;
   const retry = useTask(() => retryReply(copy, reply), showProblem);
   const takeBack = useTask(
-    () => takeBackReply(copy, reply).then(onTakenBack),
+    // Cancelling an approval that has not left puts the draft back in the queue.
+    () =>
+      approving?.hasLeft === false
+        ? copy.user.outbox.remove(approving.id)
+        : takeBackReply(copy, reply).then(onTakenBack),
     showProblem,
   );
 

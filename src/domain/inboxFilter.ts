@@ -31,6 +31,7 @@ const FACETS = {
   type: (item: InboxItem) => item.type,
   account: (item: InboxItem) => item.connectionId,
   subject: (item: InboxItem) => item.subject?.id,
+  assignee: (item: InboxItem) => item.assigneeId ?? undefined,
 };
 export type Facet = keyof typeof FACETS;
 const FACET_NAMES = Object.keys(FACETS) as Facet[];

@@ -1,4 +1,5 @@
 import type { InboxItem } from './records/inboxItem';
+import type { Reply } from './records/reply';
 
 type Sendable = Pick<InboxItem, 'state'>;
 
@@ -27,4 +28,21 @@ export function afterVoiding(
     lastReplyId: previousReplyId ?? null,
     ...(state === 'failed' && { state: 'read' }),
   };
+}
+
+export function whileSubmitted({ state }: Sendable): Partial<InboxItem> {
+  return state === 'answered' || state === 'failed'
+    ? {}
+    : { state: 'pending_approval' };
+}
+
+/** For an item that was awaiting approval, given its other replies. */
+export function afterSubmissionEnds(
+  others: readonly Pick<Reply, 'state'>[],
+): Partial<InboxItem> {
+  const has = (state: Reply['state']) =>
+    others.some(reply => reply.state === state);
+  return has('pending_approval')
+    ? {}
+    : { state: has('draft') ? 'drafted' : 'read' };
 }

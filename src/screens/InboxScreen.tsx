@@ -27,6 +27,7 @@ import { FilterSheet } from './inbox/FilterSheet';
 import { InboxList } from './inbox/InboxList';
 import { InboxNotices } from './inbox/InboxNotices';
 import { InboxTools } from './inbox/InboxTools';
+import { MineChip } from './inbox/MineChip';
 import { SelectionBar } from './inbox/SelectionBar';
 import { SyncLine } from './inbox/SyncLine';
 
@@ -100,21 +101,22 @@ export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
       <View>
         <ScrollView
           horizontal
-          role="radiogroup"
-          aria-label="View"
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.row, styles.views]}
         >
-          {INBOX_VIEWS.map(view => (
-            <Chip
-              key={view}
-              label={VIEW_LABELS[view]}
-              count={isCounted ? views[view].length : undefined}
-              isSelected={filter.view === view}
-              onPress={() => setFilter({ ...filter, view })}
-            />
-          ))}
+          <MineChip />
+          <View role="radiogroup" aria-label="View" style={layout.row}>
+            {INBOX_VIEWS.map(view => (
+              <Chip
+                key={view}
+                label={VIEW_LABELS[view]}
+                count={isCounted ? views[view].length : undefined}
+                isSelected={filter.view === view}
+                onPress={() => setFilter({ ...filter, view })}
+              />
+            ))}
+          </View>
         </ScrollView>
       </View>
       {selected ? (

@@ -28,6 +28,7 @@ import { MissingContent } from './editor/MissingContent';
 import { MarkPublishedSheet } from './pipeline/MarkPublishedSheet';
 import { STANDING_BADGES } from './pipeline/standings';
 import { Accounts } from './publish/Accounts';
+import { ApprovalNotice } from './publish/ApprovalNotice';
 
 function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
   const navigation = useNavigation();
@@ -60,6 +61,7 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
       <Header title="Review and post" subtitle={item.title} />
       <ScreenBody>
         {accounts.length > 0 && <LapseNotice />}
+        <ApprovalNotice item={item} posts={posts} />
         <Card>
           <Text
             variant="input"

@@ -8,7 +8,7 @@ import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
 import { showToast } from '../components/Toast';
-import { useCopy } from '../context/WorkspaceContext';
+import { useCopy, useWorkspace } from '../context/WorkspaceContext';
 import { markRead } from '../data/actions/inbox';
 import type { Connection } from '../domain/records/connection';
 import type { InboxItem } from '../domain/records/inboxItem';
@@ -31,6 +31,7 @@ function Thread({
   moveOn: ReturnType<typeof useMoveOn>;
 }) {
   const copy = useCopy();
+  const { isOwner } = useWorkspace();
   const platform = usePlatform(item.platformKey);
 
   useEffect(() => {
@@ -62,7 +63,11 @@ function Thread({
           connection={connection}
           onSent={text =>
             moveOn(item, text) &&
-            showToast(`Your reply to ${item.authorName} is on its way`)
+            showToast(
+              `Your reply to ${item.authorName} ${
+                isOwner ? 'is on its way' : 'awaits approval'
+              }`,
+            )
           }
         />
       </Screen>

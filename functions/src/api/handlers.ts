@@ -1,5 +1,6 @@
 import type { ROUTES } from '../../../src/domain/contract';
 import { accountHandlers } from '../account/handlers';
+import { approvalHandlers } from '../approvals/handlers';
 import { billingHandlers } from '../billing/handlers';
 import { connectionHandlers } from '../connections/handlers';
 import { aiHandlers } from '../copilot/handlers';
@@ -12,6 +13,7 @@ import type { Handlers } from './handler';
 
 export const HANDLERS: Handlers<typeof ROUTES> = {
   ...accountHandlers,
+  ...approvalHandlers,
   ...billingHandlers,
   ...connectionHandlers,
   ...aiHandlers,

@@ -8,7 +8,7 @@ import {
   stamped,
 } from '../store/documents';
 import { askPlatform } from './askPlatform';
-import { moderate, setDone } from './triage';
+import { assign, moderate, setDone } from './triage';
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   async 'inbox.markRead'(server, { input }) {
@@ -25,6 +25,7 @@ export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   },
 
   'inbox.setDone': setDone,
+  'inbox.assign': assign,
   'inbox.moderate': moderate,
 
   async 'inbox.context'(server, { input }) {

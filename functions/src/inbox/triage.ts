@@ -1,3 +1,4 @@
+import { AppError } from '../../../src/domain/errors';
 import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Call } from '../api/handler';
 import { PlatformError } from '../platforms/errors';
@@ -29,6 +30,18 @@ export async function setDone(
     }
   }
   await batch.commit();
+}
+
+export async function assign(
+  server: Server,
+  { workspace, input: { itemId, assigneeId } }: Call<'inbox.assign'>,
+): Promise<void> {
+  if (assigneeId && !workspace.memberIds.includes(assigneeId)) {
+    throw new AppError('refused', 'They are not a member of this workspace.');
+  }
+  const ref = collectionRef(server, workspace.id, 'items').doc(itemId);
+  requireRecord(await ref.get(), 'message');
+  await ref.update(stamped({ assigneeId }));
 }
 
 export async function moderate(

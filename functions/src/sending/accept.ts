@@ -7,6 +7,7 @@ import type { Reply } from '../../../src/domain/records/reply';
 import { isMorePublic } from '../../../src/domain/replyText';
 import { whileSending } from '../../../src/domain/sendStates';
 import type { Call } from '../api/handler';
+import { isCovered } from '../billing/entitlements';
 import { currentPlatform } from '../platforms/registry';
 import type { Server } from '../server';
 import {
@@ -23,10 +24,17 @@ export type Confirmed = Omit<Reply, 'state' | 'createdAt' | 'updatedAt'>;
 export const ANSWERED_MEANWHILE =
   'This was answered from somewhere else in the meantime. Review your reply before sending it.';
 
-function checkAgainstItem(confirmed: Confirmed, item: InboxItem): void {
-  if (item.connectionId !== confirmed.connectionId) {
+export function checkSameAccount(
+  { connectionId }: Pick<Confirmed, 'connectionId'>,
+  item: InboxItem,
+): void {
+  if (item.connectionId !== connectionId) {
     throw new AppError('invalid', 'That message belongs to another account.');
   }
+}
+
+function checkAgainstItem(confirmed: Confirmed, item: InboxItem): void {
+  checkSameAccount(confirmed, item);
   if ((item.lastReplyId ?? null) !== (confirmed.afterReplyId ?? null)) {
     throw new AppError('confirmAgain', ANSWERED_MEANWHILE);
   }
@@ -41,7 +49,7 @@ function checkAgainstItem(confirmed: Confirmed, item: InboxItem): void {
   }
 }
 
-async function checkAgainstPlatform(
+export async function checkAgainstPlatform(
   server: Server,
   confirmed: Confirmed,
   connection: Connection,
@@ -91,6 +99,12 @@ export async function acceptSend(
     'account',
   );
   await checkAgainstPlatform(server, confirmed, connection);
+  if (!(await isCovered(server, connection))) {
+    throw new AppError(
+      'accountLimit',
+      `${connection.handle} is past your plan’s account limit. Upgrade, or disconnect another account.`,
+    );
+  }
 
   if (inboxItemId) {
     const itemRef = collectionRef(server, workspaceId, 'items').doc(

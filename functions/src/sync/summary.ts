@@ -7,6 +7,7 @@ import type { Reply } from '../../../src/domain/records/reply';
 import { isMorePublic } from '../../../src/domain/replyText';
 import { DAY_MS } from '../../../src/domain/time';
 import type { Call } from '../api/handler';
+import { readWaiting } from '../approvals/queue';
 import type { StoredItem } from '../inbox/items';
 import type { Server } from '../server';
 import { collectionRef, recordsOf } from '../store/documents';
@@ -37,9 +38,9 @@ async function summarize(
 ): Promise<WorkspaceSummary> {
   const items = collectionRef(server, workspace.id, 'items');
   const replies = collectionRef(server, workspace.id, 'replies');
-  const [unanswered, pendingApproval, dead, failed, high] = await Promise.all([
+  const [unanswered, waiting, dead, failed, high] = await Promise.all([
     count(items.where('done', '==', false).where('state', '!=', 'answered')),
-    count(replies.where('state', '==', 'pending_approval')),
+    readWaiting(server, workspace.id),
     list<Connection>(
       collectionRef(server, workspace.id, 'connections').where('status', 'in', [
         'expired',
@@ -58,7 +59,8 @@ async function summarize(
     name: workspace.name,
     isOwner: workspace.ownerId === userId,
     unanswered,
-    pendingApproval,
+    pendingApproval: waiting.replies.length,
+    pendingApprovalIds: waiting.replies.map(({ id }) => id),
     deadConnections: dead.map(({ id, handle }) => ({ id, handle })),
     failedSends: failed.map(({ id, updatedAt }) => ({
       id,

@@ -49,6 +49,20 @@ export async function setDone(
   );
 }
 
+export function assign(
+  { user, workspaceId }: WorkspaceCopy,
+  { id: itemId, authorName }: InboxItem,
+  assigneeId: string | null,
+): Promise<void> {
+  return user.outbox.add({
+    workspaceId,
+    recordKey: `assignee/${itemId}`,
+    label: `${assigneeId ? 'Assign' : 'Unassign'} a message from ${authorName}`,
+    operation: call('inbox.assign', { workspaceId, itemId, assigneeId }),
+    effects: [patched('items', [itemId], { assigneeId })],
+  });
+}
+
 export function moderate(
   { user, workspaceId }: WorkspaceCopy,
   { id: itemId, authorName }: InboxItem,

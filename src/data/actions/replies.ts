@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { unreachable } from '../../api/client';
+import { isSubmission } from '../../domain/approvals';
 import { problemOf } from '../../domain/errors';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import type { Reply } from '../../domain/records/reply';
@@ -28,7 +29,7 @@ export function typedReply(
 /** A reply as the confirm sheet showed it. Its id is made when the sheet opens, so a double tap sends once. */
 export type ConfirmedReply = { replyId: string; item: InboxItem; body: string };
 
-const recordKeyOf = (reply: Pick<Reply, 'id' | 'inboxItemId'>) =>
+export const recordKeyOf = (reply: Pick<Reply, 'id' | 'inboxItemId'>) =>
   reply.inboxItemId ? `items/${reply.inboxItemId}` : `replies/${reply.id}`;
 
 export function sendReply(
@@ -112,8 +113,8 @@ export function retryReply(copy: WorkspaceCopy, reply: Reply): Promise<void> {
 }
 
 /**
- * Takes back a send that has not succeeded. One that may have reached the server is voided
- * there first, which needs a connection and is refused if it was posted after all.
+ * Takes back a submission, or a send that has not succeeded. One that may have reached the server
+ * is voided there first, which needs a connection and is refused if it has gone ahead after all.
  */
 export async function withdrawReply(
   copy: WorkspaceCopy,
@@ -134,10 +135,30 @@ export async function withdrawReply(
       ? [patched('items', [item.id], afterVoiding(item, reply.afterReplyId))]
       : []),
   ]);
-  await runtime.api('replies.void', { workspaceId, replyId: reply.id });
+  await runtime.api(
+    isSubmission(reply) ? 'approvals.withdraw' : 'replies.void',
+    { workspaceId, replyId: reply.id },
+  );
   showVoided();
   await outbox.remove(reply.id);
   await outbox.remove(retryIdOf(reply));
+}
+
+/** Puts a reply's words in its thread's box, above any typing. Gives the function that undoes this. */
+export async function returnToBox(
+  { user: { local }, workspaceId }: WorkspaceCopy,
+  { inboxItemId, connectionId, body }: Reply,
+) {
+  const typed = typedReply(workspaceId, {
+    id: inboxItemId ?? '',
+    connectionId,
+  });
+  const before = local.get(typed);
+  const restored = before.includes(body)
+    ? before
+    : [body, before].filter(Boolean).join('\n\n');
+  await local.set(typed, restored);
+  return async () => local.get(typed) === restored && local.set(typed, before);
 }
 
 /** Withdraws a send and puts a reply's words back in its thread's box. */
@@ -145,28 +166,20 @@ export async function takeBackReply(
   copy: WorkspaceCopy,
   reply: Reply,
 ): Promise<void> {
-  const { local, outbox, runtime } = copy.user;
+  const { outbox, runtime } = copy.user;
   if (outbox.find(reply.id)?.hasLeft !== false && !runtime.online.get()) {
     throw unreachable();
   }
   if (!reply.inboxItemId) {
     return withdrawReply(copy, reply);
   }
-  const typed = typedReply(copy.workspaceId, {
-    ...reply,
-    id: reply.inboxItemId,
-  });
-  const before = local.get(typed);
-  const restored = before.includes(reply.body)
-    ? before
-    : [reply.body, before].filter(Boolean).join('\n\n');
   // The words are saved first: the server may void the reply and its answer be lost.
-  await local.set(typed, restored);
+  const undo = await returnToBox(copy, reply);
   try {
     await withdrawReply(copy, reply);
   } catch (error) {
-    if (problemOf(error).code === 'conflict' && local.get(typed) === restored) {
-      await local.set(typed, before);
+    if (problemOf(error).code === 'conflict') {
+      await undo();
     }
     throw error;
   }

@@ -58,6 +58,19 @@ function aboutFailures(keys: string[]): Wording[] {
   }));
 }
 
+function aboutApprovals(ids: string[]): Wording[] {
+  return ids.slice(0, 1).map(id => ({
+    id,
+    title: `${plural(
+      ids.length,
+      'new draft needs',
+      'new drafts need',
+    )} your approval`,
+    body: 'Nothing is sent until you confirm.',
+    link: 'approvals',
+  }));
+}
+
 function aboutConnections(
   dead: WorkspaceSummary['deadConnections'],
 ): Wording[] {
@@ -99,9 +112,10 @@ export async function raiseAlerts(data: UserData): Promise<void> {
     ];
     return [
       ...aboutItems(summary.newHighItems.filter(({ id }) => isNews(id))),
-      // Only the owner can retry or reconnect.
+      // Only the owner can approve, retry or reconnect.
       ...(isOwner
         ? [
+            ...aboutApprovals(summary.pendingApprovalIds.filter(isNews)),
             ...aboutFailures(failures.filter(isNews)),
             ...aboutConnections(
               summary.deadConnections.filter(({ id }) => isNews(id)),

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { hasTeam } from '../../domain/approvals';
 import { SECOND_MS } from '../../domain/time';
 import { pause } from '../../utils/waiting';
 import { ACTIVE_WORKSPACE, PROFILE, WORKSPACES } from '../account';
+import { refreshQueue } from '../approvalQueue';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { holdUserData } from '../holdUserData';
 import { localValue } from '../LocalValues';
@@ -51,6 +53,9 @@ export async function refreshInBackground(runtime: Runtime): Promise<void> {
     await catchUp(data);
     if (data.local.get(ALERTS_ON)) {
       await raiseAlerts(data);
+    }
+    if (data.local.get(WORKSPACES)?.some(hasTeam)) {
+      await refreshQueue(data);
     }
   } finally {
     await release();

@@ -24,6 +24,13 @@ export const inboxRoutes = {
     }),
     output: NothingSchema,
   },
+  /** Null leaves it with nobody. */
+  'inbox.assign': {
+    access: 'member',
+    plan: 'elite',
+    input: inWorkspace({ itemId: IdSchema, assigneeId: v.nullable(IdSchema) }),
+    output: NothingSchema,
+  },
   'inbox.moderate': {
     access: 'owner',
     plan: 'paid',

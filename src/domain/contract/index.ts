@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 import { accountRoutes } from './account';
+import { approvalRoutes } from './approvals';
 import { billingRoutes } from './billing';
 import { connectionRoutes } from './connections';
 import { aiRoutes } from './copilot';
@@ -12,6 +13,7 @@ import { workspaceRoutes } from './workspaces';
 /** Every call the app can make, with who may make it. */
 export const ROUTES = {
   ...accountRoutes,
+  ...approvalRoutes,
   ...billingRoutes,
   ...connectionRoutes,
   ...aiRoutes,

@@ -8,6 +8,7 @@ const WorkspaceSummarySchema = v.object({
   isOwner: v.boolean(),
   unanswered: v.number(),
   pendingApproval: v.number(),
+  pendingApprovalIds: v.array(v.string()),
   deadConnections: v.array(v.object({ id: v.string(), handle: v.string() })),
   failedSends: v.array(v.object({ id: v.string(), failedAt: TimeSchema })),
   /** Unopened, newest first. Private ones have no `preview`. */

@@ -1,5 +1,6 @@
 import { pointsFor } from '../figures/workspace';
 import type { MissionAction } from '../records/mission';
+import { waitingApprovals } from './approvals';
 import {
   failedSend,
   reconnect,
@@ -20,6 +21,7 @@ const KINDS = new Map<string, MissionKind>(
     reconnect,
     owedPost,
     failedSend,
+    waitingApprovals,
     staleMessages,
     weekMessages,
     topQuestion,

@@ -79,6 +79,7 @@ export const InboxItemSchema = v.object({
   /** No reply needed. It never counts as answered. */
   done: v.boolean(),
   moderated: v.optional(v.picklist(MODERATIONS)),
+  assigneeId: v.nullish(v.string()),
   sending: v.optional(v.boolean()),
   lastReplyId: v.nullish(v.string()),
   answeredAt: v.optional(TimeSchema),

@@ -31,6 +31,15 @@ export const ReplySchema = v.object({
   url: v.optional(v.string()),
   /** Set on a draft that a model wrote. */
   ai: v.optional(AiDraftSchema),
+  /** Claims in a submitted reply that neither the knowledge base nor its message holds. */
+  unsupported: v.optional(AiDraftSchema.entries.unsupported),
+  /** The Markdown that a submitted post was made from. */
+  sourceBody: v.optional(v.string()),
+  /** Who approved or rejected it. */
+  reviewerId: v.optional(v.string()),
+  /** Who changed it before approval, and what its writer had submitted. */
+  editorId: v.optional(v.string()),
+  submittedBody: v.optional(v.string()),
   reviewerComment: v.optional(v.string()),
   problem: v.nullish(ProblemSchema),
   /** When a rate limit lets it go. */

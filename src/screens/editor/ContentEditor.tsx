@@ -7,7 +7,7 @@ import { Header } from '../../components/Header';
 import { Row } from '../../components/Row';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { showFailure, showProblem, showToast } from '../../components/Toast';
-import { useCopy } from '../../context/WorkspaceContext';
+import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { duplicateContent, unsavedContent } from '../../data/actions/content';
 import { deleteDocument, restoreDocument } from '../../data/actions/documents';
 import { withdrawReply } from '../../data/actions/replies';
@@ -16,6 +16,7 @@ import { postedFields } from '../../domain/posting';
 import type { Reply } from '../../domain/records/reply';
 import { useTask } from '../../hooks/useTask';
 import type { ScreenProps } from '../../navigation/routes';
+import { ApprovalNotice } from '../publish/ApprovalNotice';
 import { CopilotIdeas } from './CopilotIdeas';
 import { PlanFields } from './PlanFields';
 import { PlatformCounts } from './PlatformCounts';
@@ -59,6 +60,7 @@ export function ContentEditor({
   const { contentId, item } = target;
   const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
   const copy = useCopy();
+  const { isOwner } = useWorkspace();
   const { form, save, discard, isRestored } = useContentForm(target);
 
   const saveAnd = useTask(async (proceed: (id: string) => unknown) => {
@@ -118,6 +120,7 @@ export function ContentEditor({
           />
         )}
         {item && <PostingNotice item={item} posts={posts} onReview={review} />}
+        {item && <ApprovalNotice item={item} posts={posts} onReview={review} />}
         <WritingCard control={form.control} isNew={!contentId} />
         <CopilotIdeas form={form} />
         <PlatformCounts control={form.control} />
@@ -126,7 +129,7 @@ export function ContentEditor({
           {item?.stage !== 'published' && (
             <Row
               icon="paper-plane-outline"
-              title="Post now"
+              title={isOwner ? 'Post now' : 'Submit for approval'}
               detail="You review it first"
               onPress={review}
             />

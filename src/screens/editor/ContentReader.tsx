@@ -5,6 +5,7 @@ import { Header } from '../../components/Header';
 import { Markdown } from '../../components/Markdown';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { Fact } from '../../components/SendFacts';
+import { TakeOverButton } from '../../components/TakeOverButton';
 import { Text } from '../../components/Text';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { platformOf } from '../../domain/platforms';
@@ -17,6 +18,7 @@ import { useNow } from '../../hooks/useNow';
 import { usePlatforms } from '../../hooks/usePlatforms';
 import { useRecords } from '../../hooks/useRecords';
 import { dateAndTime } from '../../utils/formatTime';
+import { ApprovalNotice } from '../publish/ApprovalNotice';
 import { PostingNotice } from './PostingNotice';
 
 /** Another member's item. */
@@ -44,6 +46,7 @@ export function ContentReader({
     Link: item.publishedUrl,
     Notes: item.notes,
   };
+  const review = () => navigation.navigate('Publish', { contentId: item.id });
   return (
     <Screen>
       <Header closes title="Post" />
@@ -52,13 +55,8 @@ export function ContentReader({
           icon="lock-closed-outline"
           message={`Only ${author?.name ?? 'its author'} can edit this post.`}
         />
-        <PostingNotice
-          item={item}
-          posts={posts}
-          onReview={() =>
-            navigation.navigate('Publish', { contentId: item.id })
-          }
-        />
+        <PostingNotice item={item} posts={posts} onReview={review} />
+        <ApprovalNotice item={item} posts={posts} onReview={review} />
         <Card>
           <Text variant="title" color="heading" selectable>
             {item.title}
@@ -71,6 +69,7 @@ export function ContentReader({
               !!value && <Fact key={label} label={label} value={value} />,
           )}
         </RowGroup>
+        <TakeOverButton collection="content" record={item} />
       </ScreenBody>
     </Screen>
   );

@@ -12,7 +12,7 @@ type Props = { item: ContentItem; posts: Reply[]; onReview(): void };
 /** Says that a post is due, or how its posting went. Otherwise it draws nothing. */
 export function PostingNotice({ item, posts, onReview }: Props) {
   const now = useNow();
-  const { timeZone } = useWorkspace();
+  const { timeZone, isOwner } = useWorkspace();
   const count = (state: Reply['state']) =>
     posts.filter(post => post.state === state).length;
   const details = { label: 'Details', onPress: onReview };
@@ -54,7 +54,10 @@ export function PostingNotice({ item, posts, onReview }: Props) {
         icon="time-outline"
         title={isOverdue ? 'Overdue' : 'Due now'}
         message={dateAndTime(item.scheduledAt ?? now, now, timeZone)}
-        action={{ label: 'Review and post', onPress: onReview }}
+        action={{
+          label: isOwner ? 'Review and post' : 'Review',
+          onPress: onReview,
+        }}
       />
     )
   );

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { NO_FILTER } from '../../domain/inboxFilter';
 import { useInboxFilter } from '../../hooks/useInbox';
 import { useLoadState, useRecords } from '../../hooks/useRecords';
 
 export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
   const navigation = useNavigation();
+  const { isOwner } = useWorkspace();
   const [filter, setFilter] = useInboxFilter();
   const loadStates = [useLoadState('items'), useLoadState('connections')];
   const hasItems = useRecords('items').length > 0;
@@ -21,13 +23,19 @@ export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
       <EmptyState
         icon="file-tray-outline"
         title="No accounts connected"
-        message="Comments, mentions and messages from all your accounts arrive here."
+        message={
+          isOwner
+            ? 'Comments, mentions and messages from all your accounts arrive here.'
+            : 'Messages arrive here once the workspace’s owner connects an account.'
+        }
       >
-        <Button
-          size="capsule"
-          label="Connect an account"
-          onPress={() => navigation.navigate('Connections')}
-        />
+        {isOwner && (
+          <Button
+            size="capsule"
+            label="Connect an account"
+            onPress={() => navigation.navigate('Connections')}
+          />
+        )}
       </EmptyState>
     );
   }

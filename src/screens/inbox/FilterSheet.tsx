@@ -96,6 +96,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const matching = useInboxViews(filter)[filter.view].length;
   const items = useRecords('items');
   const connections = useRecords('connections');
+  const members = useRecords('members');
   const platforms = usePlatforms();
 
   function describeAccount(id: string) {
@@ -122,6 +123,13 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         title="Type"
         facet="type"
         describe={type => ({ label: TYPE_LABELS[type as ItemType] })}
+      />
+      <Choices
+        title="Assigned to"
+        facet="assignee"
+        describe={id => ({
+          label: members.find(({ userId }) => userId === id)?.name,
+        })}
       />
       <Choices title="Account" facet="account" describe={describeAccount} />
       <Choices

@@ -4,13 +4,11 @@ import { Pressable } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { CheckRing } from '../../components/CheckRing';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { RowMark } from '../../components/PlatformMarks';
 import { Row } from '../../components/Row';
-import { AudienceFact, ExactText, FromFact } from '../../components/SendFacts';
-import { Text } from '../../components/Text';
-import { useIsOnline } from '../../context/RuntimeContext';
+import { showProblem } from '../../components/Toast';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
+import { submitPost } from '../../data/actions/approvals';
 import { sendPost, type ConfirmedPost } from '../../data/actions/content';
 import { measure } from '../../domain/length';
 import { toggled } from '../../domain/lists';
@@ -25,9 +23,12 @@ import type { Reply } from '../../domain/records/reply';
 import { plural } from '../../domain/text';
 import { usePlanGate } from '../../hooks/usePlan';
 import { usePlatforms } from '../../hooks/usePlatforms';
+import { useTask } from '../../hooks/useTask';
 import { layout } from '../../theme/measures';
 import { newId } from '../../utils/newId';
+import { ConfirmPostSheet } from './ConfirmPostSheet';
 import { PostResult } from './PostResult';
+import { useSubmissions } from './useSubmissions';
 
 type Props = {
   item: ContentItem;
@@ -41,7 +42,7 @@ export function Accounts({ item, text, accounts, posts }: Props) {
   const navigation = useNavigation();
   const copy = useCopy();
   const { isOwner } = useWorkspace();
-  const isOnline = useIsOnline();
+  const { waiting } = useSubmissions(item, posts);
   const platforms = usePlatforms();
   const gate = usePlanGate();
   const [confirming, setConfirming] = useState<ConfirmedPost[]>();
@@ -59,9 +60,13 @@ export function Accounts({ item, text, accounts, posts }: Props) {
 
   const rows = accounts.map(connection => ({
     connection,
-    results: posts.filter(post => post.connectionId === connection.id),
+    results: [...posts, ...waiting].filter(
+      post => post.connectionId === connection.id,
+    ),
     problem: needsReconnect(connection)
-      ? 'Reconnect this account to post.'
+      ? `${
+          isOwner ? 'Reconnect' : 'The owner must reconnect'
+        } this account to post.`
       : measure(
           postRuleOf(platformOf(connection.platformKey, platforms), connection),
           text,
@@ -71,6 +76,19 @@ export function Accounts({ item, text, accounts, posts }: Props) {
   const chosen = open.filter(
     ({ connection, problem }) => !problem && chosenIds.includes(connection.id),
   );
+
+  const freeze = () =>
+    chosen.map(({ connection }) => ({
+      replyId: newId(),
+      connection,
+      body: text,
+    }));
+  const submit = useTask(
+    () => Promise.all(freeze().map(post => submitPost(copy, item, post))),
+    showProblem,
+  );
+  const postLabel =
+    chosen.length > 0 ? `Post to ${plural(chosen.length, 'account')}` : 'Post';
 
   function drawRow({ connection, results, problem }: (typeof rows)[number]) {
     const { id, name, handle, platformKey } = connection;
@@ -89,7 +107,7 @@ export function Accounts({ item, text, accounts, posts }: Props) {
           detail={problem}
           detailColor="error"
           onPress={
-            needsReconnect(connection)
+            isOwner && needsReconnect(connection)
               ? () => navigation.navigate('Connections')
               : undefined
           }
@@ -119,54 +137,26 @@ export function Accounts({ item, text, accounts, posts }: Props) {
   return (
     <>
       <RowGroup title="Post from here">{rows.flatMap(drawRow)}</RowGroup>
-      {open.length > 0 &&
-        (isOwner ? (
-          <Button
-            label={
-              chosen.length > 0
-                ? `Post to ${plural(chosen.length, 'account')}`
-                : 'Post'
-            }
-            disabled={chosen.length === 0 || !text}
-            onPress={() =>
-              gate('send', () =>
-                setConfirming(
-                  chosen.map(({ connection }) => ({
-                    replyId: newId(),
-                    connection,
-                    body: text,
-                  })),
-                ),
-              )
-            }
-          />
-        ) : (
-          <Text variant="caption" color="quiet">
-            Only the workspace’s owner can post.
-          </Text>
-        ))}
-      {confirming && (
-        <ConfirmSheet
-          title="Post this now?"
-          subtitle={
-            isOnline
-              ? 'Nothing is posted until you confirm.'
-              : 'You’re offline. It will be posted when you reconnect.'
+      {open.length > 0 && (
+        <Button
+          label={isOwner ? postLabel : 'Submit for approval'}
+          disabled={chosen.length === 0 || !text}
+          onPress={() =>
+            isOwner
+              ? gate('send', () => setConfirming(freeze()))
+              : gate('elite', submit.run)
           }
-          confirmLabel="Post"
+        />
+      )}
+      {confirming && (
+        <ConfirmPostSheet
+          accounts={confirming.map(post => post.connection)}
+          body={confirming[0]?.body ?? ''}
           onConfirm={() =>
             Promise.all(confirming.map(post => sendPost(copy, item, post)))
           }
           onClose={() => setConfirming(undefined)}
-        >
-          <RowGroup>
-            {confirming.map(({ connection }) => (
-              <FromFact key={connection.id} connection={connection} />
-            ))}
-            <AudienceFact audience="public" />
-          </RowGroup>
-          <ExactText text={confirming[0]?.body ?? ''} />
-        </ConfirmSheet>
+        />
       )}
     </>
   );

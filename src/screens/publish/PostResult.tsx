@@ -3,7 +3,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { RowMark } from '../../components/PlatformMarks';
 import { Row } from '../../components/Row';
-import { SendStatus } from '../../components/SendStatus';
+import { ReplyStatus } from '../../components/ReplyStatus';
 import { showFailure } from '../../components/Toast';
 import type { Connection } from '../../domain/records/connection';
 import type { Reply } from '../../domain/records/reply';
@@ -33,7 +33,7 @@ export function PostResult({ post, connection }: Props) {
         }
       />
       <View style={styles.status}>
-        <SendStatus
+        <ReplyStatus
           reply={post}
           onTakenBack={() =>
             navigation.navigate('Editor', { contentId }, { pop: true })
@@ -45,5 +45,5 @@ export function PostResult({ post, connection }: Props) {
 }
 
 const styles = StyleSheet.create({
-  status: { paddingStart: 50, paddingEnd: 14, paddingBottom: 12 },
+  status: { gap: 4, paddingStart: 50, paddingEnd: 14, paddingBottom: 12 },
 });

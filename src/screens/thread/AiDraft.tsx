@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { ReportButton } from '../../components/copilot/ReportButton';
 import { SourceChips } from '../../components/copilot/Sources';
 import { Text } from '../../components/Text';
+import type { Claim } from '../../domain/records/copilot';
 import type { Reply } from '../../domain/records/reply';
 import { layout } from '../../theme/measures';
 
@@ -29,15 +30,19 @@ export function DraftLabel({
 }
 
 /** Flags what the model may have made up, for as long as it is still in the text. */
-export function DraftCheck({ draft, text }: { draft?: Reply; text: string }) {
-  const claims = (draft?.ai?.unsupported ?? []).filter(claim =>
-    text.includes(claim.value),
-  );
+export function DraftCheck({
+  claims = [],
+  text,
+}: {
+  claims?: Claim[];
+  text: string;
+}) {
   const listed = claims
+    .filter(claim => text.includes(claim.value))
     .map(({ kind, value }) => `the ${kind} ${value}`)
     .join(', ');
   return (
-    claims.length > 0 && (
+    !!listed && (
       <Banner
         tone="warning"
         icon="warning-outline"

@@ -9,6 +9,7 @@ import { ItemCard } from './ItemCard';
 import { NearbyMessage } from './NearbyMessage';
 import { ReplyBubble } from './ReplyBubble';
 import { SubjectCard } from './SubjectCard';
+import { TeammateNotice } from './TeammateNotice';
 import { useSurroundings } from './useSurroundings';
 
 export function Conversation({
@@ -54,6 +55,7 @@ export function Conversation({
       {others.filter(message => message.createdAt <= item.createdAt).map(draw)}
       <ItemCard item={item} />
       {others.filter(message => message.createdAt > item.createdAt).map(draw)}
+      <TeammateNotice item={item} />
       {replies.map(reply => (
         <ReplyBubble key={reply.id} reply={reply} item={item} />
       ))}

@@ -8,43 +8,28 @@ import { SourceChips } from '../../components/copilot/Sources';
 import { GrowingInput } from '../../components/GrowingInput';
 import { LengthCount } from '../../components/SendFacts';
 import { Text } from '../../components/Text';
-import { useCopy } from '../../context/WorkspaceContext';
+import { showProblem } from '../../components/Toast';
+import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
+import { submitReply } from '../../data/actions/approvals';
 import { sendReply, type ConfirmedReply } from '../../data/actions/replies';
 import { lengthRuleOf, measure } from '../../domain/length';
 import type { Connection } from '../../domain/records/connection';
 import type { InboxItem } from '../../domain/records/inboxItem';
-import type { PlatformDef } from '../../domain/records/platform';
 import { composeReply } from '../../domain/replyText';
 import { useBottomInset } from '../../hooks/useBottomSpace';
 import { usePlanGate } from '../../hooks/usePlan';
 import { usePlatform } from '../../hooks/usePlatforms';
+import { useRecords } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useStyles';
+import { useTask } from '../../hooks/useTask';
 import { GUTTER, layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
 import { newId } from '../../utils/newId';
 import { DraftBeside, DraftCheck, DraftLabel } from './AiDraft';
+import { obstacleTo } from './obstacle';
 import { ReplyTools } from './ReplyTools';
+import { TeammateNotice } from './TeammateNotice';
 import { useReplyText } from './useReplyText';
-
-function obstacleTo(
-  item: InboxItem,
-  platform: PlatformDef,
-): string | undefined {
-  if (item.moderated) {
-    return `This is hidden on ${platform.name}${
-      item.moderated === 'banned' ? ', and its author is banned' : ''
-    }.`;
-  }
-  if (item.deletedAtSource) {
-    return `This was deleted on ${platform.name}.`;
-  }
-  if (item.repliesClosed) {
-    return 'Replies to this are closed.';
-  }
-  return platform.supportsReply
-    ? undefined
-    : `Reply to this in ${platform.name}.`;
-}
 
 export function ReplyBox({
   item,
@@ -57,6 +42,8 @@ export function ReplyBox({
 }) {
   const styles = useStyles();
   const copy = useCopy();
+  const { isOwner } = useWorkspace();
+  const replies = useRecords('replies');
   const platform = usePlatform(item.platformKey);
   const withPlan = usePlanGate();
   const bottomInset = useBottomInset();
@@ -75,10 +62,22 @@ export function ReplyBox({
   const obstacle = obstacleTo(item, platform);
 
   async function send(confirmed: ConfirmedReply) {
-    await sendReply(copy, confirmed);
+    await (isOwner ? sendReply : submitReply)(copy, confirmed);
     await reply.clear();
     onSent(confirmed.body);
   }
+  const freeze = () => ({ replyId: newId(), item, body });
+  // Submitting sends nothing and can be taken back, so it needs no confirm sheet.
+  const submit = useTask(() => send(freeze()), showProblem);
+  const replacesSubmission =
+    !isOwner &&
+    !!text &&
+    replies.some(
+      ({ inboxItemId, authorUserId, state }) =>
+        inboxItemId === item.id &&
+        authorUserId === copy.user.userId &&
+        state === 'pending_approval',
+    );
 
   return (
     <View
@@ -119,10 +118,17 @@ export function ReplyBox({
           {draftInBox?.ai && !isTyping && (
             <SourceChips grounding={draftInBox.ai} />
           )}
-          {!isTyping && <DraftCheck draft={draftInBox} text={text} />}
+          {!isTyping && (
+            <DraftCheck claims={draftInBox?.ai?.unsupported} text={text} />
+          )}
           {measured.problem && (
             <Text role="alert" variant="caption" color="error">
               {measured.problem}
+            </Text>
+          )}
+          {replacesSubmission && (
+            <Text variant="caption" color="quiet">
+              This replaces the reply you submitted.
             </Text>
           )}
           <View style={layout.row}>
@@ -131,13 +137,14 @@ export function ReplyBox({
             </View>
             <Button
               size="capsule"
-              label="Send"
+              label={isOwner ? 'Send' : 'Submit for approval'}
+              style={layout.shrink}
               iconAfter="arrow-up"
               disabled={!text.trim() || !!measured.problem || !!obstacle}
               onPress={() =>
-                withPlan('send', () =>
-                  setConfirming({ replyId: newId(), item, body }),
-                )
+                isOwner
+                  ? withPlan('send', () => setConfirming(freeze()))
+                  : withPlan('elite', submit.run)
               }
             />
           </View>
@@ -151,7 +158,11 @@ export function ReplyBox({
           onConfirm={() => send(confirming)}
           onClose={() => setConfirming(undefined)}
         >
-          <DraftCheck draft={draftInBox} text={confirming.body} />
+          <TeammateNotice item={item} />
+          <DraftCheck
+            claims={draftInBox?.ai?.unsupported}
+            text={confirming.body}
+          />
         </ConfirmReplySheet>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { SendStatus } from '../../components/SendStatus';
+import { ReplyStatus } from '../../components/ReplyStatus';
 import { Text } from '../../components/Text';
+import { isSubmission } from '../../domain/approvals';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import type { Reply } from '../../domain/records/reply';
 import { themedStyles } from '../../hooks/useStyles';
@@ -16,12 +17,16 @@ export function ReplyBubble({
   const styles = useStyles();
   return (
     <View testID="reply" style={styles.reply}>
-      <View style={styles.bubble}>
-        <Text variant="input" color="onBubble" selectable>
+      <View style={[styles.bubble, isSubmission(reply) && styles.unsent]}>
+        <Text
+          variant="input"
+          color={isSubmission(reply) ? 'text' : 'onBubble'}
+          selectable
+        >
           {reply.body}
         </Text>
       </View>
-      <SendStatus reply={reply} item={item} />
+      <ReplyStatus reply={reply} item={item} />
     </View>
   );
 }
@@ -34,5 +39,11 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.card,
     backgroundColor: palette.bubble,
+  },
+  unsent: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.fieldOutline,
+    backgroundColor: palette.card,
   },
 }));

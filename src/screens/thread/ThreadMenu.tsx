@@ -7,10 +7,12 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { Text } from '../../components/Text';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { moderate } from '../../data/actions/inbox';
+import { hasTeam } from '../../domain/approvals';
 import type { InboxItem, Moderation } from '../../domain/records/inboxItem';
 import { usePlanGate } from '../../hooks/usePlan';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { canBecome, markDone } from '../inbox/markDone';
+import { AssignSheet } from './AssignSheet';
 
 /** `onSettled` is called once the item needs no reply. */
 export function ThreadMenu({
@@ -21,14 +23,14 @@ export function ThreadMenu({
   onSettled(): void;
 }) {
   const copy = useCopy();
-  const { isOwner } = useWorkspace();
+  const workspace = useWorkspace();
   const platform = usePlatform(item.platformKey);
   const withPlan = usePlanGate();
-  const [sheet, setSheet] = useState<'menu' | Moderation>();
+  const [sheet, setSheet] = useState<'menu' | 'assign' | Moderation>();
   const close = () => setSheet(undefined);
   const { url, authorName } = item;
   const canModerate =
-    isOwner &&
+    workspace.isOwner &&
     platform.supportsModeration &&
     !item.deletedAtSource &&
     !item.moderated;
@@ -61,6 +63,11 @@ export function ThreadMenu({
               icon: 'arrow-undo-outline',
               onPress: () => markDone(copy, [item], false),
             },
+            hasTeam(workspace) && {
+              title: item.assigneeId ? 'Reassign' : 'Assign',
+              icon: 'person-add-outline',
+              onPress: () => withPlan('elite', () => setSheet('assign')),
+            },
             !!url && {
               title: `Open in ${platform.name}`,
               detail: url.split('/')[2],
@@ -82,7 +89,8 @@ export function ThreadMenu({
           ]}
         />
       )}
-      {sheet && sheet !== 'menu' && (
+      {sheet === 'assign' && <AssignSheet item={item} onClose={close} />}
+      {(sheet === 'hidden' || sheet === 'banned') && (
         <ConfirmSheet
           isDanger
           onClose={close}

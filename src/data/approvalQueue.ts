@@ -1,0 +1,68 @@
+import isEqual from 'fast-deep-equal';
+import * as v from 'valibot';
+import { QueuedDraftSchema } from '../domain/contract/approvals';
+import { WORKSPACES } from './account';
+import { decisionIdOf, isDecision } from './actions/approvals';
+import { localValue } from './LocalValues';
+import type { UserData } from './UserData';
+
+const QueueSchema = v.nullable(v.array(QueuedDraftSchema));
+
+/** As last heard, so that Approvals never waits. Null until then. */
+export const queueOf = (workspaceId: string) =>
+  localValue(`${workspaceId}/approvals`, QueueSchema, null);
+
+const latestRequests = new WeakMap<UserData, unknown>();
+
+export async function refreshQueue(data: UserData): Promise<void> {
+  const { runtime, local } = data;
+  const request = runtime.api('approvals.list', {});
+  latestRequests.set(data, request);
+  const { drafts } = await request;
+  // An overtaken answer could bring back a draft that has been decided since.
+  if (data.isClosed || latestRequests.get(data) !== request) {
+    return;
+  }
+  await Promise.all(
+    (local.get(WORKSPACES) ?? []).map(({ id }) => {
+      const queue = drafts.filter(draft => draft.workspaceId === id);
+      return (
+        isEqual(queue, local.get(queueOf(id))) || local.set(queueOf(id), queue)
+      );
+    }),
+  );
+}
+
+/** Updates the stored queue as the server answers each decision. Returns the function that ends this. */
+export function followDecisions(data: UserData): () => void {
+  const { outbox, local } = data;
+  const onTheirWay = () =>
+    outbox.actions
+      .get()
+      .filter(
+        action => isDecision(action) && action.hasLeft && !action.problem,
+      );
+  let before = onTheirWay();
+
+  return outbox.actions.subscribe(() => {
+    const now = onTheirWay();
+    const answered = before.filter(
+      ({ id }) => !now.some(action => action.id === id),
+    );
+    before = now;
+    for (const { id, workspaceId } of answered.filter(
+      action => !outbox.find(action.id),
+    )) {
+      const queue = queueOf(workspaceId);
+      void local.set(
+        queue,
+        local.get(queue)?.filter(({ reply }) => decisionIdOf(reply) !== id) ??
+          null,
+      );
+    }
+    if (answered.length > 0) {
+      // The next refresh makes up for one that fails.
+      refreshQueue(data).catch(() => {});
+    }
+  });
+}
