@@ -12,17 +12,18 @@ const QueueSchema = v.nullable(v.array(QueuedDraftSchema));
 export const queueOf = (workspaceId: string) =>
   localValue(`${workspaceId}/approvals`, QueueSchema, null);
 
-const latestRequests = new WeakMap<UserData, unknown>();
+const openRequests = new WeakMap<UserData, unknown>();
 
 export async function refreshQueue(data: UserData): Promise<void> {
   const { runtime, local } = data;
   const request = runtime.api('approvals.list', {});
-  latestRequests.set(data, request);
+  openRequests.set(data, request);
   const { drafts } = await request;
   // An overtaken answer could bring back a draft that has been decided since.
-  if (data.isClosed || latestRequests.get(data) !== request) {
+  if (data.isClosed || openRequests.get(data) !== request) {
     return;
   }
+  openRequests.delete(data);
   await Promise.all(
     (local.get(WORKSPACES) ?? []).map(({ id }) => {
       const queue = drafts.filter(draft => draft.workspaceId === id);
@@ -60,8 +61,8 @@ export function followDecisions(data: UserData): () => void {
           null,
       );
     }
-    if (answered.length > 0) {
-      // The next refresh makes up for one that fails.
+    // A refusal means that the queue has changed, and an open request may predate the decision.
+    if (answered.some(({ id }) => outbox.find(id) || openRequests.has(data))) {
       refreshQueue(data).catch(() => {});
     }
   });

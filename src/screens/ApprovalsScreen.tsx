@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
@@ -38,13 +39,15 @@ export function ApprovalsScreen() {
   const pull = useTask(() => refreshQueue(data), showProblem);
 
   useRefreshed(refreshQueue);
-  useEffect(() => {
-    const timer = setInterval(
-      () => refreshQueue(data).catch(() => {}),
-      POLL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [data]);
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(
+        () => refreshQueue(data).catch(() => {}),
+        POLL_MS,
+      );
+      return () => clearInterval(timer);
+    }, [data]),
+  );
 
   const chosen = workspaces.find(({ id }) => id === chosenId);
   const cards = drafts.flatMap(draft => {

@@ -18,7 +18,7 @@ import {
 } from '../store/documents';
 import { joinedWorkspaces } from '../workspaces/queries';
 
-const MAX_LISTED = 500;
+const MAX_LISTED = 200;
 
 /** Reads the records that these replies point to, and gives a way to look each one up. */
 async function readRelated<Name extends CollectionName>(

@@ -98,12 +98,14 @@ export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
         <View style={styles.choices}>
           <Button
             kind="outline"
+            style={styles.choice}
             size="capsule"
             label="Reject…"
             onPress={ask('reject')}
           />
           <Button
             kind="outline"
+            style={styles.choice}
             size="capsule"
             label="Edit"
             onPress={() => withPlan('elite', ask('edit'))}
@@ -112,7 +114,7 @@ export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
             size="capsule"
             label={item ? 'Approve and send' : 'Approve and post'}
             disabled={!!obstacle}
-            style={styles.main}
+            style={styles.choice}
             onPress={() => withPlan('elite', ask('confirm'))}
           />
         </View>
@@ -130,5 +132,5 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.fill,
   },
   choices: { ...layout.wrap, columnGap: 6, rowGap: 8 },
-  main: { flexGrow: 1 },
+  choice: { flexGrow: 1 },
 }));

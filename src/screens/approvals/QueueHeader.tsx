@@ -61,20 +61,20 @@ export function QueueHeader({ drafts, chosen, onChoose }: Props) {
           icon="chevron-back"
           onPress={navigation.goBack}
         />
-        <View style={styles.middle}>
-          <Touchable
-            label={`Filter by workspace, now ${nameOf(chosen)}`}
-            style={styles.target}
-            shape={styles.capsule}
-            onPress={() => setChoosing(true)}
-          >
-            <Mark workspace={chosen} />
-            <Text variant="row" numberOfLines={1} style={layout.shrink}>
-              {nameOf(chosen)}
-            </Text>
-            <Icon name="chevron-down" size={16} color="quiet" />
-          </Touchable>
-        </View>
+        <View style={layout.fill} />
+        <Touchable
+          label={`Filter by workspace, now ${nameOf(chosen)}`}
+          style={styles.target}
+          shape={styles.capsule}
+          onPress={() => setChoosing(true)}
+        >
+          <Mark workspace={chosen} />
+          <Text variant="row" numberOfLines={1} style={layout.shrink}>
+            {nameOf(chosen)}
+          </Text>
+          <Icon name="chevron-down" size={16} color="quiet" />
+        </Touchable>
+        <View style={styles.counterweight} />
       </View>
       <View style={styles.title}>
         <Text role="heading" variant="title" color="heading">
@@ -112,8 +112,9 @@ export function QueueHeader({ drafts, chosen, onChoose }: Props) {
 
 const useStyles = themedStyles(palette => ({
   bar: { ...layout.row, paddingVertical: 8, paddingHorizontal: GUTTER },
-  middle: { flex: 1, alignItems: 'center', marginEnd: HEADER_CIRCLE + 8 },
-  target: { maxWidth: '100%' },
+  // Centres the capsule, and gives way before the capsule does.
+  counterweight: { flexGrow: 1, flexShrink: 1, flexBasis: HEADER_CIRCLE + 8 },
+  target: { maxWidth: '75%' },
   capsule: {
     ...layout.row,
     minHeight: HEADER_CIRCLE,
