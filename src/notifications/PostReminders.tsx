@@ -26,6 +26,7 @@ const UPCOMING = localValue(
 function useNoteUpcomingPosts(): void {
   const { local, userId } = useUserData();
   const { id: workspaceId, isOwner } = useWorkspace();
+  const [workspaces] = useLocalValue(WORKSPACES);
   const content = useRecords('content');
   const replies = useRecords('replies');
   const isLoaded = useLoadState('content') === 'ready';
@@ -35,10 +36,26 @@ function useNoteUpcomingPosts(): void {
       .slice(0, MAX_REMINDERS)
       .map(({ id, title, scheduledAt }) => ({ id, title, at: scheduledAt }));
     const noted = local.get(UPCOMING);
-    if (isLoaded && !isEqual(next, noted[workspaceId] ?? [])) {
-      void local.set(UPCOMING, { ...noted, [workspaceId]: next });
+    // Titles from a workspace that the user has left go with it.
+    const kept = Object.fromEntries(
+      (workspaces ?? []).map(({ id }) => [
+        id,
+        id === workspaceId ? next : noted[id] ?? [],
+      ]),
+    );
+    if (isLoaded && !isEqual(kept, noted)) {
+      void local.set(UPCOMING, kept);
     }
-  }, [content, replies, isLoaded, isOwner, local, userId, workspaceId]);
+  }, [
+    content,
+    replies,
+    isLoaded,
+    isOwner,
+    local,
+    userId,
+    workspaceId,
+    workspaces,
+  ]);
 }
 
 export function PostReminders() {

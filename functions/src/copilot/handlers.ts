@@ -37,7 +37,8 @@ export const aiHandlers: Handlers<typeof aiRoutes> = {
     warn('An AI answer was reported', { report: ref.path, reason });
   },
 
-  'ai.discardDraft': discardDraft,
+  'ai.discardDraft': (server, { user, input }) =>
+    discardDraft(server, user.uid, input),
 
   async 'knowledge.saveVoice'(server, { input }) {
     await workspaceRef(server, input.workspaceId).update({

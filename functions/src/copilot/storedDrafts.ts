@@ -1,7 +1,7 @@
+import type { InputOf } from '../../../src/domain/contract';
 import { draftIdOf } from '../../../src/domain/records/copilot';
 import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Reply } from '../../../src/domain/records/reply';
-import type { Call } from '../api/handler';
 import type { Server } from '../server';
 import {
   collectionRef,
@@ -48,10 +48,11 @@ export function saveDraft(
 /** The draft is named by its time too, so a late repeat cannot discard a newer one. */
 export function discardDraft(
   server: Server,
-  { user, input: { workspaceId, itemId, createdAt } }: Call<'ai.discardDraft'>,
+  userId: string,
+  { workspaceId, itemId, createdAt }: InputOf<'ai.discardDraft'>,
 ): Promise<void> {
   const replies = collectionRef(server, workspaceId, 'replies');
-  const draftId = draftIdOf(user.uid, itemId);
+  const draftId = draftIdOf(userId, itemId);
   return server.db.runTransaction(async transaction => {
     const item = await transaction.get(
       collectionRef(server, workspaceId, 'items').doc(itemId),

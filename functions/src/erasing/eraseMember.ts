@@ -7,7 +7,6 @@ import {
   type CollectionName,
 } from '../../../src/domain/records/collections';
 import type { Reply } from '../../../src/domain/records/reply';
-import type { Call } from '../api/handler';
 import { discardDraft } from '../copilot/storedDrafts';
 import type { Server } from '../server';
 import {
@@ -53,10 +52,7 @@ export async function eraseMember(
     recordsOf<Reply>(drafts.docs),
     async ({ inboxItemId: itemId, createdAt }) =>
       itemId &&
-      discardDraft(server, {
-        user: { uid: userId },
-        input: { workspaceId, itemId, createdAt },
-      } as Call<'ai.discardDraft'>),
+      discardDraft(server, userId, { workspaceId, itemId, createdAt }),
     { concurrency: 5 },
   );
 }
