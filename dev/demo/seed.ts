@@ -7,6 +7,7 @@ import {
 } from '../actors';
 import type { Ports } from '../ports';
 import { remoteControls } from '../standIns/remote';
+import { seedApprovals } from './approvals';
 import { FRAME_AND_FIELD } from './audience';
 import { DEMO_KNOWLEDGE, DEMO_VOICE_NOTES } from './knowledge';
 import { seedOwned } from './ownedDocuments';
@@ -58,5 +59,5 @@ export async function seedDemo(ports: Ports): Promise<void> {
     tier: 'starter',
     timeZone,
   });
-  await seedTeam(backend, standIns, timeZone);
+  await seedApprovals(backend, await seedTeam(backend, standIns, timeZone));
 }

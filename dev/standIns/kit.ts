@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Request, RequestHandler, Router } from 'express';
+import type { Request, RequestHandler } from 'express';
 import type { ItemType } from '../../src/domain/records/inboxItem';
 
 /** What every stand-in is built with. */
@@ -12,9 +12,6 @@ export type Kit = {
   /** Counts requests and applies injected faults. `accountOf` names whose request it is. */
   watch(accountOf: (request: Request) => string | undefined): RequestHandler;
 };
-
-/** Routes under `/<host>/…`, and the calls that tests and the demo steer it with. */
-export type StandIn<Control> = { router: Router; control: Control };
 
 export type NewAccount = { handle: string; name?: string; followers?: number };
 
