@@ -225,9 +225,10 @@ test.each(ROUTE_ROWS)('who may call %s', (...row) =>
 test.each(FINAL_ROUTE_ROWS)('who may call %s, once', async (...row) =>
   expectStatuses(await gatherCast(world), ...row),
 );
-test.each(COLLECTION_ROWS)('who may use %s', (...row) =>
+test.concurrent.each(COLLECTION_ROWS)('who may use %s', (...row) =>
   expectRights('lead', ...row),
 );
-test.each(MEMBER_DOCUMENT_ROWS)('who may use a member’s %s', (...row) =>
-  expectRights('member', ...row),
+test.concurrent.each(MEMBER_DOCUMENT_ROWS)(
+  'who may use a member’s %s',
+  (...row) => expectRights('member', ...row),
 );

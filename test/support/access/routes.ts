@@ -3,6 +3,7 @@ import { STREAMED_ROUTES } from '../../../src/domain/contract/copilot';
 import { stamped } from '../../../functions/src/store/documents';
 import { newId } from '../../../src/utils/newId';
 import { NO_FACTS } from '../copilot';
+import { A_POST } from '../team';
 
 /** One body that every route accepts, since each takes only the fields that it knows. */
 async function inputFor(
@@ -25,10 +26,8 @@ async function inputFor(
       }),
     );
   }
-  const [message, post] = await world.db.getAll(
-    place('items', item.id),
-    place('content', contentId),
-  );
+  const sendsReply = name === 'replies.send' || name === 'approvals.approve';
+  const message = sendsReply ? await place('items', item.id).get() : undefined;
   return {
     ...text,
     workspaceId,
@@ -36,8 +35,8 @@ async function inputFor(
     contentId,
     itemId: item.id,
     itemIds: [item.id],
-    afterReplyId: message.get('lastReplyId') ?? null,
-    sourceBody: post.get('body'),
+    afterReplyId: message?.get('lastReplyId') ?? null,
+    sourceBody: A_POST.body,
     assigneeId: member.id,
     userId: member.id,
     documentId: contentId,
