@@ -7,6 +7,7 @@ import { LapseNotice } from '../components/LapseNotice';
 import { Screen, ScreenBody } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { useIsOnline } from '../context/RuntimeContext';
+import { useWorkspace } from '../context/WorkspaceContext';
 import { useFigures, type Figures } from '../hooks/useFigures';
 import { openLink } from '../navigation/openLink';
 import { AudienceCard } from './analytics/AudienceCard';
@@ -22,11 +23,13 @@ function ConnectPrompt() {
       title="No numbers yet"
       message="Connect an account to follow your audience and see how it grows."
     >
-      <Button
-        size="capsule"
-        label="Connect an account"
-        onPress={() => openLink('connections')}
-      />
+      {useWorkspace().isOwner && (
+        <Button
+          size="capsule"
+          label="Connect an account"
+          onPress={() => openLink('connections')}
+        />
+      )}
     </EmptyState>
   );
 }

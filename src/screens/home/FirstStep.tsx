@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useWorkspace } from '../../context/WorkspaceContext';
 import { openLink } from '../../navigation/openLink';
 import { layout } from '../../theme/measures';
 
@@ -12,12 +13,14 @@ export function FirstStep() {
         Connect an account or add your first idea.
       </Text>
       <View style={[layout.wrap, styles.choices]}>
-        <Button
-          size="capsule"
-          label="Connect an account"
-          onPress={() => openLink('connections')}
-          style={styles.choice}
-        />
+        {useWorkspace().isOwner && (
+          <Button
+            size="capsule"
+            label="Connect an account"
+            onPress={() => openLink('connections')}
+            style={styles.choice}
+          />
+        )}
         <Button
           size="capsule"
           kind="quiet"

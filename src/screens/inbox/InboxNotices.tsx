@@ -15,7 +15,7 @@ import { clockTime } from '../../utils/formatTime';
 
 function useMostPressingNotice() {
   const navigation = useNavigation();
-  const { timeZone } = useWorkspace();
+  const { timeZone, isOwner } = useWorkspace();
   const { storageProblem } = useUserData();
   const storageMessage = useStore(storageProblem);
   const { isLapsed } = usePlan();
@@ -58,10 +58,14 @@ function useMostPressingNotice() {
         tone="warning"
         title={troubled.handle}
         message="This account has stopped syncing."
-        action={{
-          label: 'Reconnect',
-          onPress: () => navigation.navigate('Connections'),
-        }}
+        action={
+          isOwner
+            ? {
+                label: 'Reconnect',
+                onPress: () => navigation.navigate('Connections'),
+              }
+            : undefined
+        }
       />
     );
   }

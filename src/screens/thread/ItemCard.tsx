@@ -36,7 +36,7 @@ export function ItemCard({ item }: { item: InboxItem }) {
         </View>
       </View>
       {item.deletedAtSource ? (
-        <Text color="quiet">Deleted by its author.</Text>
+        <Text color="quiet">This message was deleted.</Text>
       ) : (
         <MessageContent message={item} isMain />
       )}
