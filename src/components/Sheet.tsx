@@ -22,6 +22,7 @@ import { GUTTER, layout, RADIUS } from '../theme/measures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const MAX_WIDTH = 560;
 const SLIDE = { duration: 220 };
 
 export const InSheetContext = createContext(false);
@@ -69,9 +70,10 @@ export function Sheet({
 }: SheetProps) {
   const styles = useStyles();
   const modal = useRef<BottomSheetModal>(null);
-  const [lifetime] = useState({ isOver: false });
+  const [lifetime] = useState({ hasMoved: false, isOver: false });
   const topInset = useSafeAreaInsets().top + GUTTER;
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const marginHorizontal = Math.max(0, (width - MAX_WIDTH) / 2);
   const paddingBottom = useBottomInset();
   useBackButton(true, onClose);
 
@@ -80,9 +82,14 @@ export function Sheet({
     // Either would cover the sheet's buttons.
     Keyboard.dismiss();
     Toast.hide();
-    modal.current?.present();
+    const sheet = modal.current;
+    sheet?.present();
     return () => {
       lifetime.isOver = true;
+      // Unmounting closes only a sheet that has begun to slide. Any other would still open, and stay.
+      if (!lifetime.hasMoved) {
+        sheet?.dismiss();
+      }
     };
   }, [lifetime]);
 
@@ -94,12 +101,16 @@ export function Sheet({
       accessibilityLabel={null}
       stackBehavior="push"
       animationConfigs={SLIDE}
+      style={{ marginHorizontal }}
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onAnimate={() => {
+        lifetime.hasMoved = true;
+      }}
       // It also slides away after being unmounted, when another sheet may have taken its place.
       onDismiss={() => lifetime.isOver || onClose()}
     >
@@ -108,7 +119,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.content, layout.readingColumn, { paddingBottom }]}
+          style={[styles.content, { paddingBottom }]}
         >
           <View style={[layout.row, styles.heading]}>
             <View style={layout.fill}>
