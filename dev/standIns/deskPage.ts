@@ -45,8 +45,10 @@ export function deskPage(
               >From <input name="from" value="Alex Rivera" required
             /></label>
             <label>Text <textarea name="text" required></textarea></label>
-            <button name="type" value="mention">Post publicly</button>
-            <button name="type" value="dm">Send privately (Mastodon)</button>
+            <div class="actions">
+              <button name="type" value="mention">Post publicly</button>
+              <button name="type" value="dm">Send privately (Mastodon)</button>
+            </div>
           </form>
           <h2>Posted through the app</h2>
           <ul>

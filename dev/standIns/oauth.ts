@@ -26,6 +26,32 @@ function provesPossession(
   );
 }
 
+function consentPage(name: string, accounts: string[], scope = ''): string {
+  const scopes = scope.match(/[^\s,]+/g) ?? ['Basic access'];
+  return page(
+    'Connect Creator Inbox?',
+    html`<p>
+        This page stands in for ${name}’s sign-in. No real account is used.
+      </p>
+      <form method="post">
+        <label
+          >Account
+          <select name="account">
+            ${accounts.map(account => html`<option>${account}</option>`)}
+          </select></label
+        >
+        <div class="actions">
+          <button name="decision" value="allow">Allow</button>
+          <button name="decision" value="deny">Deny</button>
+        </div>
+      </form>
+      <h2>The app asks for</h2>
+      <ul>
+        ${scopes.map(asked => html`<li><code>${asked}</code></li>`)}
+      </ul>`,
+  );
+}
+
 /** The part of an OAuth server that every platform shares: consent, single-use codes, PKCE and tokens. */
 export function createAuthority(
   kit: Kit,
@@ -71,22 +97,7 @@ export function createAuthority(
       extras: Record<string, string> = {},
     ) {
       if (request.method === 'GET') {
-        response.send(
-          page(
-            `${name} stand-in`,
-            html`<form method="post">
-              <p>Creator Inbox asks for: <code>${asked.scope}</code></p>
-              <label
-                >Account
-                <select name="account">
-                  ${accounts.map(account => html`<option>${account}</option>`)}
-                </select></label
-              >
-              <button name="decision" value="allow">Allow</button>
-              <button name="decision" value="deny">Deny</button>
-            </form>`,
-          ),
-        );
+        response.send(consentPage(name, accounts, asked.scope));
         return;
       }
       const { account, decision } = request.body;
