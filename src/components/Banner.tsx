@@ -33,17 +33,19 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={22} color={color} />
-      <View style={layout.fill}>
-        {title && (
-          <Text variant="section" color={tone === 'neutral' ? 'text' : color}>
-            {title}
+      <View style={[layout.fill, layout.wrap]}>
+        <View style={styles.words}>
+          {title && (
+            <Text variant="section" color={tone === 'neutral' ? 'text' : color}>
+              {title}
+            </Text>
+          )}
+          <Text variant="caption" color={color}>
+            {message}
           </Text>
-        )}
-        <Text variant="caption" color={color}>
-          {message}
-        </Text>
+        </View>
+        {action && <Button size="small" {...action} />}
       </View>
-      {action && <Button size="small" {...action} />}
     </View>
   );
 }
@@ -58,4 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.card,
   },
+  // A long button drops below the words before it squeezes them.
+  words: { flex: 1, minWidth: '55%' },
 });

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { layout } from '../theme/measures';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,9 +12,10 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<{ icon: IconName; title: string; message?: string }>) {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.empty}>
-      <Icon name={icon} size={48} color="quiet" />
+    <View style={[styles.empty, isNarrow && styles.compact]}>
+      <Icon name={icon} size={isNarrow ? 32 : 48} color="quiet" />
       <Text variant="row" style={layout.centeredText}>
         {title}
       </Text>
@@ -34,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: 48,
     paddingHorizontal: 32,
   },
+  compact: { gap: 6, paddingVertical: 16, paddingHorizontal: 16 },
 });

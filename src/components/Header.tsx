@@ -11,6 +11,9 @@ import { WorkspaceCapsule } from './workspaces/WorkspaceCapsule';
 
 type Props = { title: string; subtitle?: ReactNode; actions?: ReactNode };
 
+/** A header never scrolls away, so its title grows less than the text under it. */
+const MAX_TITLE_SCALE = 1.3;
+
 function Subtitle({ children }: { children: ReactNode }) {
   return typeof children === 'string' ? (
     <Text variant="caption" color="quiet" numberOfLines={1}>
@@ -37,7 +40,13 @@ export function Header({
         onPress={navigation.goBack}
       />
       <View style={styles.center}>
-        <Text role="heading" variant="header" color="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="header"
+          color="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
         <Subtitle>{subtitle}</Subtitle>
@@ -68,7 +77,8 @@ export function TabHeader({
             role="heading"
             variant="title"
             color="heading"
-            numberOfLines={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {title}
           </Text>

@@ -4,10 +4,13 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { themedStyles } from '../hooks/useStyles';
-import { GUTTER, layout } from '../theme/measures';
+import { GUTTER, layout, READING_WIDTH } from '../theme/measures';
 
 /** The canvas, clear of the status bar and notches, at reading width on a tablet. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({
+  children,
+  maxWidth = READING_WIDTH,
+}: PropsWithChildren<{ maxWidth?: number }>) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -16,7 +19,9 @@ export function Screen({ children }: PropsWithChildren) {
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={[layout.fill, layout.readingColumn]}>{children}</View>
+      <View style={[layout.fill, layout.readingColumn, { maxWidth }]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -29,6 +34,8 @@ export function ScreenBody({
   const paddingBottom = useBottomSpace();
   return (
     <KeyboardAwareScrollView
+      // A keyboard can then scroll it while it holds no control.
+      tabIndex={0}
       bottomOffset={72}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useStyles().body, { paddingBottom }, style]}

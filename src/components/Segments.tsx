@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { formatCount } from '../domain/text';
 import { themedStyles } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
@@ -25,15 +26,16 @@ export function Segments<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const isInLaterHalf =
     options.findIndex(option => option.value === value) >= options.length / 2;
   useEffect(() => {
     const view = scroller.current;
     if (isInLaterHalf) {
-      view?.scrollToEnd();
-      return () => view?.scrollTo({ x: 0 });
+      view?.scrollToEnd({ animated });
+      return () => view?.scrollTo({ x: 0, animated });
     }
-  }, [isInLaterHalf]);
+  }, [isInLaterHalf, animated]);
 
   return (
     <View style={styles.capsule}>

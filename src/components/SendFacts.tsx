@@ -5,6 +5,7 @@ import type { Connection } from '../domain/records/connection';
 import type { Audience } from '../domain/records/inboxItem';
 import { AUDIENCE_LABELS } from '../domain/replyText';
 import { formatCount } from '../domain/text';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { usePlatform } from '../hooks/usePlatforms';
 import { useWorkspaces } from '../hooks/useWorkspaces';
 import { layout } from '../theme/measures';
@@ -25,6 +26,8 @@ export function Fact({
   detail?: string;
   children?: ReactNode;
 }) {
+  // A handle that reads whole matters more than the picture beside it.
+  const showsPicture = !useIsNarrow();
   return (
     <View style={styles.fact}>
       <Text variant="caption" color="quiet" style={styles.label}>
@@ -38,7 +41,7 @@ export function Fact({
           </Text>
         )}
       </View>
-      {children}
+      {showsPicture && children}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { useUnansweredCount } from '../hooks/useInbox';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { themedStyles } from '../hooks/useStyles';
 import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from '../theme/measures';
 import { SHADOWS } from '../theme/shadows';
@@ -19,6 +20,7 @@ const ICONS: Partial<Record<string, [idle: IconName, active: IconName]>> = {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const unanswered = useUnansweredCount();
+  const isNarrow = useIsNarrow();
   const paddingBottom = useBottomInset();
 
   return (
@@ -52,7 +54,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             >
               {icon && <Icon name={icon} size={22} color={color} />}
               <Text
-                variant="small"
+                variant={isNarrow ? 'badge' : 'small'}
                 weight="semibold"
                 color={color}
                 numberOfLines={1}

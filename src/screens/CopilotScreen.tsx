@@ -13,6 +13,7 @@ import { localValue } from '../data/LocalValues';
 import { MAX_CHAT_MESSAGES } from '../domain/records/copilot';
 import { plural } from '../domain/text';
 import { useFacts } from '../hooks/useFacts';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLocalValue } from '../hooks/useLocalValue';
 import { useRecord, useRecords } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
@@ -31,6 +32,7 @@ export function CopilotScreen() {
   );
   const chat = useRecord('chats', chatId);
   const entryCount = useRecords('knowledge').length;
+  const isNarrow = useIsNarrow();
   const [showsHistory, setShowsHistory] = useState(false);
 
   const submit = useTask(async (question: string, onSaved?: () => void) => {
@@ -55,7 +57,11 @@ export function CopilotScreen() {
       <Screen>
         <TabHeader
           title="Copilot"
-          subtitle={plural(entryCount, 'knowledge entry', 'knowledge entries')}
+          subtitle={
+            isNarrow
+              ? plural(entryCount, 'entry', 'entries')
+              : plural(entryCount, 'knowledge entry', 'knowledge entries')
+          }
           actions={
             <>
               <IconButton

@@ -85,11 +85,7 @@ export function ImportPreviewScreen({
 
   return (
     <Screen>
-      <Header
-        closes
-        title="Import preview"
-        subtitle="Nothing is added until you confirm"
-      />
+      <Header closes title="Import preview" subtitle="Nothing is added yet" />
       <FlashList
         data={params.parts}
         keyExtractor={part => part.title}

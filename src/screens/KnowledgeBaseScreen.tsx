@@ -21,6 +21,7 @@ import {
   type KnowledgeEntry,
 } from '../domain/records/knowledgeEntry';
 import { useBottomInset } from '../hooks/useBottomSpace';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLoadState, useRecords } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
@@ -38,6 +39,7 @@ export function KnowledgeBaseScreen({
   const runtime = useRuntime();
   const entries = useRecords('knowledge');
   const isLoaded = useLoadState('knowledge') === 'ready';
+  const isNarrow = useIsNarrow();
   const paddingBottom = useBottomInset();
   const [category, setCategory] = useState<KnowledgeCategory>();
   const [search, setSearch] = useState<string>();
@@ -131,7 +133,7 @@ export function KnowledgeBaseScreen({
             kind="outline"
             size="capsule"
             icon="download-outline"
-            label="Import text or PDF"
+            label={isNarrow ? 'Import' : 'Import text or PDF'}
             isBusy={importFile.isBusy}
             onPress={importFile.run}
             style={styles.action}

@@ -33,6 +33,7 @@ import { GUTTER, layout } from '../theme/measures';
 import { Board } from './pipeline/Board';
 import { Calendar } from './pipeline/Calendar';
 import { PlatformSheet } from './pipeline/PlatformSheet';
+import { BOARD_WIDTH } from './pipeline/useCardDrag';
 import { useContentActions } from './pipeline/useContentActions';
 
 const VIEW = localValue(
@@ -138,7 +139,7 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
   }
 
   return (
-    <Screen>
+    <Screen maxWidth={BOARD_WIDTH}>
       {search === undefined ? (
         <TabHeader
           title="Pipeline"

@@ -28,7 +28,7 @@ export function TopQuestionsScreen() {
   return (
     <Screen>
       <Header
-        title="Top questions this week"
+        title="Top questions"
         subtitle={`${shortDate(
           now - QUESTION_WINDOW_MS,
           timeZone,

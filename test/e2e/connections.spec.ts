@@ -92,7 +92,8 @@ test('acceptance 8: disconnecting Mastodon removes its items and metrics', async
   await app.button(`Manage ${handle}`).click();
   await app.button('Disconnect').click();
   await app.inspect('disconnect');
-  await app.sheet(`Disconnect ${handle}?`).button('Disconnect').click();
+  await expect(app.sheet('Disconnect Mastodon?')).toContainText(handle);
+  await app.sheet('Disconnect Mastodon?').button('Disconnect').click();
   await app.button('Back').click();
   await app.button('Back').click();
 

@@ -40,7 +40,12 @@ export function ConnectionRow({
         platform={platform}
         detail={
           <View style={layout.wrap}>
-            <Text variant="caption" color="supporting" style={layout.shrink}>
+            <Text
+              variant="caption"
+              color="supporting"
+              numberOfLines={1}
+              style={layout.shrink}
+            >
               {handle}
             </Text>
             {note && (
@@ -99,8 +104,8 @@ export function ConnectionRow({
       )}
       {sheet === 'disconnect' && (
         <ConfirmSheet
-          title={`Disconnect ${handle}?`}
-          subtitle={`Its messages, replies and metrics are removed from Creator Inbox, and unsent replies are dropped. Nothing changes on ${platform.name}.`}
+          title={`Disconnect ${platform.name}?`}
+          subtitle={`The messages, replies and metrics of ${handle} are removed from Creator Inbox, and unsent replies are dropped. Nothing changes on ${platform.name}.`}
           confirmLabel="Disconnect"
           isDanger
           onConfirm={() => disconnect(copy, connection)}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -38,7 +39,7 @@ export function ConsentSheet({ url, renewUrl, onReturn }: Props) {
 
   return (
     <Modal
-      animationType="slide"
+      animationType={useReducedMotion() ? 'fade' : 'slide'}
       presentationStyle="pageSheet"
       aria-label="Sign in"
       onRequestClose={cancel}

@@ -54,7 +54,9 @@ function usageLine(used: number, limit: number): string {
   if (limit === 0) {
     return 'Choose a plan to connect accounts';
   }
-  return `${used} of ${limit === Infinity ? 'unlimited' : limit} accounts used`;
+  return limit === Infinity
+    ? `${plural(used, 'account')}, no limit`
+    : `${used} of ${limit} accounts used`;
 }
 
 export function UsageCard() {

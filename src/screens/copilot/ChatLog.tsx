@@ -85,7 +85,7 @@ export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
           <EmptyState
             icon="sparkles-outline"
             title="Ask about your content"
-            message="Copilot answers from your figures, your pipeline and your knowledge base, and names its sources."
+            message="Copilot answers from your figures, pipeline and knowledge base, and names its sources."
           />
           <RowGroup>
             {FIRST_QUESTIONS.map(question => (

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import * as v from 'valibot';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ChipStrip } from '../../components/ChipStrip';
 import { GrowingInput } from '../../components/GrowingInput';
 import { IconButton } from '../../components/IconButton';
 import { LapseNotice } from '../../components/LapseNotice';
@@ -52,13 +53,7 @@ export function QuestionBox({
           message="Your chats and knowledge base still open."
         />
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.shortcuts}
-        contentContainerStyle={[layout.row, styles.inset]}
-      >
+      <ChipStrip style={styles.shortcuts}>
         <Button
           kind="outline"
           size="small"
@@ -72,7 +67,7 @@ export function QuestionBox({
           label="Top questions"
           onPress={() => navigation.navigate('TopQuestions')}
         />
-      </ScrollView>
+      </ChipStrip>
       {isTooLong && (
         <Text role="alert" variant="caption" color="error">
           A question can have up to 8,000 characters.
@@ -114,7 +109,6 @@ export function QuestionBox({
 const useStyles = themedStyles(palette => ({
   dock: { gap: 6, paddingHorizontal: GUTTER },
   shortcuts: { marginHorizontal: -GUTTER },
-  inset: { paddingHorizontal: GUTTER },
   capsule: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -28,7 +28,7 @@ function placeOf({
   subject,
 }: InboxItem): { icon: IconName; label: string } | undefined {
   if (audience === 'private') {
-    return { icon: 'lock-closed-outline', label: 'Private conversation' };
+    return { icon: 'lock-closed-outline', label: 'Private' };
   }
   return (
     subject && {
@@ -117,7 +117,7 @@ export const InboxRow = memo(function Row({
               variant="caption"
               color="quiet"
               numberOfLines={1}
-              style={styles.type}
+              style={layout.fill}
             >
               {TYPE_LABELS[item.type]}
             </Text>
@@ -138,7 +138,7 @@ export const InboxRow = memo(function Row({
               variant="caption"
               color="quiet"
               numberOfLines={1}
-              style={layout.fill}
+              style={[layout.fill, place && styles.place]}
             >
               {place?.label}
             </Text>
@@ -183,6 +183,7 @@ const useStyles = themedStyles(palette => ({
   },
   content: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  type: { flexGrow: 1, flexShrink: 4 },
+  // Badges drop to the next line before they squeeze it away.
+  place: { minWidth: 48 },
   footer: { flexWrap: 'wrap', marginTop: 2 },
 }));

@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { layout } from '../../theme/measures';
@@ -24,13 +25,11 @@ export function SyncLine({
     0,
     ...useRecords('connections').map(connection => connection.lastSyncAt ?? 0),
   );
-  const synced = lastSyncAt
-    ? `${isOnline ? 'Synced' : 'Last synced'} ${ageOf(
-        lastSyncAt,
-        now,
-        timeZone,
-      )}`
-    : 'Not synced yet';
+  const isNarrow = useIsNarrow();
+  const age = lastSyncAt > 0 && ageOf(lastSyncAt, now, timeZone);
+  const synced = age
+    ? `${isOnline ? 'Synced' : 'Last synced'} ${age}`
+    : 'Not synced';
   const status = isRefreshing ? 'Syncing…' : synced;
 
   return (
@@ -47,7 +46,7 @@ export function SyncLine({
         numberOfLines={1}
         style={layout.shrink}
       >
-        {status}
+        {isNarrow && age && !isRefreshing ? age : status}
       </Text>
       <Icon name="refresh" size={13} color="quiet" />
     </Touchable>

@@ -47,8 +47,8 @@ export const EntryRow = memo(function Row({
         <Icon name={ICONS[entry.category]} size={18} />
       </View>
       <View style={[layout.fill, layout.tightStack]}>
-        <View style={layout.row}>
-          <Text variant="row" numberOfLines={1} style={layout.fill}>
+        <View style={[layout.row, styles.heading]}>
+          <Text variant="row" numberOfLines={2} style={layout.fill}>
             {entry.title}
           </Text>
           <Text variant="small" color="quiet">
@@ -82,6 +82,7 @@ const useStyles = themedStyles(palette => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
+  heading: { alignItems: 'baseline' },
   pressed: { backgroundColor: palette.fill },
   disc: {
     width: 36,

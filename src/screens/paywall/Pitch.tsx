@@ -65,14 +65,14 @@ export function Pitch({
       >
         {pitch?.title ?? 'Choose your plan'}
       </Text>
-      <View>
+      <View style={styles.words}>
         {pitch && (
           <Text weight="semibold" style={layout.centeredText}>
             {pitch.why(TIER_NAMES[plan.tier])}
           </Text>
         )}
         <Text color="supporting" style={layout.centeredText}>
-          {'Every tier is a one-time unlock plus\na monthly plan that covers:'}
+          Every tier is a one-time unlock plus a monthly plan that covers:
         </Text>
       </View>
       <View style={styles.services}>
@@ -93,6 +93,7 @@ export function Pitch({
 
 const useStyles = themedStyles(palette => ({
   pitch: { alignItems: 'center', gap: 8 },
+  words: { maxWidth: 310, gap: 4 },
   services: {
     flexDirection: 'row',
     flexWrap: 'wrap',

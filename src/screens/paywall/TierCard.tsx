@@ -6,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { ACCOUNT_LIMITS, TIER_NAMES } from '../../domain/plans';
 import { ownsUnlock, type PaidTier } from '../../domain/products';
 import type { PlanStanding } from '../../hooks/usePlan';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
@@ -21,6 +22,7 @@ type Props = {
 
 export function TierCard({ tier, plan, prices, isSelected, onPress }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const isCurrent = plan.isActive && plan.tier === tier;
   const isUnlocked = ownsUnlock(plan, tier);
   const room =
@@ -51,7 +53,9 @@ export function TierCard({ tier, plan, prices, isSelected, onPress }: Props) {
         color={isSelected ? 'action' : 'fieldOutline'}
       />
       <View style={[layout.fill, layout.tightStack]}>
-        <View style={[layout.wrap, styles.apart]}>
+        <View
+          style={isNarrow ? layout.tightStack : [layout.wrap, styles.apart]}
+        >
           <View>
             <View style={layout.row}>
               <Text variant="header" color="heading">
@@ -62,7 +66,11 @@ export function TierCard({ tier, plan, prices, isSelected, onPress }: Props) {
             <Text color="supporting">{room}</Text>
           </View>
           {prices && (
-            <View style={styles.prices}>
+            <View
+              style={
+                isNarrow ? [layout.wrap, styles.pricesInLine] : styles.prices
+              }
+            >
               <Text variant="caption" color="quiet">
                 <Text variant="row">
                   {isUnlocked ? 'Unlocked' : prices.unlock.displayPrice}
@@ -105,5 +113,6 @@ const useStyles = themedStyles(palette => ({
     boxShadow: `0 0 0 1px ${palette.action}`,
   },
   apart: { justifyContent: 'space-between' },
+  pricesInLine: { alignItems: 'baseline', columnGap: 4 },
   prices: { flexGrow: 1, alignItems: 'flex-end' },
 }));

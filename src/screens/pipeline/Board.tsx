@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp } from 'react-native-reanimated';
+import Animated, { clamp, useReducedMotion } from 'react-native-reanimated';
 import { Segments } from '../../components/Segments';
 import { useCopy } from '../../context/WorkspaceContext';
 import { byStage } from '../../domain/pipeline';
@@ -18,7 +18,7 @@ import {
   type Stage,
 } from '../../domain/records/contentItem';
 import { useNow } from '../../hooks/useNow';
-import { GUTTER, layout, RADIUS, READING_WIDTH } from '../../theme/measures';
+import { GUTTER, layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
 import { BoardCard } from './BoardCard';
 import { BoardColumn } from './BoardColumn';
@@ -65,7 +65,8 @@ export function Board({
   const copy = useCopy();
   const now = useNow();
   const stages = byStage(items);
-  const width = Math.min(useWindowDimensions().width, READING_WIDTH);
+  const width = Math.min(useWindowDimensions().width, BOARD_WIDTH);
+  const animated = !useReducedMotion();
   const [shownStage, setShownStage] = useState(wanted?.stage ?? 'idea');
   const [firstColumn] = useState(STAGES.indexOf(shownStage));
   const [landing, setLanding] = useState<{ stage?: Stage }>();
@@ -95,8 +96,13 @@ export function Board({
       BOARD_WIDTH - width,
     ),
   );
+  // A wide tablet shows most of the board at once, and has no stage to jump to.
+  const isPaged = new Set(stops).size === STAGES.length;
   function show(stage: Stage) {
-    drag.scroller.current?.scrollTo({ x: stops[STAGES.indexOf(stage)] });
+    drag.scroller.current?.scrollTo({
+      x: stops[STAGES.indexOf(stage)],
+      animated,
+    });
   }
   function followScroll(offset: number) {
     const distances = stops.map(stop => Math.abs(stop - offset));
@@ -126,18 +132,20 @@ export function Board({
 
   return (
     <View style={[layout.fill, { paddingBottom: bottomSpace }]}>
-      <View style={styles.stages}>
-        <Segments
-          label="Stage"
-          options={STAGES.map(value => ({
-            value,
-            label: STAGE_LABELS[value],
-            count: stages[value].length,
-          }))}
-          value={shownStage}
-          onChange={show}
-        />
-      </View>
+      {isPaged && (
+        <View style={styles.stages}>
+          <Segments
+            label="Stage"
+            options={STAGES.map(value => ({
+              value,
+              label: STAGE_LABELS[value],
+              count: stages[value].length,
+            }))}
+            value={shownStage}
+            onChange={show}
+          />
+        </View>
+      )}
       <GestureDetector gesture={drag.gesture} touchAction="pan-y">
         <Animated.View ref={drag.frame} collapsable={false} style={layout.fill}>
           <Animated.ScrollView

@@ -6,8 +6,9 @@ import { Text } from '../../components/Text';
 import { monthStart, type CalendarEntry } from '../../domain/calendar';
 import { standingOf, type Standing } from '../../domain/pipeline';
 import { plural } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles, usePalette } from '../../hooks/useStyles';
-import { layout, RADIUS, TOUCH_TARGET } from '../../theme/measures';
+import { GUTTER, layout, RADIUS, TOUCH_TARGET } from '../../theme/measures';
 import type { ColorName } from '../../theme/palette';
 import { formatDay } from '../../utils/formatTime';
 import { STANDING_BADGES } from './standings';
@@ -46,6 +47,7 @@ export function MonthGrid({
   onSelect,
 }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const month = monthStart(selected);
 
   function drawDay(day: string) {
@@ -96,7 +98,7 @@ export function MonthGrid({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.edgeToEdge]}>
       <View style={styles.heading}>
         <Text
           role="heading"
@@ -164,6 +166,12 @@ export function MonthGrid({
 
 const useStyles = themedStyles(palette => ({
   card: { gap: 6, paddingTop: 8, paddingHorizontal: 6 },
+  // Seven touch targets need the gutters too.
+  edgeToEdge: {
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: 4,
+    borderRadius: 0,
+  },
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
