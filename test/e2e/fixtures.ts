@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { DEMO_PASSWORD, emulatedBackend } from '../../dev/actors';
 import { currentPorts } from '../../dev/stack/environment';
 import { remoteControls } from '../../dev/standIns/remote';
 import { createCreator } from '../support/creators';
+import { seriousViolations, smallTargets } from './accessibility';
 
 export { expect };
 export const standIns = remoteControls(currentPorts());
@@ -66,23 +66,14 @@ export function drive(page) {
       await expect(app.sheet('Send this reply?')).toBeHidden();
     },
 
-    /** Fails on a serious accessibility fault. With SCREENSHOTS set, also saves the screen in light and dark. */
+    /** Fails on a serious accessibility fault or a small touch target. With SCREENSHOTS set, also saves the screen in light and dark. */
     async inspect(name) {
       await page.waitForTimeout(400);
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .exclude('iframe')
-        .analyze();
-      const serious = violations.filter(
-        ({ impact }) => impact === 'serious' || impact === 'critical',
-      );
-      expect
-        .soft(
-          serious.map(
-            ({ id, nodes }) => `${name}: ${id}: ${nodes[0].html.slice(0, 300)}`,
-          ),
-        )
-        .toEqual([]);
+      const faults = [
+        ...(await seriousViolations(page)),
+        ...(await smallTargets(page)),
+      ];
+      expect.soft(faults, name).toEqual([]);
       for (const colorScheme of process.env.SCREENSHOTS
         ? ['dark', 'light']
         : []) {
