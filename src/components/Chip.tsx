@@ -64,7 +64,7 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: RADIUS.capsule,
     borderWidth: 1,
     borderColor: palette.outline,

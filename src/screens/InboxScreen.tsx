@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../components/Chip';
+import { ChipStrip } from '../components/ChipStrip';
 import { TabHeader } from '../components/Header';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
@@ -21,7 +22,7 @@ import { usePlanGate } from '../hooks/usePlan';
 import { useLoadState } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
 import type { TabProps } from '../navigation/routes';
-import { GUTTER, layout } from '../theme/measures';
+import { layout } from '../theme/measures';
 import { inSpareTime } from '../utils/waiting';
 import { FilterSheet } from './inbox/FilterSheet';
 import { InboxList } from './inbox/InboxList';
@@ -98,27 +99,22 @@ export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
         />
       )}
       <InboxNotices />
-      <View>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.row, styles.views]}
-        >
-          <MineChip />
-          <View role="radiogroup" aria-label="View" style={layout.row}>
-            {INBOX_VIEWS.map(view => (
-              <Chip
-                key={view}
-                label={VIEW_LABELS[view]}
-                count={isCounted ? views[view].length : undefined}
-                isSelected={filter.view === view}
-                onPress={() => setFilter({ ...filter, view })}
-              />
-            ))}
-          </View>
-        </ScrollView>
-      </View>
+      <ChipStrip
+        showsEnd={INBOX_VIEWS.indexOf(filter.view) >= INBOX_VIEWS.length / 2}
+      >
+        <MineChip />
+        <View role="radiogroup" aria-label="View" style={layout.row}>
+          {INBOX_VIEWS.map(view => (
+            <Chip
+              key={view}
+              label={VIEW_LABELS[view]}
+              count={isCounted ? views[view].length : undefined}
+              isSelected={filter.view === view}
+              onPress={() => setFilter({ ...filter, view })}
+            />
+          ))}
+        </View>
+      </ChipStrip>
       {selected ? (
         <SelectionBar
           listed={views[filter.view]}
@@ -141,5 +137,3 @@ export function InboxScreen({ route: { params } }: TabProps<'Inbox'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ views: { paddingHorizontal: GUTTER } });

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View, type TextInput } from 'react-native';
 import { Card } from '../../components/Card';
-import { Input } from '../../components/Field';
 import { FieldError } from '../../components/FieldError';
 import { GrowingInput } from '../../components/GrowingInput';
 import { IconButton } from '../../components/IconButton';
@@ -22,6 +21,7 @@ import { RADIUS, TOUCH_TARGET } from '../../theme/measures';
 import { TYPE } from '../../theme/typography';
 import { AddressForm } from '../pipeline/AddressForm';
 
+const TITLE_HEIGHT = { minHeight: TOUCH_TARGET, maxHeight: 128 };
 // A long body scrolls inside, so the formatting bar stays above the keyboard.
 const BODY_HEIGHT = { minHeight: 154, maxHeight: 242 };
 
@@ -55,13 +55,16 @@ export function WritingCard({
 
   return (
     <Card style={styles.card}>
-      <Input
+      <GrowingInput
+        {...TITLE_HEIGHT}
         ref={title.field.ref}
         label="Title"
         placeholder="Title"
         autoFocus={isNew}
         enterKeyHint="next"
         submitBehavior="submit"
+        // What react-native-web reads to submit on Enter.
+        blurOnSubmit
         value={title.field.value}
         onChangeText={title.field.onChange}
         onSubmitEditing={() => input.current?.focus()}
@@ -164,8 +167,9 @@ const useStyles = themedStyles(palette => ({
   card: { gap: 4, paddingTop: 8 },
   title: {
     ...TYPE.title,
-    minHeight: TOUCH_TARGET,
-    padding: 0,
+    paddingTop: 8,
+    paddingBottom: 8,
+    paddingHorizontal: 0,
     color: palette.heading,
   },
   preview: { minHeight: BODY_HEIGHT.minHeight },

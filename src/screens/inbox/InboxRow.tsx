@@ -142,7 +142,9 @@ export const InboxRow = memo(function Row({
             >
               {place?.label}
             </Text>
-            <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+            <View style={[layout.tightRow, styles.badges]}>
+              <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+            </View>
           </View>
         </View>
       </Pressable>
@@ -185,5 +187,6 @@ const useStyles = themedStyles(palette => ({
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   // Badges drop to the next line before they squeeze it away.
   place: { minWidth: 48 },
+  badges: { flexShrink: 1, flexWrap: 'wrap' },
   footer: { flexWrap: 'wrap', marginTop: 2 },
 }));

@@ -1,13 +1,14 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ChipStrip } from '../../components/ChipStrip';
 import { useCopilotGate } from '../../components/copilot/useCopilotGate';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import type { KnowledgeEntry } from '../../domain/records/knowledgeEntry';
 import { fillSavedReply, suggestedReplies } from '../../domain/savedReplies';
 import { excerpt } from '../../domain/text';
 import { useRecords } from '../../hooks/useRecords';
-import { GUTTER, layout } from '../../theme/measures';
+import { GUTTER } from '../../theme/measures';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 import type { ReplyText } from './useReplyText';
 
@@ -39,12 +40,7 @@ export function ReplyTools({
 
   return (
     <View style={styles.strip}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.row, styles.tools]}
-      >
+      <ChipStrip>
         {(draftInBox || draftBeside) && !write.isBusy ? (
           REVISIONS.map(([change, label]) => (
             <Button
@@ -69,14 +65,9 @@ export function ReplyTools({
           label="Saved replies"
           onPress={() => setShowsSaved(true)}
         />
-      </ScrollView>
+      </ChipStrip>
       {!text && item.state !== 'answered' && suggested.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.row, styles.tools]}
-        >
+        <ChipStrip>
           {suggested.map(entry => (
             <Button
               key={entry.id}
@@ -88,7 +79,7 @@ export function ReplyTools({
               onPress={() => insert(entry)}
             />
           ))}
-        </ScrollView>
+        </ChipStrip>
       )}
       {showsSaved && (
         <SavedRepliesSheet
@@ -105,5 +96,4 @@ export function ReplyTools({
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER, marginBottom: -4 },
-  tools: { paddingHorizontal: GUTTER },
 });
