@@ -11,6 +11,8 @@ test('acceptance 9: TikTok shows Coming soon with a disabled button', async ({
     await creator.addAccount(platformKey);
   }
   const { connectionId } = await creator.addAccount('patreon');
+  // A first sync that was still running would mark it active again.
+  await creator.api('sync.refresh', { workspaceId: creator.workspaceId });
   await creator
     .collection('connections')
     .doc(connectionId)
