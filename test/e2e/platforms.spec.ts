@@ -1,4 +1,5 @@
 import { emulatedBackend } from '../../dev/actors';
+import { grants } from '../../functions/src/connections/grants';
 import { setFlags } from '../../functions/src/platforms/flags';
 import { startWorld } from '../support/world';
 import { expect, test } from './fixtures';
@@ -11,8 +12,11 @@ test('acceptance 9: TikTok shows Coming soon with a disabled button', async ({
     await creator.addAccount(platformKey);
   }
   const { connectionId } = await creator.addAccount('patreon');
-  // A first sync that was still running would mark it active again.
+  // A sync would mark it active again, so the first must end and no other start.
   await creator.api('sync.refresh', { workspaceId: creator.workspaceId });
+  await grants(emulatedBackend())
+    .doc(connectionId)
+    .update({ nextSyncAt: null });
   await creator
     .collection('connections')
     .doc(connectionId)
