@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   // A long button drops below the words before it squeezes them.
-  words: { flex: 1, minWidth: '55%' },
+  words: { flex: 1, minWidth: 120 },
 });

@@ -130,7 +130,7 @@ export function ApprovalsScreen() {
               color="quiet"
               style={[layout.centeredText, styles.entry]}
             >
-              You confirm each reply before it is sent.
+              You confirm each one before it is sent.
             </Text>
           ) : null
         }
