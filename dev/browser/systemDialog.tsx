@@ -28,7 +28,9 @@ export function showSystemDialog<Result>(
       <>
         <div style={BAR}>
           <b>{title}</b>
-          <button onClick={() => dialog.close()}>Close</button>
+          <button style={{ minHeight: 44 }} onClick={() => dialog.close()}>
+            Close
+          </button>
         </div>
         {draw(result => {
           resolve(result);
