@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
+const CLOSE = { minHeight: 44 };
 const BAR = {
   display: 'flex',
   justifyContent: 'space-between',
@@ -28,7 +29,7 @@ export function showSystemDialog<Result>(
       <>
         <div style={BAR}>
           <b>{title}</b>
-          <button style={{ minHeight: 44 }} onClick={() => dialog.close()}>
+          <button style={CLOSE} onClick={() => dialog.close()}>
             Close
           </button>
         </div>
