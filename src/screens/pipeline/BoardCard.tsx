@@ -19,7 +19,7 @@ import {
   shortDate,
 } from '../../utils/formatTime';
 import { STANDING_BADGES } from './standings';
-import { HOLD_MS, type Grip } from './useCardDrag';
+import type { Grip } from './useCardDrag';
 import type { ContentActions } from './useContentActions';
 
 type Props = {
@@ -29,9 +29,6 @@ type Props = {
   grip: Grip;
   isLifted?: boolean;
 };
-
-/** A long press belongs to the drag, and must not end in a tap. */
-const leaveToDrag = () => {};
 
 function captionOf(item: ContentItem, now: number, timeZone: string): string {
   const time = item.publishedAt ?? item.scheduledAt ?? now;
@@ -71,11 +68,9 @@ export const BoardCard = memo(function Card({
         ref={face}
         role="button"
         aria-label={`${item.title}, ${caption}`}
-        onPress={() => actions.open(item)}
+        onPress={() => grip.endsDrag() || actions.open(item)}
         onPressIn={() => canEdit && grip.take(item.id, face.current)}
         onPressOut={grip.release}
-        delayLongPress={HOLD_MS}
-        onLongPress={canEdit ? leaveToDrag : undefined}
         style={({ pressed }) => [styles.card, pressed && layout.pressed]}
       >
         <Text weight="semibold" numberOfLines={3} style={styles.title}>

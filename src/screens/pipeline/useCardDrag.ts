@@ -17,7 +17,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { STAGES } from '../../domain/records/contentItem';
 import { GUTTER } from '../../theme/measures';
 
-export const HOLD_MS = 250;
+const HOLD_MS = 250;
 export const COLUMN_WIDTH = 264;
 export const COLUMN_PADDING = 10;
 export const COLUMN_GAP = 12;
@@ -36,6 +36,8 @@ const LONGEST_FRAME_MS = 50;
 export type Grip = {
   take(id: string, card: View | null): void;
   release(): void;
+  /** True once after a drag, whose end a browser reports as a click on the card. */
+  endsDrag(): boolean;
 };
 
 /** Letting go above the board cancels the move. */
@@ -53,6 +55,7 @@ export function useCardDrag(onDrop: (id: string, column: number) => void) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scroller);
   const pressedId = useSharedValue<string | null>(null);
+  const hasLifted = useSharedValue(false);
   const pressedCorner = useSharedValue({ x: 0, y: 0 });
   const carried = useSharedValue<{
     id: string;
@@ -83,11 +86,17 @@ export function useCardDrag(onDrop: (id: string, column: number) => void) {
       grip: {
         take(id, card) {
           pressedId.set(id);
+          hasLifted.set(false);
           card?.measure((_x, _y, _width, _height, x, y) =>
             pressedCorner.set({ x, y }),
           );
         },
         release: () => pressedId.set(null),
+        endsDrag() {
+          const wasDrag = hasLifted.get();
+          hasLifted.set(false);
+          return wasDrag;
+        },
       } satisfies Grip,
       gesture: Gesture.Pan()
         .activateAfterLongPress(HOLD_MS)
@@ -104,6 +113,7 @@ export function useCardDrag(onDrop: (id: string, column: number) => void) {
               gripX: touch.absoluteX - x,
               gripY: touch.absoluteY - y,
             });
+            hasLifted.set(true);
             scheduleOnRN(setLiftedId, id);
           }
         })
@@ -129,6 +139,7 @@ export function useCardDrag(onDrop: (id: string, column: number) => void) {
     carriedOffset,
     finger,
     frame,
+    hasLifted,
     onDrop,
     pressedCorner,
     pressedId,
