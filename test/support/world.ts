@@ -12,8 +12,8 @@ import { createTraffic } from '../../dev/standIns/traffic';
 import { serveApi } from '../../functions/src/api/serveApi';
 import { serveCopilot } from '../../functions/src/copilot/serveCopilot';
 import { servePage } from '../../functions/src/pages';
-import { openFirestore } from '../../functions/src/store/documents';
 import { runSweep, runTask } from '../../functions/src/tasks';
+import { openEmulatedFirestore } from './emulatedFirestore';
 import { createCreator } from './creators';
 import { startMeter } from './firestoreMeter';
 import { checkIndexesOf } from './indexCheck';
@@ -30,15 +30,6 @@ function skippingClock() {
     advance,
     sleep: async ms => advance(ms),
   };
-}
-
-/** The Admin SDK takes the emulator's address only from the environment. */
-function openFirestoreAt(app, port) {
-  const usual = process.env.FIRESTORE_EMULATOR_HOST;
-  process.env.FIRESTORE_EMULATOR_HOST = `${HOST}:${port}`;
-  const db = openFirestore(app);
-  process.env.FIRESTORE_EMULATOR_HOST = usual;
-  return db;
 }
 
 /**
@@ -71,7 +62,7 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
       signingKey: newSigningKey(),
       browserReturnUrl: `${functionsUrl}/connected`,
     }),
-    db: openFirestoreAt(app, firestorePort),
+    db: openEmulatedFirestore(app, firestorePort),
     auth: getAuth(adminApp()),
     enqueue: async task => {
       queue.push(task);
