@@ -7,7 +7,7 @@ import {
 import type { Owned } from '../../domain/records/common';
 import { newId } from '../../utils/newId';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
-import type { Effect, Write } from '../outbox/action';
+import type { Effect, NewAction, Write } from '../outbox/action';
 
 /** The fields that a user sets. */
 export type Editable<Name extends OwnedCollectionName> = Omit<
@@ -31,11 +31,11 @@ function writableFields(
   );
 }
 
-function queueWrite(
+function writeAction(
   { user, workspaceId }: WorkspaceCopy,
   verb: string,
   write: Omit<Write, 'kind'>,
-): Promise<void> {
+): NewAction {
   const { collection, documentId, base, changes } = write;
   const id = newId();
   const whole = { ...base, ...changes };
@@ -53,7 +53,7 @@ function queueWrite(
       }
     : { remove: true };
   const effects: Effect[] = [{ collection, ids: [documentId], ...shown }];
-  return user.outbox.add({
+  return {
     id,
     workspaceId,
     recordKey: `${collection}/${documentId}`,
@@ -63,7 +63,40 @@ function queueWrite(
     operation: { kind: 'write', ...write },
     effects,
     effectsIfFailed: changes ? effects : [],
-  });
+  };
+}
+
+function queueWrite(
+  copy: WorkspaceCopy,
+  verb: string,
+  write: Omit<Write, 'kind'>,
+): Promise<void> {
+  return copy.user.outbox.add(writeAction(copy, verb, write));
+}
+
+/** Adds all or none, with one redraw. The last is the newest. An `id` that exists is left alone. */
+export function createDocuments<Name extends OwnedCollectionName>(
+  copy: WorkspaceCopy,
+  collection: Name,
+  documents: { id: string; fields: Editable<Name> }[],
+): Promise<void> {
+  const firstAt = Date.now() - documents.length + 1;
+  return copy.user.outbox.add(
+    ...documents
+      .filter(({ id }) => !copy.collection(collection).get(id))
+      .map(({ id, fields }, place) =>
+        writeAction(copy, 'Add', {
+          collection,
+          documentId: id,
+          base: null,
+          changes: {
+            ...fields,
+            workspaceId: copy.workspaceId,
+            createdAt: firstAt + place,
+          },
+        }),
+      ),
+  );
 }
 
 /** Pass an `id` derived from the record's source to have it created only once. */
@@ -73,18 +106,7 @@ export async function createDocument<Name extends OwnedCollectionName>(
   fields: Editable<Name>,
   id = newId(),
 ): Promise<string> {
-  if (!copy.collection(collection).get(id)) {
-    await queueWrite(copy, 'Add', {
-      collection,
-      documentId: id,
-      base: null,
-      changes: {
-        ...fields,
-        workspaceId: copy.workspaceId,
-        createdAt: Date.now(),
-      },
-    });
-  }
+  await createDocuments(copy, collection, [{ id, fields }]);
   return id;
 }
 

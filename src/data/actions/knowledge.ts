@@ -8,12 +8,13 @@ import {
   splitIntoEntries,
 } from '../../domain/knowledge/importing';
 import type { KnowledgeEntry } from '../../domain/records/knowledgeEntry';
+import { newId } from '../../utils/newId';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { streamCaller } from '../copilot/askCopilot';
 import { call } from '../outbox/action';
 import type { Runtime } from '../runtime';
 import {
-  createDocument,
+  createDocuments,
   deleteDocument,
   restoreDocument,
   updateDocument,
@@ -53,13 +54,13 @@ export async function addEntries(
       'A workspace holds up to 2,000 knowledge entries. Delete some first.',
     );
   }
-  for (const { id, ...fields } of entries) {
-    await rerankIfChanged(
-      copy,
-      await createDocument(copy, 'knowledge', fields, id),
-      [],
-      fields.keywords,
-    );
+  const documents = entries.map(({ id = newId(), ...fields }) => ({
+    id,
+    fields,
+  }));
+  await createDocuments(copy, 'knowledge', documents);
+  for (const { id, fields } of documents) {
+    await rerankIfChanged(copy, id, [], fields.keywords);
   }
 }
 

@@ -80,26 +80,32 @@ export class Outbox {
     return this.actions.get().find(action => action.id === id);
   }
 
-  /** Resolves once the action is safely stored. Adding the same id again does nothing. */
-  async add({ id = newId(), ...fields }: NewAction): Promise<void> {
-    if (this.find(id)) {
-      return;
+  /** Resolves once all are safely stored, and keeps none otherwise. Adding the same id again does nothing. */
+  async add(...wanted: NewAction[]): Promise<void> {
+    const isNew = ({ id }: Action) => !this.find(id);
+    const added = wanted
+      .map(({ id = newId(), ...fields }) => ({
+        ...fields,
+        id,
+        order: ++this.lastOrder,
+        confirmedAt: Date.now(),
+        failures: 0,
+        hasLeft: false,
+      }))
+      .filter(isNew);
+    const refusal = (
+      await Promise.allSettled(added.map(action => this.write(action)))
+    ).find(outcome => outcome.status === 'rejected');
+    if (refusal) {
+      await Promise.all(added.filter(isNew).map(({ id }) => this.erase(id)));
+      throw refusal.reason;
     }
-    const action: Action = {
-      ...fields,
-      id,
-      order: ++this.lastOrder,
-      confirmedAt: Date.now(),
-      failures: 0,
-      hasLeft: false,
-    };
-    await this.write(action);
-    if (!this.find(id)) {
-      this.actions.set(
-        [...this.actions.get(), action].sort((a, b) => a.order - b.order),
-      );
-      this.drain();
-    }
+    this.actions.set(
+      [...this.actions.get(), ...added.filter(isNew)].sort(
+        (a, b) => a.order - b.order,
+      ),
+    );
+    this.drain();
   }
 
   async retry(id: string): Promise<void> {
@@ -109,13 +115,17 @@ export class Outbox {
 
   async remove(id: string): Promise<void> {
     this.actions.set(this.actions.get().filter(action => action.id !== id));
-    await this.parts.storage.removeItem(outboxPrefix(this.parts.userId) + id);
+    await this.erase(id);
     this.drain();
   }
 
   onFirstTry(listener: FirstTryListener): () => void {
     this.firstTryListeners.add(listener);
     return () => this.firstTryListeners.delete(listener);
+  }
+
+  private erase(id: string): Promise<void> {
+    return this.parts.storage.removeItem(outboxPrefix(this.parts.userId) + id);
   }
 
   private write(action: Action): Promise<void> {
