@@ -154,6 +154,8 @@ export async function* fetchNotifications(
     { notifications: {}, ownPosts: {} },
   );
   const itemsOf = itemMaker(client);
+  // Pages overlap by the entries that tie at their edge.
+  let previousPage = new Set<string>();
 
   for await (const { entries, walk } of walkNewestFirst(
     cursor.notifications,
@@ -162,10 +164,13 @@ export async function* fetchNotifications(
   )) {
     const items = await itemsOf(
       entries.filter(
-        ({ author, indexedAt }) =>
-          author.did !== client.did && indexedAt >= cursor.horizon,
+        ({ author, indexedAt, uri }) =>
+          author.did !== client.did &&
+          indexedAt >= cursor.horizon &&
+          !previousPage.has(uri),
       ),
     );
+    previousPage = new Set(entries.map(({ uri }) => uri));
     cursor.notifications = walk;
     if (items.length > 0) {
       // An answer may have been listed before the item that it answers.
