@@ -54,14 +54,13 @@ export function pageWriter(server: Server, lease: Lease) {
       const known = pending.get(fetched.externalId);
       const rank = () =>
         priorityOf(
-          { ...fetched, answered: known?.item.state === 'answered' },
+          { answered: known?.item.state === 'answered', ...fetched },
           keywords,
         );
       if (!known) {
         const priority = rank();
         pending.set(fetched.externalId, {
           item: {
-            ...fetched,
             connectionId,
             platformKey,
             priority,
@@ -71,6 +70,8 @@ export function pageWriter(server: Server, lease: Lease) {
               priority === 'high' && lastSyncAt
                 ? server.clock.now()
                 : undefined,
+            // Last, because V8 makes new hidden classes for every object that adds fields to a leading spread.
+            ...fetched,
           },
         });
         lastActivityAt = Math.max(

@@ -45,7 +45,6 @@ export function addThread(
     if (comment.authorId !== channelId) {
       fromViewers.push(comment);
       page.items.push({
-        ...comment,
         url,
         subject,
         type: isReply ? 'reply' : 'comment',
@@ -54,6 +53,7 @@ export function addThread(
         replyMentions:
           isReply && authorHandle.startsWith('@') ? [authorHandle] : undefined,
         repliesClosed: thread.canReply ? undefined : true,
+        ...comment,
       });
     } else if (isReply) {
       page.ownReplies.push({
