@@ -1,20 +1,28 @@
-/** A minimal PDF with one line of text a page. An empty line makes a page with no text, like a scan. */
-export function pdfOf(lines, { isLocked = false } = {}) {
+/**
+ * A minimal PDF with one line of text a page, at 72, 720. An empty line makes a page with no text,
+ * like a scan. `annotations`, `font` and `catalog` are further entries, in PDF syntax.
+ */
+export function pdfOf(
+  lines,
+  { isLocked = false, annotations = [], font = '', catalog = '' } = {},
+) {
   const pages = lines.flatMap((line, place) => {
     const drawing = line && `BT /F1 12 Tf 72 720 Td (${line}) Tj ET`;
     return [
       `<</Type/Page/Parent 2 0 R/MediaBox[0 0 612 792]/Contents ${
         5 + 2 * place
-      } 0 R/Resources<</Font<</F1 3 0 R>>>>>>`,
+      } 0 R/Annots[${annotations
+        .map(entries => `<<${entries}>>`)
+        .join('')}]/Resources<</Font<</F1 3 0 R>>>>>>`,
       `<</Length ${drawing.length}>>\nstream\n${drawing}\nendstream`,
     ];
   });
   const objects = [
-    '<</Type/Catalog/Pages 2 0 R>>',
+    `<</Type/Catalog/Pages 2 0 R${catalog}>>`,
     `<</Type/Pages/Count ${lines.length}/Kids[${lines
       .map((_, place) => `${4 + 2 * place} 0 R`)
       .join(' ')}]>>`,
-    '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>',
+    `<</Type/Font/Subtype/Type1/BaseFont/Helvetica${font}>>`,
     ...pages,
   ];
   const hash = `<${'ab'.repeat(32)}>`;

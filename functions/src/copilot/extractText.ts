@@ -1,11 +1,10 @@
 import { extname } from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import type { StreamedInput } from '../../../src/domain/contract/copilot';
 import { AppError } from '../../../src/domain/errors';
-import {
-  MAX_FILE_CHARACTERS,
-  MAX_FILE_PAGES,
-} from '../../../src/domain/knowledge/importing';
+import { MAX_FILE_CHARACTERS } from '../../../src/domain/knowledge/importing';
+import { pdfPages } from './pdf/pdfPages';
 
 const TEXT_ENDINGS = ['', '.txt', '.text', '.md', '.markdown', '.csv'];
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\uFEFF/gu;
@@ -21,45 +20,17 @@ function checkLength(length: number): void {
 }
 
 async function pdfText(bytes: Uint8Array): Promise<string> {
-  const { getDocumentProxy } = await import('unpdf');
-  const pdf = await getDocumentProxy(bytes, { verbosity: 0 });
-  try {
-    if (pdf.numPages > MAX_FILE_PAGES) {
-      throw refusal(
-        `That PDF has ${pdf.numPages} pages. The limit is ${MAX_FILE_PAGES}.`,
-      );
-    }
-    let text = '';
-    for (let number = 1; number <= pdf.numPages; number++) {
-      const { items } = await (await pdf.getPage(number)).getTextContent();
-      text += `${items
-        .map(item =>
-          'str' in item ? item.str + (item.hasEOL ? '\n' : '') : '',
-        )
-        .join('')}\n`;
-      checkLength(text.length);
-    }
-    if (!text.trim()) {
-      throw refusal(
-        'That PDF has no text, so it is probably a scan. Run it through text recognition first.',
-      );
-    }
-    // Private-use characters are glyphs that only the PDF's own font can draw.
-    return text.replace(/\p{Co}/gu, '');
-  } finally {
-    await pdf.loadingTask.destroy();
+  let text = '';
+  for await (const page of pdfPages(bytes)) {
+    text += `${page}\n`;
+    checkLength(text.length);
   }
-}
-
-function explainPdfError(error: Error): never {
-  if (error instanceof AppError) {
-    throw error;
+  if (!text.trim()) {
+    throw refusal(
+      'That PDF has no text, so it is probably a scan. Run it through text recognition first.',
+    );
   }
-  throw refusal(
-    error.name === 'PasswordException'
-      ? 'That PDF is locked with a password. Save a copy without one first.'
-      : 'That file is damaged, or is not really a PDF.',
-  );
+  return text;
 }
 
 function plainText(bytes: Uint8Array): string {
@@ -86,10 +57,8 @@ export async function extractText({
     );
   }
 
-  const raw = isPdf
-    ? await pdfText(new Uint8Array(bytes)).catch(explainPdfError)
-    : plainText(bytes);
-  const text = raw
+  const raw = isPdf ? await pdfText(new Uint8Array(bytes)) : plainText(bytes);
+  const text = stripVTControlCharacters(raw)
     .replace(/\r\n?/g, '\n')
     .replace(CONTROL_CHARACTERS, '')
     .split('\n')
