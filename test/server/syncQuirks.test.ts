@@ -67,6 +67,77 @@ describe('YouTube', () => {
     ]);
   });
 
+  const withOldThreads = (world, creator) =>
+    syncedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(2050, world.clock.now() - 90 * DAY_MS),
+    );
+
+  test('replies are found under any of 2,050 old threads, again and again, at 11 listings a reread', async ({
+    world,
+    creator,
+  }) => {
+    const account = await withOldThreads(world, creator);
+    for (const pass of [1, 2]) {
+      account.receive(
+        [0, 700, 1200, 2049].map(place => ({
+          text: 'Still true?',
+          under: account.ids[place],
+        })),
+      );
+      for (let reread = 0; reread < 3; reread++) {
+        const before = account.requests('commentThreads').length;
+        await world.sweepAfter(8 * HOUR_MS);
+        expect(account.requests('commentThreads')).toHaveLength(before + 11);
+      }
+      expect(await account.items()).toHaveLength(4 * pass);
+    }
+  });
+
+  test('the pass over old threads begins again when its place has expired', async ({
+    world,
+    creator,
+  }) => {
+    const account = await withOldThreads(world, creator);
+    account.receive([{ text: 'Still true?', under: account.ids[1200] }]);
+    account.spoilListing({ skip: 6, ...youtubeError(400, 'invalidPageToken') });
+    await world.sweepAfter(8 * HOUR_MS);
+    expect(await account.items()).toHaveLength(1);
+    expect(await account.connection()).toMatchObject({
+      status: 'active',
+      problem: null,
+    });
+  });
+
+  test('what long old threads cost is taken from the pass’s later turns', async ({
+    world,
+    creator,
+  }) => {
+    const longAgo = world.clock.now() - 90 * DAY_MS;
+    const account = await connectedAccount(
+      world,
+      creator,
+      'youtube',
+      messages(800, longAgo),
+    );
+    account.receive(
+      account.ids
+        .slice(100, 109)
+        .flatMap(under =>
+          messages(6, longAgo).map(reply => ({ ...reply, under })),
+        ),
+    );
+    const listings = [];
+    for (const wait of [0, 8 * HOUR_MS, 8 * HOUR_MS]) {
+      await world.sweepAfter(wait);
+      listings.push(account.requests('commentThreads').length);
+    }
+    expect(listings).toEqual([7, 13, 20]);
+    expect(account.requests('/videos')).toEqual([]);
+  });
+
   test('an expired page token skips nothing', async ({ world, creator }) => {
     const account = await connectedAccount(
       world,

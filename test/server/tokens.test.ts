@@ -3,7 +3,7 @@ import { APP_RETURN_URL } from '../../dev/actors';
 import { runTask } from '../../functions/src/tasks';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { connectedAccount, messages, syncedAccount } from '../support/accounts';
-import { test } from './fixtures';
+import { SOON, test } from './fixtures';
 
 const refreshes = account => account.requests('/token').length;
 
@@ -96,6 +96,25 @@ describe.each(['youtube', 'bluesky'])('%s', platformKey => {
       problem: null,
     });
   });
+});
+
+test('a worker that loses its lease during a slow refresh does not post', async ({
+  world,
+  creator,
+}) => {
+  const account = await syncedAccount(world, creator, 'youtube');
+  await account.confirm('Yes');
+  world.clock.advance(2 * HOUR_MS);
+  account.inject({ path: '/token', delayMs: 1500 });
+  const sending = world.runTasks();
+  await expect.poll(() => refreshes(account), SOON).toBe(1);
+  await world.db
+    .doc(`grants/${account.connectionId}`)
+    .update({ leaseUntil: 0 });
+  await sending;
+  expect(account.posted()).toEqual([]);
+  await world.sweepAfter(2 * MINUTE_MS);
+  expect(account.posted()).toHaveLength(1);
 });
 
 test('Bluesky’s 400 ExpiredToken on a send is refreshed silently', async ({

@@ -7,6 +7,7 @@ import {
   syncedAccount,
   youtubeError,
 } from '../support/accounts';
+import { startWorld } from '../support/world';
 import { test } from './fixtures';
 
 const PACIFIC = 'America/Los_Angeles';
@@ -78,6 +79,34 @@ test('refreshing cannot spend the units kept for replies, and replies stop at th
   expect(account.posted()).toMatchObject([{ text: 'First' }]);
   await world.sweepAfter(untilReset(world));
   expect(account.posted()).toHaveLength(2);
+});
+
+test('no idle sync writes more than 3 documents, and the ledger is never behind what was spent', async ({
+  onTestFinished,
+}) => {
+  const world = await startWorld({}, { isMetered: true });
+  onTestFinished(world.stop);
+  world.clock.advance(untilReset(world) + HOUR_MS);
+  const account = await syncedAccount(
+    world,
+    await world.signUp({ timeZone: PACIFIC }),
+    'youtube',
+  );
+  for (let sync = 0; sync < 24; sync++) {
+    const before = unitsUsed(account);
+    const { server } = await world.meter.cost(() =>
+      world.sweepAfter(15 * MINUTE_MS),
+    );
+    expect([unitsUsed(account) - before, server.writes]).toEqual([1, 3]);
+    expect((await ledger(world).get()).get('drawn')).toBeGreaterThanOrEqual(
+      unitsUsed(account),
+    );
+    expect((await account.connection()).lastSyncAt).toBeGreaterThan(
+      world.clock.now() - 16 * MINUTE_MS,
+    );
+  }
+  // The refreshed token was kept, so there is one refresh for each of the six hours.
+  expect(account.requests('/token')).toHaveLength(6);
 });
 
 test.for([

@@ -32,6 +32,7 @@ export class Lease {
   private isReleased = false;
   private opened?: PlatformAccount;
   private lastCommit: Promise<unknown> = Promise.resolve();
+  private refreshed?: Pick<Grant, 'sealed'>;
   private readonly allowance: Allowance;
 
   constructor(
@@ -53,14 +54,17 @@ export class Lease {
 
   async account(): Promise<PlatformAccount> {
     const { server, grant, connection } = this;
+    const saveLater = (credentials: unknown) => {
+      this.refreshed = { sealed: seal(server, connection.id, credentials) };
+    };
     return (this.opened ??= (await loadAdapter(server, grant.platformKey)).open(
       {
         credentials: unseal(server, connection.id, grant.sealed),
         allowance: this.allowance,
+        saveLater,
         save: async credentials => {
-          await this.commit(server.db.batch(), {
-            sealed: seal(server, connection.id, credentials),
-          });
+          saveLater(credentials);
+          await this.commit(server.db.batch());
         },
       },
     ));
@@ -83,6 +87,7 @@ export class Lease {
   ): Promise<WriteResult[]> {
     const fields = {
       ...(this.allowance.day && { allowance: { ...this.allowance } }),
+      ...this.refreshed,
       leaseUntil: this.server.clock.now() + LEASE_MS,
       ...changes,
     };

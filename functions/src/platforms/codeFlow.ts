@@ -132,7 +132,7 @@ export function refreshingCaller<Credentials extends Tokens>(
 ) {
   let { credentials } = keeper;
 
-  async function refresh() {
+  async function refresh(isRead: boolean) {
     const { refreshToken } = credentials;
     if (!refreshToken) {
       throw signInEnded('expired', endpoint.platformName);
@@ -146,11 +146,21 @@ export function refreshingCaller<Credentials extends Tokens>(
       ...tokens,
       refreshToken: tokens.refreshToken ?? refreshToken,
     };
-    await keeper.save(credentials);
+    // Saving fails once the lease is lost, which keeps a post from following a slow refresh.
+    if (
+      isRead &&
+      keeper.saveLater &&
+      credentials.refreshToken === refreshToken
+    ) {
+      keeper.saveLater(credentials);
+    } else {
+      await keeper.save(credentials);
+    }
   }
 
   return async (
     call: (authorization: string) => Promise<OutboundResponse>,
+    { isRead = false } = {},
   ): Promise<OutboundResponse> => {
     if ((credentials.expiresAt ?? Infinity) > server.clock.now() + MINUTE_MS) {
       const response = await call(`Bearer ${credentials.accessToken}`);
@@ -158,7 +168,7 @@ export function refreshingCaller<Credentials extends Tokens>(
         return response;
       }
     }
-    await refresh();
+    await refresh(isRead);
     return call(`Bearer ${credentials.accessToken}`);
   };
 }

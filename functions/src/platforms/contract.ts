@@ -39,6 +39,8 @@ export type SyncPage = {
   ownReplies: OwnReply[];
   /** Where to resume once this page is stored. */
   cursor: string;
+  /** Nothing has moved, so the cursor that was passed in serves as well. */
+  isUnchanged?: boolean;
 };
 
 /** A confirmed reply, or with no `parent` a new post. It is the same on every try. */
@@ -67,6 +69,8 @@ export type PlatformInbox = {
   keepDeletedMs?: number;
   /** The least time between syncs that a shared quota affords just now. */
   shortestGap?(): Promise<number>;
+  /** Whether the calls so far have had to write to that quota's ledger. */
+  hasDrawnQuota?(): boolean;
 };
 
 /** One signed-in account. It refreshes its own token, and fails only with `PlatformError`. */
@@ -88,6 +92,8 @@ export type Keeper<Credentials> = {
   allowance?: Allowance;
   /** Stores refreshed credentials before they are used. */
   save(credentials: Credentials): Promise<void>;
+  /** Stores them with the connection's next write. Only for what can be had again if it is lost. */
+  saveLater?(credentials: Credentials): void;
 };
 
 export type PlatformAdapter<Credentials = unknown, Pending = unknown> = {

@@ -33,6 +33,16 @@ export type Listing<Entry> = {
   nextPageToken?: string;
 };
 
+type Step<Entry> = {
+  entries: Entry[];
+  /** The state to resume from once this page is stored. */
+  walk: Walk;
+  /** The whole listing is as the last walk left it. */
+  isUnchanged: boolean;
+  /** The token of the page before which a reread has just stopped. */
+  unreadFrom?: string;
+};
+
 function newRun(walk: Walk, now: number, extraPages: number): Run {
   const sinceLastWalk = (walk.caughtUpAt ?? now) - OVERLAP_MS;
   return now - (walk.rereadAt ?? 0) >= REREAD_EVERY_MS
@@ -45,16 +55,13 @@ function newRun(walk: Walk, now: number, extraPages: number): Run {
     : { startedAt: now, isReread: false, floor: sinceLastWalk, extraPages: 0 };
 }
 
-/**
- * Reads a newest-first listing that has no "since", back to where the last walk began.
- * Each page comes with the state to resume from once that page is stored.
- */
+/** Reads a newest-first listing that has no "since", back to where the last walk began. */
 export async function* walkNewestFirst<Entry>(
   from: Walk,
   now: number,
   list: (pageToken?: string) => Promise<Listing<Entry>>,
   pagesPastBackfill = 0,
-): AsyncGenerator<{ entries: Entry[]; walk: Walk }> {
+): AsyncGenerator<Step<Entry>> {
   let run: Run | undefined =
     from.unfinished ?? newRun(from, now, pagesPastBackfill);
   let { firstPage } = from;
@@ -105,7 +112,12 @@ export async function* walkNewestFirst<Entry>(
             caughtUpAt: run.startedAt,
             rereadAt: run.isReread ? run.startedAt : from.rereadAt,
           };
-    yield { entries: isKnown ? [] : entries, walk };
+    yield {
+      entries: isKnown ? [] : entries,
+      walk,
+      isUnchanged: isKnown && !walk.unfinished,
+      unreadFrom: run.isReread && !walk.unfinished ? nextPageToken : undefined,
+    };
     run = walk.unfinished;
   }
 }

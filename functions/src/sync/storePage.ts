@@ -70,7 +70,7 @@ export function pageWriter(server: Server, lease: Lease) {
               priority === 'high' && lastSyncAt
                 ? server.clock.now()
                 : undefined,
-            // Last, because V8 makes new hidden classes for every object that adds fields to a leading spread.
+            // Last, or V8 makes new hidden classes for every item.
             ...fetched,
           },
         });

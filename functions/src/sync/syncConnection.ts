@@ -34,7 +34,7 @@ async function syncSlice(
   cause: SyncCause,
 ): Promise<boolean> {
   const startedAt = server.clock.now();
-  const { resumesAt, cursor } = lease.connection;
+  const { resumesAt, cursor, lastSyncAt, problem } = lease.connection;
   const progress = { cursor };
   const putOff = (nextSyncAt: number) =>
     lease.release(undefined, { nextSyncAt }).then(() => false);
@@ -77,20 +77,23 @@ async function syncSlice(
       );
       return false;
     }
-    if (await readPages(server, lease, inbox, progress)) {
+    const outcome = await readPages(server, lease, inbox, progress);
+    if (outcome === 'outOfTime') {
       await finish({}, { nextSyncAt: startedAt });
       return true;
     }
     await takeDailySnapshot(server, lease);
-    const recheck = await recheckItems(server, lease, inbox, cause);
-    await finish(
-      { status: 'active', lastSyncAt: server.clock.now() },
-      {
-        recheck,
-        syncedAt: startedAt,
-        nextSyncAt: nextSyncTime(lease.grant, startedAt, gapMs),
-      },
-    );
+    const schedule = {
+      recheck: await recheckItems(server, lease, inbox, cause),
+      syncedAt: startedAt,
+      nextSyncAt: nextSyncTime(lease.grant, startedAt, gapMs),
+    };
+    const hasOnlyTimeToShow =
+      cause === 'due' && outcome === 'unchanged' && lastSyncAt && !problem;
+    // An idle sync has one write besides its lease. If the ledger took it, the next sync shows the time.
+    await (hasOnlyTimeToShow && inbox.hasDrawnQuota?.()
+      ? lease.release(undefined, schedule)
+      : finish({ status: 'active', lastSyncAt: server.clock.now() }, schedule));
   } catch (error) {
     const now = server.clock.now();
     if (isKind(error, 'rateLimited', 'unavailable', 'outcomeUnknown')) {

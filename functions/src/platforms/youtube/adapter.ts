@@ -146,6 +146,7 @@ export function youtubeAdapter(
           recheckEveryMs: 8 * HOUR_MS,
           keepDeletedMs: 14 * DAY_MS,
           shortestGap: quota.shortestGap,
+          hasDrawnQuota: quota.hasDrawn,
           async moderate({ externalId: id }, moderation) {
             await client.post('comments/setModerationStatus', {
               id,

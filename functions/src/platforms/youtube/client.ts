@@ -77,14 +77,16 @@ export function youtubeClient(
     body?: object,
   ) {
     await quota.spend(method === 'GET' ? READ_UNITS : WRITE_UNITS, purpose);
-    const response = await withToken(authorization =>
-      callOut(server, {
-        method,
-        url: API + resource,
-        query,
-        body,
-        headers: { authorization },
-      }),
+    const response = await withToken(
+      authorization =>
+        callOut(server, {
+          method,
+          url: API + resource,
+          query,
+          body,
+          headers: { authorization },
+        }),
+      { isRead: method === 'GET' },
     );
     if (!isOk(response) && reasonOf(response) === 'quotaExceeded') {
       throw await quota.markExhausted();
@@ -93,6 +95,8 @@ export function youtubeClient(
   }
 
   return {
+    unitsSpent: quota.spent,
+
     async list<Schema extends v.GenericSchema>(
       resource: string,
       schema: Schema,

@@ -44,6 +44,8 @@ export function youtubeQuota(
       resetsAt(),
     );
   let known: Ledger | undefined;
+  let spent = 0;
+  let hasDrawn = false;
 
   async function read(): Promise<Ledger> {
     return (known = {
@@ -76,6 +78,7 @@ export function youtubeQuota(
         : needed;
     await write({ drawn: FieldValue.increment(units) });
     allowance.units += units;
+    hasDrawn = true;
   }
 
   return {
@@ -92,7 +95,11 @@ export function youtubeQuota(
         await draw(units - allowance.units, purpose);
       }
       allowance.units -= units;
+      spent += units;
     },
+
+    spent: () => spent,
+    hasDrawn: () => hasDrawn,
 
     /** Google's word beats the ledger's, and pauses every channel. */
     async markExhausted(): Promise<PlatformError> {

@@ -1,16 +1,16 @@
 import * as v from 'valibot';
-import { chunk } from '../../../../src/domain/lists';
 import { DAY_MS } from '../../../../src/domain/time';
 import type { SyncPage } from '../contract';
-import { readEach, WebUrlSchema } from '../responses';
+import { readEach } from '../responses';
 import { openCursor, walkNewestFirst, type Walk } from '../walk';
 import type { YoutubeClient } from './client';
-import { allReplies, CommentSchema, PLAIN_PAGES, watchUrl } from './comments';
+import { allReplies, CommentSchema, PLAIN_PAGES } from './comments';
+import { takeTurn, withNewTurn, type Rotation } from './rotation';
 import { addThread } from './thread';
+import { learnVideos, videoSubject, type Videos } from './videos';
 
-const VIDEOS_PER_CALL = 50;
 /** A new reply does not lift its thread, so rereads go this far into threads from before the backfill. */
-const OLDER_THREAD_PAGES = 10;
+const OLDER_THREAD_PAGES = 5;
 const REMEMBER_MS = 3 * DAY_MS;
 
 const ThreadSchema = v.object({
@@ -24,46 +24,73 @@ const ThreadSchema = v.object({
   replies: v.optional(v.object({ comments: v.array(v.unknown()) })),
 });
 
-const VideoSchema = v.object({
-  id: v.string(),
-  snippet: v.object({
-    title: v.string(),
-    thumbnails: v.optional(
-      v.object({ medium: v.optional(v.object({ url: WebUrlSchema })) }),
-    ),
-  }),
-});
-
-type Videos = Partial<Record<string, { title: string; image?: string }>>;
 type Cursor = {
+  horizon: number;
   walk: Walk;
+  rotation: Rotation;
   /** Titles and reply counts are remembered because every lookup costs quota. */
   videos: Videos;
   longThreads: Partial<Record<string, number>>;
   rememberedSince: number;
 };
 
-async function learnVideos(
+async function listThreads(
   client: YoutubeClient,
-  videos: Videos,
-  videoIds: string[],
-): Promise<void> {
-  for (const ids of chunk(
-    [...new Set(videoIds)].filter(id => !videos[id]),
-    VIDEOS_PER_CALL,
-  )) {
-    const { entries } = await client.list('videos', VideoSchema, {
-      part: 'snippet',
-      id: ids.join(','),
-    });
-    for (const id of ids) {
-      const snippet = entries.find(video => video.id === id)?.snippet;
-      videos[id] = {
-        title: snippet?.title ?? 'Unavailable video',
-        image: snippet?.thumbnails?.medium?.url,
-      };
+  channelId: string,
+  pageToken?: string,
+) {
+  const page = await client.list('commentThreads', ThreadSchema, {
+    part: 'snippet,replies',
+    allThreadsRelatedToChannelId: channelId,
+    order: 'time',
+    pageToken,
+    ...PLAIN_PAGES,
+  });
+  return {
+    ...page,
+    oldestAt: page.entries.at(-1)?.snippet.topLevelComment.createdAt,
+  };
+}
+
+/** Fetches the replies and titles that a listing leaves out, and notes them in the cursor. */
+async function pageOf(
+  client: YoutubeClient,
+  channelId: string,
+  { horizon, videos, longThreads }: Cursor,
+  listed: v.InferOutput<typeof ThreadSchema>[],
+) {
+  const threads = [];
+  for (const { id, snippet, replies: inline } of listed) {
+    const {
+      topLevelComment: top,
+      totalReplyCount,
+      canReply,
+      videoId,
+    } = snippet;
+    let replies = readEach(CommentSchema, inline?.comments ?? []);
+    if (replies.length < totalReplyCount) {
+      replies =
+        longThreads[id] === totalReplyCount ? [] : await allReplies(client, id);
+      longThreads[id] = totalReplyCount;
+    }
+    if ([top, ...replies].some(({ createdAt }) => createdAt >= horizon)) {
+      threads.push({ top, replies, canReply, videoId });
     }
   }
+  await learnVideos(
+    client,
+    videos,
+    threads.flatMap(thread => thread.videoId ?? []),
+  );
+
+  const page: Omit<SyncPage, 'cursor'> = { items: [], ownReplies: [] };
+  for (const thread of threads) {
+    addThread(page, channelId, thread, videoSubject(videos, thread.videoId));
+  }
+  return {
+    ...page,
+    items: page.items.filter(item => item.createdAt >= horizon),
+  };
 }
 
 export async function* fetchComments(
@@ -72,8 +99,9 @@ export async function* fetchComments(
   stored: string | null,
   now: number,
 ): AsyncGenerator<SyncPage> {
-  const cursor = openCursor<Cursor>(stored, now, {
+  const cursor: Cursor = openCursor(stored, now, {
     walk: {},
+    rotation: { units: 0 },
     videos: {},
     longThreads: {},
     rememberedSince: now,
@@ -87,59 +115,43 @@ export async function* fetchComments(
     });
   }
 
-  async function listThreads(pageToken?: string) {
-    const page = await client.list('commentThreads', ThreadSchema, {
-      part: 'snippet,replies',
-      allThreadsRelatedToChannelId: channelId,
-      order: 'time',
-      pageToken,
-      ...PLAIN_PAGES,
-    });
-    return {
-      ...page,
-      oldestAt: page.entries.at(-1)?.snippet.topLevelComment.createdAt,
-    };
-  }
-
-  for await (const { entries, walk } of walkNewestFirst(
+  for await (const {
+    entries,
+    walk,
+    isUnchanged,
+    unreadFrom,
+  } of walkNewestFirst(
     cursor.walk,
     now,
-    listThreads,
+    pageToken => listThreads(client, channelId, pageToken),
     OLDER_THREAD_PAGES,
   )) {
-    await learnVideos(
-      client,
-      cursor.videos,
-      entries.flatMap(thread => thread.snippet.videoId ?? []),
-    );
-    const page: Omit<SyncPage, 'cursor'> = { items: [], ownReplies: [] };
-    for (const { id, snippet, replies: inline } of entries) {
-      let replies = readEach(CommentSchema, inline?.comments ?? []);
-      if (replies.length < snippet.totalReplyCount) {
-        replies =
-          cursor.longThreads[id] === snippet.totalReplyCount
-            ? []
-            : await allReplies(client, id);
-        cursor.longThreads[id] = snippet.totalReplyCount;
-      }
-      const { videoId = '' } = snippet;
-      const video = cursor.videos[videoId];
-      addThread(page, channelId, {
-        top: snippet.topLevelComment,
-        replies,
-        canReply: snippet.canReply,
-        subject: video && {
-          id: videoId,
-          kind: 'video',
-          url: watchUrl(videoId),
-          ...video,
-        },
-      });
+    const page = await pageOf(client, channelId, cursor, entries);
+    cursor.walk = walk;
+    if (unreadFrom) {
+      cursor.rotation = withNewTurn(cursor.rotation, unreadFrom);
     }
+    yield { isUnchanged, cursor: JSON.stringify(cursor), ...page };
+  }
+
+  async function readOlder(pageToken: string) {
+    const spentBefore = client.unitsSpent();
+    const { entries, nextPageToken } = await listThreads(
+      client,
+      channelId,
+      pageToken,
+    );
+    const page = await pageOf(client, channelId, cursor, entries);
+    return { page, nextPageToken, cost: client.unitsSpent() - spentBefore };
+  }
+
+  for await (const { page, rotation } of takeTurn(cursor.rotation, readOlder)) {
+    cursor.rotation = rotation;
     yield {
+      items: [],
+      ownReplies: [],
+      cursor: JSON.stringify(cursor),
       ...page,
-      items: page.items.filter(item => item.createdAt >= cursor.horizon),
-      cursor: JSON.stringify({ ...cursor, walk }),
     };
   }
 }

@@ -30,10 +30,10 @@ export function addThread(
     top: Message;
     replies: Message[];
     canReply: boolean;
-    subject?: Subject;
   },
+  subject?: Subject,
 ): void {
-  const { top, subject } = thread;
+  const { top } = thread;
   const fromViewers: Message[] = [];
   for (const comment of [
     top,
@@ -53,6 +53,7 @@ export function addThread(
         replyMentions:
           isReply && authorHandle.startsWith('@') ? [authorHandle] : undefined,
         repliesClosed: thread.canReply ? undefined : true,
+        // Last, or V8 makes new hidden classes for every item.
         ...comment,
       });
     } else if (isReply) {
