@@ -1,9 +1,8 @@
 import type { Api } from '../api/client';
 import type { Append } from '../device/files';
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-} from '../domain/records/collections';
+import type { OutputOf } from '../domain/contract';
+
+type Page = OutputOf<'account.exportPage'>;
 
 /** A non-empty object's JSON, left open for more fields. */
 const opening = (fields: object) => JSON.stringify(fields).slice(0, -1);
@@ -16,24 +15,31 @@ export async function writeExport(
 ): Promise<void> {
   let written = 0;
 
-  async function writeCollection(
-    workspaceId: string,
-    collection: CollectionName,
-    first: { records: unknown[]; next?: string },
-  ) {
-    let separator = '\n';
-    await append(`,\n"${collection}":[`);
-    for (let page: typeof first | undefined = first; page; ) {
-      const { records, next: after }: typeof first = page;
-      const lines = records.map(record => JSON.stringify(record)).join(',\n');
+  async function writeCollections(workspaceId: string) {
+    let open: string | undefined;
+    let separator = '';
+    let page: Page | undefined = await api('account.exportPage', {
+      workspaceId,
+    });
+    while (page) {
+      const { parts, next: from }: Page = page;
+      let text = '';
+      for (const { collection, records } of parts) {
+        if (collection !== open) {
+          text += `${open ? ']' : ''},\n"${collection}":[`;
+          [open, separator] = [collection, '\n'];
+        }
+        for (const record of records) {
+          text += separator + JSON.stringify(record);
+          separator = ',\n';
+        }
+        written += records.length;
+      }
       [page] = await Promise.all([
-        after
-          ? api('account.exportPage', { workspaceId, collection, after })
-          : undefined,
-        lines && append(separator + lines),
+        from && api('account.exportPage', { workspaceId, from }),
+        append(text),
       ]);
-      separator = lines ? ',\n' : separator;
-      onProgress((written += records.length));
+      onProgress(written);
     }
     await append(']');
   }
@@ -48,18 +54,8 @@ export async function writeExport(
     })},\n"workspaces":[`,
   );
   for (const [index, workspace] of workspaces.entries()) {
-    const workspaceId = workspace.id;
-    // Most collections fit in one page, so a small workspace takes one round trip.
-    const beginnings = await Promise.all(
-      COLLECTION_NAMES.map(async collection => ({
-        collection,
-        first: await api('account.exportPage', { workspaceId, collection }),
-      })),
-    );
     await append(`${index > 0 ? ',' : ''}\n${opening(workspace)}`);
-    for (const { collection, first } of beginnings) {
-      await writeCollection(workspaceId, collection, first);
-    }
+    await writeCollections(workspace.id);
     await append('}');
   }
   await append(']}\n');

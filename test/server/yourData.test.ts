@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { APP_RETURN_URL, createActor, emulatedBackend } from '../../dev/actors';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
 import { PROJECT_ID } from '../../dev/ports';
@@ -69,6 +69,25 @@ test('an export holds each record once, and no token, teammate’s chat or clien
     content: [{ title: 'Member’s post' }],
     chats: [{ title: 'Member’s chat' }],
   });
+});
+
+test('a small workspace is exported in one call, and a long one whole across several', async ({
+  world,
+  creator,
+}) => {
+  const api = vi.fn(creator.api);
+  const pages = () =>
+    api.mock.calls.filter(([route]) => route === 'account.exportPage').length;
+  await exportOf({ api });
+  expect(pages()).toBe(1);
+
+  const posts = Array(300).fill({ body: 'x'.repeat(6_000) });
+  const ids = await seedOwned(world, creator, 'content', posts);
+  await seedOwned(world, creator, 'chats', [{ title: 'Last' }]);
+  const [workspace] = (await exportOf({ api })).workspaces;
+  expect(pages()).toBe(3);
+  expect(workspace.content.map(({ id }) => id)).toEqual(ids.sort());
+  expect(workspace.chats).toMatchObject([{ title: 'Last' }]);
 });
 
 test('deletion needs a recent sign-in, and a public page explains it', async ({

@@ -4,6 +4,12 @@ import { TimeZoneSchema } from '../records/common';
 import { NameSchema } from '../signInForms';
 import { inWorkspace, NothingSchema, textUpTo, type Route } from './route';
 
+const ExportPlaceSchema = v.object({
+  collection: v.picklist(COLLECTION_NAMES),
+  after: v.optional(v.pipe(textUpTo(1500), v.excludes('/'))),
+});
+export type ExportPlace = v.InferOutput<typeof ExportPlaceSchema>;
+
 export const accountRoutes = {
   /** Creates the profile and personal workspace, unless they exist. */
   'account.setUp': {
@@ -30,16 +36,18 @@ export const accountRoutes = {
       workspaces: v.array(v.looseObject({ id: v.string() })),
     }),
   },
-  /** Pass `next` as `after` until none comes. */
+  /** Goes through every collection in turn. Pass `next` as `from` until none comes. */
   'account.exportPage': {
     access: 'member',
-    input: inWorkspace({
-      collection: v.picklist(COLLECTION_NAMES),
-      after: v.optional(v.pipe(textUpTo(1500), v.excludes('/'))),
-    }),
+    input: inWorkspace({ from: v.optional(ExportPlaceSchema) }),
     output: v.object({
-      records: v.array(v.unknown()),
-      next: v.optional(v.string()),
+      parts: v.array(
+        v.object({
+          collection: v.picklist(COLLECTION_NAMES),
+          records: v.array(v.unknown()),
+        }),
+      ),
+      next: v.optional(ExportPlaceSchema),
     }),
   },
   /** Needs a sign-in from the last five minutes. `appleCode` is that sign-in's authorization code. */
