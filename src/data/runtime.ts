@@ -5,6 +5,8 @@ import {
   disableNetwork,
   enableNetwork,
   initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
   setLogLevel,
   type Firestore,
 } from 'firebase/firestore';
@@ -33,7 +35,13 @@ export function createRuntime(
   keepSessionThroughAuthOutages();
   const app = initializeApp(settings.firebase, appName);
   const auth = initializeAuth(app, { persistence: device.authPersistence });
-  const db = initializeFirestore(app, { ignoreUndefinedProperties: true });
+  const db = initializeFirestore(app, {
+    ignoreUndefinedProperties: true,
+    // The workspace copy is the cache. Firestore would keep a second, and scan it for each query.
+    localCache: memoryLocalCache({
+      garbageCollector: memoryEagerGarbageCollector(),
+    }),
+  });
   if (settings.emulators) {
     const { host, authPort, firestorePort } = settings.emulators;
     connectAuthEmulator(auth, `http://${host}:${authPort}`, {

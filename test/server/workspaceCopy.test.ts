@@ -1,4 +1,6 @@
-import { expect } from 'vitest';
+import { Timestamp } from 'firebase-admin/firestore';
+import { expect, vi } from 'vitest';
+import { seedOwned } from '../../dev/demo/ownedDocuments';
 import {
   createDocument,
   deleteDocument,
@@ -6,6 +8,7 @@ import {
   updateDocument,
 } from '../../src/data/actions/documents';
 import { sendReply } from '../../src/data/actions/replies';
+import { WATERMARK_MARGIN_MS } from '../../src/data/copy/Follower';
 import { messages } from '../support/accounts';
 import { SOON, test } from './fixtures';
 
@@ -212,4 +215,47 @@ test('a phone that missed a burst reads it in pages and misses nothing', async (
     .collection('items')
     .subscribe(changes => arrivals.push(changes.length));
   await expect.poll(() => arrivals, SOON).toEqual([1_000, 250]);
+});
+
+test('a write that commits late behind a burst arrives without a restart', async ({
+  world,
+  creator,
+  openPhone,
+  onTestFinished,
+}) => {
+  const phone = await openPhone(creator);
+  const holds = count =>
+    expect
+      .poll(
+        () => phone.copy.isCaughtUp() && phone.list('knowledge').length,
+        SOON,
+      )
+      .toBe(count);
+  await holds(0);
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  const [id] = await seedOwned(
+    world,
+    creator,
+    'knowledge',
+    Array(150).fill(ENTRY),
+  );
+  await holds(150);
+
+  const knowledge = creator.collection('knowledge');
+  const early = (await knowledge.doc(id).get()).data();
+  await knowledge.doc('late').set({
+    ...early,
+    updatedAt: Timestamp.fromMillis(early.updatedAt.toMillis() - 1_000),
+  });
+  await seedOwned(world, creator, 'knowledge', [ENTRY]);
+  await holds(151);
+
+  const reread = () =>
+    timers.mock.calls.findLast(
+      ([work, ms]) => work.name === 'restart' && ms === WATERMARK_MARGIN_MS,
+    )?.[0];
+  await expect.poll(reread, SOON).toBeDefined();
+  reread()();
+  await holds(152);
 });

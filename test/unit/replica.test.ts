@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { newestFirst } from '../../src/data/copy/Collection';
+import { Collection, newestFirst } from '../../src/data/copy/Collection';
 import { Replica } from '../../src/data/copy/Replica';
 import { memoryStorage } from '../support/memoryStorage';
 
@@ -67,4 +67,30 @@ test('one change rewrites one chunk and the index', async () => {
   expect(replica.takeWrites().length).toBeGreaterThan(10);
   replica.receive([entry(123, 10, 2)]);
   expect(replica.takeWrites()).toHaveLength(2);
+  replica.receive([entry(123, 10, 2)]);
+  expect(replica.takeWrites()).toEqual([]);
+});
+
+test('however the outbox changes, the list is the server’s records with the waiting effects in order', () => {
+  const effect = fc.record({
+    ids: fc.uniqueArray(fc.nat(9).map(id => `e${id}`)),
+    patch: fc.record({ title: fc.string() }),
+  });
+  const outboxes = fc
+    .array(effect, { maxLength: 8 })
+    .chain(effects => fc.array(fc.subarray(effects)));
+  fc.assert(
+    fc.property(outboxes, states => {
+      const collection = new Collection();
+      collection.confirm(Array.from({ length: 10 }, (_, id) => entry(id, 1)));
+      for (const effects of states) {
+        collection.overlay(effects);
+        for (const { id, title } of collection.list()) {
+          const last = effects.findLast(({ ids }) => ids.includes(id));
+          expect(title).toBe(last?.patch.title ?? 't');
+        }
+      }
+    }),
+    { seed: 7 },
+  );
 });

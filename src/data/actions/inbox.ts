@@ -28,24 +28,22 @@ export async function markRead(
   });
 }
 
-export async function setDone(
+export function setDone(
   { user, workspaceId }: WorkspaceCopy,
   ids: string[],
   done: boolean,
 ): Promise<void> {
-  await Promise.all(
-    chunk(ids, MAX_BULK_ITEMS).map(itemIds =>
-      user.outbox.add({
-        workspaceId,
-        // One key for all, so that Undo never overtakes what it undoes.
-        recordKey: `done/${workspaceId}`,
-        label: done
-          ? `Mark ${plural(itemIds.length, 'message')} Done`
-          : `Reopen ${plural(itemIds.length, 'message')}`,
-        operation: call('inbox.setDone', { workspaceId, itemIds, done }),
-        effects: [patched('items', itemIds, { done })],
-      }),
-    ),
+  return user.outbox.add(
+    ...chunk(ids, MAX_BULK_ITEMS).map(itemIds => ({
+      workspaceId,
+      // One key for all, so that Undo never overtakes what it undoes.
+      recordKey: `done/${workspaceId}`,
+      label: done
+        ? `Mark ${plural(itemIds.length, 'message')} Done`
+        : `Reopen ${plural(itemIds.length, 'message')}`,
+      operation: call('inbox.setDone', { workspaceId, itemIds, done }),
+      effects: [patched('items', itemIds, { done })],
+    })),
   );
 }
 

@@ -33,6 +33,7 @@ export function placeOf(list: readonly Dated[], record: Dated): number {
 export class Collection<Record extends Dated> {
   readonly loadState = new Store<LoadState>('loading');
   readonly confirmed = new Map<string, Record>();
+  private overlaid = new Set<Effect>();
   private effects = new Map<string, Effect[]>();
   private readonly shown = new Map<string, Record>();
   private sorted: readonly Record[] = [];
@@ -59,14 +60,21 @@ export class Collection<Record extends Dated> {
   }
 
   overlay(effects: Effect[]): void {
-    const previous = this.effects;
+    const previous = this.overlaid;
+    this.overlaid = new Set(effects);
+    const changed = [...previous, ...effects].filter(
+      effect => previous.has(effect) !== this.overlaid.has(effect),
+    );
+    if (changed.length === 0) {
+      return;
+    }
     this.effects = new Map();
     for (const effect of effects) {
       effect.ids.forEach(id =>
         this.effects.set(id, [...(this.effects.get(id) ?? []), effect]),
       );
     }
-    this.redraw([...previous.keys(), ...this.effects.keys()]);
+    this.redraw(changed.flatMap(effect => effect.ids));
   }
 
   private redraw(ids: string[]): void {

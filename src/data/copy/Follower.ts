@@ -26,6 +26,8 @@ import type { Replica } from './Replica';
 export const WATERMARK_MARGIN_MS = MINUTE_MS;
 const FIRST_PAGE = 50;
 const LATER_PAGE = 1000;
+/** Firestore holds a listener's whole result and may send it all again, so one this long is replaced. */
+const LONG_RESULT = 100;
 
 export type Source = {
   db: Firestore;
@@ -49,8 +51,8 @@ export class Follower {
   isCaughtUp = false;
   /** The latest server time seen on any document. */
   latestUpdate = 0;
-  /** A write can still commit behind a recent page's edge, so the next connection must reread from there. */
-  sureUpTo = Infinity;
+  /** The times, in order, behind which it has stopped looking. A write can still commit behind a recent one. */
+  readonly edges: number[] = [];
   private unsubscribe?: () => void;
   /** In a full load, the records held from before that the server has not mentioned yet. */
   private readonly unconfirmedIds: Set<string>;
@@ -72,15 +74,18 @@ export class Follower {
     if (from === 0 && keep && !(await this.fill(keep))) {
       from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
     }
-    let changed = query(
+    const changed = query(
       recordsQuery(this.source, this.replica),
       where('updatedAt', '>', Timestamp.fromMillis(from)),
       orderBy('updatedAt'),
       orderBy(documentId()),
     );
-    if (keep && from > 0) {
-      changed = await this.readBacklog(changed, startedAt);
-    }
+    this.listen(keep && from > 0 ? await this.readBacklog(changed) : changed);
+  }
+
+  stop = (): void => this.unsubscribe?.();
+
+  private listen(changed: Query): void {
     if (this.run.isCurrent()) {
       this.unsubscribe = onSnapshot(
         changed,
@@ -91,13 +96,13 @@ export class Follower {
     }
   }
 
-  stop = (): void => this.unsubscribe?.();
+  private moveBeyond(last: QueryDocumentSnapshot, changed: Query): Query {
+    this.edges.push(last.get('updatedAt').toMillis());
+    return query(changed, startAfter(last));
+  }
 
   /** A listener delivers all or nothing, so a long backlog is read in pages. Gives the query for the rest. */
-  private async readBacklog(
-    changed: Query,
-    startedAt: Promise<number | undefined>,
-  ): Promise<Query> {
+  private async readBacklog(changed: Query): Promise<Query> {
     let rest = changed;
     while (this.run.isCurrent()) {
       const page = query(rest, limit(LATER_PAGE));
@@ -110,11 +115,7 @@ export class Follower {
         break;
       }
       this.take(docs);
-      rest = query(changed, startAfter(last));
-      const edge: number = last.get('updatedAt').toMillis();
-      if (edge > ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS) {
-        this.sureUpTo = Math.min(this.sureUpTo, edge);
-      }
+      rest = this.moveBeyond(last, rest);
     }
     return rest;
   }
@@ -189,7 +190,12 @@ export class Follower {
       (latest, doc) => Math.max(latest, doc.get('updatedAt').toMillis()),
       this.latestUpdate,
     );
-    this.isCaughtUp = true;
+    const last = snapshot.size >= LONG_RESULT && snapshot.docs.at(-1);
+    this.isCaughtUp = !last;
     this.replica.collection.loadState.set('ready');
+    if (last) {
+      this.stop();
+      this.listen(this.moveBeyond(last, snapshot.query));
+    }
   }
 }

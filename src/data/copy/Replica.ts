@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type * as v from 'valibot';
 import type { KeyValueStorage } from '../../device/storage';
 import { TOMBSTONE_LIFE_MS } from '../../domain/limits';
@@ -54,12 +55,15 @@ export class Replica {
     }
   }
 
-  /** Takes records from the server, unless newer versions are held already. */
+  /** Takes records from the server, unless they or newer versions are held already. */
   receive(records: readonly Dated[], removedIds: readonly string[] = []): void {
     const { confirmed } = this.collection;
-    const fresh = records.filter(
-      record => record.updatedAt >= (confirmed.get(record.id)?.updatedAt ?? 0),
-    );
+    const fresh = records.filter(record => {
+      const held = confirmed.get(record.id);
+      return (
+        record.updatedAt >= (held?.updatedAt ?? 0) && !isEqual(record, held)
+      );
+    });
     const removed = removedIds.filter(id => confirmed.has(id));
     if (fresh.length + removed.length > 0) {
       this.shelf.markChanged([...fresh.map(record => record.id), ...removed]);

@@ -10,9 +10,10 @@ import { copyPrefix, STORAGE_DAMAGED, STORAGE_FULL } from '../storage';
 import type { UserData } from '../UserData';
 import { whileOnline, type Run } from '../whileOnline';
 import type { Collection, Dated } from './Collection';
-import { Follower, WATERMARK_MARGIN_MS, type Source } from './Follower';
+import { Follower, type Source } from './Follower';
 import { Replica } from './Replica';
 import { expectEffects, showOutbox } from './showOutbox';
+import { Watermarks } from './Watermarks';
 
 const SAVE_DELAY_MS = 300;
 
@@ -105,29 +106,19 @@ export class WorkspaceCopy {
       replica => new Follower(this.source, replica, run),
     );
     this.followers = followers;
+    const watermarks = new Watermarks(followers, run);
     const beganAt = Date.now();
-    let serverStart = 0;
-
-    // All listeners share one stream, so a time that one has reached, every caught-up one has.
     const advance = () => {
-      const reached = Math.max(
-        serverStart,
-        ...followers.map(follower => follower.latestUpdate),
-      );
-      followers
-        .filter(follower => follower.isCaughtUp)
-        .forEach(({ replica, sureUpTo }) =>
-          replica.advanceTo(Math.min(reached, sureUpTo) - WATERMARK_MARGIN_MS),
-        );
+      watermarks.advance();
       this.saveSoon();
     };
     const startedAt = keepTrying(async () => {
       const { serverTime } = await api('sync.open', {
         workspaceId: this.workspaceId,
       });
-      serverStart = serverTime - Math.max(0, Date.now() - beganAt);
+      watermarks.startedAt = serverTime - Math.max(0, Date.now() - beganAt);
       advance();
-      return serverStart;
+      return watermarks.startedAt;
     }, run.isCurrent);
 
     followers.forEach(follower => follower.start(startedAt).catch(run.restart));
@@ -136,6 +127,7 @@ export class WorkspaceCopy {
         advance();
         this.settleAcceptedSends();
       }),
+      watermarks.stop,
       ...followers.map(follower => follower.stop),
     ];
   }
