@@ -3,14 +3,19 @@ import * as v from 'valibot';
 import { QueuedDraftSchema } from '../domain/contract/approvals';
 import { WORKSPACES } from './account';
 import { decisionIdOf, isDecision } from './actions/approvals';
-import { localValue } from './LocalValues';
+import { localValue, type LocalValue } from './LocalValues';
 import type { UserData } from './UserData';
 
+/** The most that the server lists for one workspace. */
+const MAX_LISTED = 200;
 const QueueSchema = v.nullable(v.array(QueuedDraftSchema));
 
 /** As last heard, so that Approvals never waits. Null until then. */
 export const queueOf = (workspaceId: string) =>
   localValue(`${workspaceId}/approvals`, QueueSchema, null);
+
+/** The workspaces that filled their list, so that more may wait behind it. */
+export const FULL_QUEUES = localValue('fullQueues', v.array(v.string()), []);
 
 const openRequests = new WeakMap<UserData, unknown>();
 
@@ -24,14 +29,21 @@ export async function refreshQueue(data: UserData): Promise<void> {
     return;
   }
   openRequests.delete(data);
-  await Promise.all(
-    (local.get(WORKSPACES) ?? []).map(({ id }) => {
-      const queue = drafts.filter(draft => draft.workspaceId === id);
-      return (
-        isEqual(queue, local.get(queueOf(id))) || local.set(queueOf(id), queue)
-      );
-    }),
-  );
+  const queues = (local.get(WORKSPACES) ?? []).map(({ id }) => ({
+    id,
+    queue: drafts.filter(draft => draft.workspaceId === id),
+  }));
+  const store = <Value>(place: LocalValue<Value>, value: Value) =>
+    isEqual(value, local.get(place)) || local.set(place, value);
+  await Promise.all([
+    ...queues.map(({ id, queue }) => store(queueOf(id), queue)),
+    store(
+      FULL_QUEUES,
+      queues
+        .filter(({ queue }) => queue.length >= MAX_LISTED)
+        .map(({ id }) => id),
+    ),
+  ]);
 }
 
 /** Updates the stored queue as the server answers each decision. Returns the function that ends this. */
@@ -61,8 +73,15 @@ export function followDecisions(data: UserData): () => void {
           null,
       );
     }
-    // A refusal means that the queue has changed, and an open request may predate the decision.
-    if (answered.some(({ id }) => outbox.find(id) || openRequests.has(data))) {
+    // A refusal means that the queue has changed, an open request may predate the decision, and a full list now has room.
+    if (
+      answered.some(
+        ({ id, workspaceId }) =>
+          outbox.find(id) ||
+          openRequests.has(data) ||
+          local.get(FULL_QUEUES).includes(workspaceId),
+      )
+    ) {
       refreshQueue(data).catch(() => {});
     }
   });

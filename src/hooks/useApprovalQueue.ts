@@ -2,7 +2,8 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useStore } from '../context/RuntimeContext';
 import { useUserData } from '../context/UserContext';
 import { decisionIdOf, isDecision } from '../data/actions/approvals';
-import { queueOf } from '../data/approvalQueue';
+import { FULL_QUEUES, queueOf } from '../data/approvalQueue';
+import { useLocalValue } from './useLocalValue';
 import { useWorkspaces } from './useWorkspaces';
 
 function useStoredQueues() {
@@ -30,6 +31,7 @@ function useStoredQueues() {
 /** The drafts of every workspace, oldest first, without those decided on this phone. */
 export function useApprovalQueue() {
   const queues = useStoredQueues();
+  const [fullIds] = useLocalValue(FULL_QUEUES);
   const actions = useStore(useUserData().outbox.actions);
   return useMemo(() => {
     const decisions = actions.filter(isDecision);
@@ -38,11 +40,14 @@ export function useApprovalQueue() {
     );
     return {
       isKnown: queues.some(queue => queue !== null),
+      /** Whether drafts may wait behind those listed, in that workspace or in any. */
+      hasMore: (workspaceId?: string) =>
+        fullIds.some(id => !workspaceId || id === workspaceId),
       failedDecisions: decisions.filter(({ problem }) => problem),
       drafts: queues
         .flatMap(queue => queue ?? [])
         .filter(({ reply }) => !decidedIds.has(decisionIdOf(reply)))
         .sort((a, b) => a.reply.createdAt - b.reply.createdAt),
     };
-  }, [queues, actions]);
+  }, [queues, fullIds, actions]);
 }

@@ -1,53 +1,46 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../components/Badge';
 import { Banner } from '../components/Banner';
-import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
-import { showFailure, showProblem } from '../components/Toast';
+import { showFailure } from '../components/Toast';
 import { useIsOnline } from '../context/RuntimeContext';
 import { useUserData } from '../context/UserContext';
-import { useWorkspace } from '../context/WorkspaceContext';
 import { decisionIdOf } from '../data/actions/approvals';
-import { refreshQueue } from '../data/approvalQueue';
-import { SECOND_MS } from '../domain/time';
+import type { Workspace } from '../domain/records/account';
+import { formatCount } from '../domain/text';
 import { useApprovalQueue } from '../hooks/useApprovalQueue';
 import { useBottomSpace } from '../hooks/useBottomSpace';
-import { useRefreshed } from '../hooks/useRefreshed';
 import { useTask } from '../hooks/useTask';
 import { useWorkspaces } from '../hooks/useWorkspaces';
 import { GUTTER, layout } from '../theme/measures';
 import { DecisionSheet, type Deciding } from './approvals/DecisionSheet';
 import { DraftCard } from './approvals/DraftCard';
+import { EmptyQueue } from './approvals/EmptyQueue';
 import { QueueHeader } from './approvals/QueueHeader';
+import { usePolling } from './approvals/usePolling';
 
-/** Only the open workspace has listeners, so the others are asked about. */
-const POLL_MS = 30 * SECOND_MS;
+function Notice(props: ComponentProps<typeof Banner>) {
+  return (
+    <View style={styles.entry}>
+      <Banner {...props} />
+    </View>
+  );
+}
 
 export function ApprovalsScreen() {
   const data = useUserData();
-  const { isOwner } = useWorkspace();
   const workspaces = useWorkspaces();
   const isOnline = useIsOnline();
   const paddingBottom = useBottomSpace();
-  const { drafts, failedDecisions, isKnown } = useApprovalQueue();
+  const { drafts, failedDecisions, isKnown, hasMore } = useApprovalQueue();
   const [chosenId, setChosenId] = useState<string>();
   const [deciding, setDeciding] = useState<Deciding>();
-  const pull = useTask(() => refreshQueue(data), showProblem);
-
-  useRefreshed(refreshQueue);
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(
-        () => refreshQueue(data).catch(() => {}),
-        POLL_MS,
-      );
-      return () => clearInterval(timer);
-    }, [data]),
-  );
+  const polling = usePolling();
+  const pull = useTask(polling.refresh);
 
   const chosen = workspaces.find(({ id }) => id === chosenId);
   const cards = drafts.flatMap(draft => {
@@ -63,9 +56,24 @@ export function ApprovalsScreen() {
     decision => !cards.some(({ failed }) => failed === decision),
   );
 
+  function countIn(workspace?: Workspace) {
+    const count = drafts.filter(
+      ({ workspaceId, reply }) =>
+        reply.state === 'pending_approval' &&
+        (!workspace || workspace.id === workspaceId),
+    ).length;
+    if (hasMore(workspace?.id)) {
+      return `${formatCount(count)}+`;
+    }
+    return count > 0 ? formatCount(count) : undefined;
+  }
+  const waiting = countIn(chosen);
+  const failure = isOnline && polling.problem;
+  const isAwaited = cards.length === 0 && (!isKnown || hasMore(chosen?.id));
+
   return (
     <Screen>
-      <QueueHeader drafts={drafts} chosen={chosen} onChoose={setChosenId} />
+      <QueueHeader countIn={countIn} chosen={chosen} onChoose={setChosenId} />
       <FlashList
         data={cards}
         keyExtractor={({ draft }) => draft.reply.id}
@@ -84,43 +92,48 @@ export function ApprovalsScreen() {
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <>
-            {!isOnline && (
-              <View style={styles.entry}>
-                <Banner
-                  icon="cloud-offline-outline"
-                  title="You’re offline"
-                  message="Decisions go out, and new drafts come in, on reconnect."
-                />
-              </View>
+            <View style={[layout.wrap, styles.title]}>
+              <Text role="heading" variant="title" color="heading">
+                Approvals
+              </Text>
+              {waiting && (
+                <Badge tone="warning" label={`${waiting} waiting, none sent`} />
+              )}
+            </View>
+            {!isOnline && !isAwaited && (
+              <Notice
+                icon="cloud-offline-outline"
+                title="You’re offline"
+                message="Decisions go out, and new drafts come in, on reconnect."
+              />
+            )}
+            {failure && (
+              <Notice
+                tone="error"
+                title="Drafts could not be loaded"
+                message={failure.message}
+                action={{ label: 'Retry', onPress: pull.run }}
+              />
             )}
             {withoutCard.map(({ id, label, problem }) => (
-              <View key={id} style={styles.entry}>
-                <Banner
-                  tone="error"
-                  title={label}
-                  message={problem?.message ?? ''}
-                  action={{
-                    label: 'Dismiss',
-                    onPress: () => data.outbox.remove(id).catch(showFailure),
-                  }}
-                />
-              </View>
+              <Notice
+                key={id}
+                tone="error"
+                title={label}
+                message={problem?.message ?? ''}
+                action={{
+                  label: 'Dismiss',
+                  onPress: () => data.outbox.remove(id).catch(showFailure),
+                }}
+              />
             ))}
           </>
         }
         ListEmptyComponent={
-          isKnown ? (
-            <EmptyState
-              icon="checkmark-done-outline"
-              title="Nothing is waiting"
-              message={
-                isOwner
-                  ? 'Replies and posts that your members submit wait here for you.'
-                  : 'Replies and posts that you submit wait here until they are approved.'
-              }
-            />
+          isAwaited ? (
+            <>{!failure && <SkeletonRows count={3} />}</>
           ) : (
-            <SkeletonRows count={3} />
+            <EmptyQueue />
           )
         }
         ListFooterComponent={
@@ -141,5 +154,11 @@ export function ApprovalsScreen() {
 }
 
 const styles = StyleSheet.create({
+  title: {
+    justifyContent: 'space-between',
+    rowGap: 4,
+    paddingVertical: 6,
+    paddingHorizontal: GUTTER + 2,
+  },
   entry: { paddingVertical: 5, paddingHorizontal: GUTTER },
 });

@@ -31,8 +31,9 @@ async function addClient(lead, member, name, platformKey, messages) {
 }
 
 async function reject(app, comment) {
-  await app.button('Reject…').click();
+  await app.button('Reject…').first().click();
   await app.field('What should change?').fill(comment);
+  await app.inspect('approval-reject');
   await app.sheet('Reject this draft?').button('Reject').click();
 }
 
@@ -80,6 +81,7 @@ test('acceptance 11: a member’s reply waits unsent in Approvals, and is posted
   expect(await halden.posted()).toEqual([]);
 
   await app.button(/^Filter by workspace/).click();
+  await app.inspect('approvals-filter');
   await app.button('Halden Audio, 1 waiting').click();
   await expect(cards(app)).toHaveCount(1);
   await reject(app, 'Say how.');
@@ -98,6 +100,7 @@ test('acceptance 11: a member’s reply waits unsent in Approvals, and is posted
   await expect(app.sheet('Send this reply?')).toContainText(
     'Workspace: Halden Audio',
   );
+  await app.inspect('approval-confirm');
   expect(await halden.posted()).toEqual([]);
   await app.sheet('Send this reply?').button('Send').dblclick();
 
@@ -190,4 +193,52 @@ test('an assigned message shows under Mine, and a teammate’s waiting reply sho
   await leo.button('More').click();
   await expect(leo.button('Reassign')).toBeVisible();
   await expect(leo.button(/Hide comment|Ban author/)).toHaveCount(0);
+});
+
+test('a queue that cannot be loaded says so, and one past the listing limit says that more wait', async ({
+  app,
+  page,
+}) => {
+  const [lead, member] = await signUpTeam();
+  const { workspaceId } = await addClient(
+    lead,
+    member,
+    'Halden Audio',
+    'youtube',
+    [{ text: 'Is there a case?' }],
+  );
+  const [{ id: itemId, connectionId }] = await lead.stored(
+    'items',
+    workspaceId,
+  );
+  await member.api('approvals.submitReply', {
+    workspaceId,
+    itemId,
+    connectionId,
+    replyId: 'first',
+    body: 'Yes.',
+  });
+  const replies = lead.collection('replies', workspaceId);
+  const submitted = (await replies.doc('first').get()).data();
+  const batch = replies.firestore.batch();
+  for (let copy = 0; copy < 200; copy++) {
+    batch.set(replies.doc(), submitted);
+  }
+  await batch.commit();
+  // No listener then reports the client's drafts.
+  await lead.api('workspaces.choose', { workspaceId: lead.id });
+
+  await page.route('**/approvals.list', route => route.abort());
+  await app.signIn(lead);
+  await app.openFromSettings('Approvals');
+  await expect(app.text('Drafts could not be loaded')).toBeVisible();
+  await app.inspect('approvals-failed');
+  await page.unrouteAll();
+
+  await expect(app.text('200+ waiting')).toBeVisible();
+  await expect(app.text('Drafts could not be loaded')).toBeHidden();
+  await reject(app, 'Once is enough.');
+  await expect(app.sheet('Reject this draft?')).toBeHidden();
+  await reject(app, 'Once is enough.');
+  await expect(app.text('199 waiting')).toBeVisible();
 });

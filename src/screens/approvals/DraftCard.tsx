@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { STATE_BADGES } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
-import { useUser } from '../../context/UserContext';
+import { useUserData } from '../../context/UserContext';
 import type { Action } from '../../data/outbox/action';
 import type { QueuedDraft } from '../../domain/contract/approvals';
 import type { Workspace } from '../../domain/records/account';
@@ -15,6 +15,7 @@ import { useNow } from '../../hooks/useNow';
 import { useOwnPlanGate } from '../../hooks/usePlan';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { themedStyles } from '../../hooks/useStyles';
+import { openInWorkspace } from '../../navigation/openInWorkspace';
 import { layout, RADIUS } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
 import { DraftCheck } from '../thread/AiDraft';
@@ -34,7 +35,8 @@ type Props = {
 export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
   const { reply, item, connection, writerName } = draft;
   const styles = useStyles();
-  const isOwner = useUser().id === workspace.ownerId;
+  const data = useUserData();
+  const isOwner = data.userId === workspace.ownerId;
   const age = ageOf(reply.createdAt, useNow(), workspace.timeZone);
   const platform = usePlatform(connection.platformKey);
   const withPlan = useOwnPlanGate();
@@ -46,6 +48,10 @@ export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
   const obstacle = needsReconnect(connection)
     ? `Reconnect ${connection.handle} to send this.`
     : (item && obstacleTo(item, platform)) ?? problem;
+  const reconnect = {
+    label: 'Reconnect',
+    onPress: () => openInWorkspace(data, workspace.id, 'connections'),
+  };
   const ask = (step: Deciding['step']) => () => onDecide({ step, draft, body });
 
   return (
@@ -79,7 +85,11 @@ export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
         />
       )}
       {isOwner && obstacle && (
-        <Banner icon="lock-closed-outline" message={obstacle} />
+        <Banner
+          icon="lock-closed-outline"
+          message={obstacle}
+          action={needsReconnect(connection) ? reconnect : undefined}
+        />
       )}
       {failed?.problem && (
         <Banner tone="error" message={failed.problem.message} />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { RowGroup } from '../../components/Card';
 import { CheckRing } from '../../components/CheckRing';
 import { Icon } from '../../components/Icon';
@@ -11,9 +10,8 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { WorkspaceMark } from '../../components/workspaces/WorkspaceMark';
-import type { QueuedDraft } from '../../domain/contract/approvals';
 import type { Workspace } from '../../domain/records/account';
-import { formatCount } from '../../domain/text';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { useWorkspaces } from '../../hooks/useWorkspaces';
 import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../../theme/measures';
@@ -22,7 +20,8 @@ import { SHADOWS } from '../../theme/shadows';
 const MARK_SIZE = 28;
 
 type Props = {
-  drafts: QueuedDraft[];
+  /** As it is written, or nothing where none wait. */
+  countIn(workspace?: Workspace): string | undefined;
   chosen?: Workspace;
   onChoose(workspaceId?: string): void;
 };
@@ -40,18 +39,13 @@ function Mark({ workspace }: { workspace?: Workspace }) {
   );
 }
 
-/** The way back, the workspace filter, and how much is waiting. */
-export function QueueHeader({ drafts, chosen, onChoose }: Props) {
+/** The way back and the workspace filter. */
+export function QueueHeader({ countIn, chosen, onChoose }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const workspaces = useWorkspaces();
+  const isNarrow = useIsNarrow();
   const [isChoosing, setChoosing] = useState(false);
-  const waitingIn = (workspace?: Workspace) =>
-    drafts.filter(
-      ({ workspaceId, reply }) =>
-        reply.state === 'pending_approval' &&
-        (!workspace || workspace.id === workspaceId),
-    ).length;
 
   return (
     <>
@@ -69,24 +63,19 @@ export function QueueHeader({ drafts, chosen, onChoose }: Props) {
           onPress={() => setChoosing(true)}
         >
           <Mark workspace={chosen} />
-          <Text variant="row" numberOfLines={1} style={layout.shrink}>
-            {nameOf(chosen)}
+          <Text
+            variant="row"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={layout.shrink}
+          >
+            {isNarrow && !chosen ? 'All' : nameOf(chosen)}
           </Text>
           <Icon name="chevron-down" size={16} color="quiet" />
         </Touchable>
         <View style={styles.counterweight} />
       </View>
-      <View style={styles.title}>
-        <Text role="heading" variant="title" color="heading">
-          Approvals
-        </Text>
-        {waitingIn(chosen) > 0 && (
-          <Badge
-            tone="warning"
-            label={`${formatCount(waitingIn(chosen))} waiting, none sent`}
-          />
-        )}
-      </View>
+
       {isChoosing && (
         <Sheet title="Show drafts from" onClose={() => setChoosing(false)}>
           <RowGroup>
@@ -95,7 +84,7 @@ export function QueueHeader({ drafts, chosen, onChoose }: Props) {
                 key={workspace?.id ?? 'all'}
                 leading={<Mark workspace={workspace} />}
                 title={nameOf(workspace)}
-                detail={`${formatCount(waitingIn(workspace))} waiting`}
+                detail={`${countIn(workspace) ?? 0} waiting`}
                 trailing={<CheckRing isChecked={workspace === chosen} />}
                 onPress={() => {
                   setChoosing(false);
@@ -126,10 +115,4 @@ const useStyles = themedStyles(palette => ({
     boxShadow: SHADOWS.card,
   },
   allMark: { width: MARK_SIZE, alignItems: 'center' },
-  title: {
-    ...layout.wrap,
-    justifyContent: 'space-between',
-    paddingVertical: 6,
-    paddingHorizontal: GUTTER + 2,
-  },
 }));
