@@ -61,6 +61,7 @@ export function Field({
           styles.frame,
           isFocused && styles.focused,
           !!error && styles.invalid,
+          isFocused && !!error && styles.invalidRing,
         ]}
       >
         <Input
@@ -144,6 +145,7 @@ const useStyles = themedStyles(palette => ({
     boxShadow: `0 0 0 1px ${palette.action}`,
   },
   invalid: { borderColor: palette.error },
+  invalidRing: { boxShadow: `0 0 0 1px ${palette.error}` },
   framed: {
     flex: 1,
     minHeight: 46,

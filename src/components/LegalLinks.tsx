@@ -1,9 +1,12 @@
 import { Linking, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../context/RuntimeContext';
 import { Text } from './Text';
+import { showFailure } from './Toast';
 import { Touchable } from './Touchable';
 
-export function FinePrintLinks({ links }: { links: Record<string, string> }) {
+type Props = { links?: Record<string, string> };
+
+export function FinePrintLinks({ links }: Required<Props>) {
   return (
     <View style={styles.links}>
       {Object.entries(links).map(([label, url]) => (
@@ -11,7 +14,7 @@ export function FinePrintLinks({ links }: { links: Record<string, string> }) {
           key={label}
           role="link"
           label={label}
-          onPress={() => Linking.openURL(url)}
+          onPress={() => Linking.openURL(url).catch(showFailure)}
         >
           <Text variant="small" color="quiet" style={styles.link}>
             {label}
@@ -22,11 +25,16 @@ export function FinePrintLinks({ links }: { links: Record<string, string> }) {
   );
 }
 
-export function LegalLinks() {
+/** The terms and the privacy policy, after any other `links`. */
+export function LegalLinks({ links }: Props) {
   const { termsUrl, privacyUrl } = useRuntime().settings;
   return (
     <FinePrintLinks
-      links={{ 'Terms of Use': termsUrl, 'Privacy Policy': privacyUrl }}
+      links={{
+        ...links,
+        'Terms of Use': termsUrl,
+        'Privacy Policy': privacyUrl,
+      }}
     />
   );
 }

@@ -6,13 +6,14 @@ import { Icon } from '../components/Icon';
 import { LapseNotice } from '../components/LapseNotice';
 import { FinePrintLinks } from '../components/LegalLinks';
 import { Screen, ScreenBody } from '../components/Screen';
+import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { needsReconnect, type Connection } from '../domain/records/connection';
 import type { PlatformDef } from '../domain/records/platform';
 import { plural } from '../domain/text';
 import { usePlatformRefresh, usePlatforms } from '../hooks/usePlatforms';
-import { useRecords } from '../hooks/useRecords';
+import { useLoadState, useRecords } from '../hooks/useRecords';
 import { GUTTER, layout } from '../theme/measures';
 import { ConnectionRow } from './connections/ConnectionRow';
 import { ConsentSheet } from './connections/ConsentSheet';
@@ -37,6 +38,7 @@ export function ConnectionsScreen() {
   const { isOwner } = useWorkspace();
   const platforms = usePlatforms();
   const oldestFirst = [...useRecords('connections')].reverse();
+  const isLoaded = useLoadState('connections') === 'ready';
   const flow = useConnectFlow();
   const { step } = flow;
   usePlatformRefresh();
@@ -67,13 +69,14 @@ export function ConnectionsScreen() {
       <ScreenBody>
         <LapseNotice />
         {isOwner ? (
-          <UsageCard />
+          isLoaded && <UsageCard />
         ) : (
           <Banner
             icon="people-outline"
             message="Only the workspace’s owner can connect or disconnect accounts."
           />
         )}
+        {!isLoaded && <SkeletonRows count={1} />}
         <RowGroup>
           {oldestFirst.filter(needsReconnect).map(drawConnection)}
         </RowGroup>

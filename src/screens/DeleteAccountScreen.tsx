@@ -6,6 +6,7 @@ import { RowGroup } from '../components/Card';
 import { Header } from '../components/Header';
 import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
+import { showFailure } from '../components/Toast';
 import { useUser } from '../context/UserContext';
 import { manageUrlOf } from '../domain/products';
 import { plural } from '../domain/text';
@@ -33,7 +34,10 @@ export function DeleteAccountScreen() {
           message="Deleting your account does not cancel a subscription. Cancel it in the App Store or Google Play."
           action={
             manageUrl
-              ? { label: 'Open', onPress: () => Linking.openURL(manageUrl) }
+              ? {
+                  label: 'Open',
+                  onPress: () => Linking.openURL(manageUrl).catch(showFailure),
+                }
               : undefined
           }
         />

@@ -26,7 +26,7 @@ export function MembersScreen() {
     <Screen>
       <Header title="Members" subtitle={name} />
       <ScreenBody>
-        {members.length === 0 && <SkeletonRows />}
+        {members.length === 0 && <SkeletonRows count={2} />}
         <RowGroup>
           {members.map(member => (
             <Row
@@ -34,7 +34,7 @@ export function MembersScreen() {
               leading={<Avatar name={member.name} />}
               title={member.name}
               detail={member.email}
-              trailing={
+              action={
                 isOwner && member.role === 'member' ? (
                   <Button
                     kind="outline"

@@ -16,6 +16,7 @@ import { Screen } from '../components/Screen';
 import { SearchBar } from '../components/SearchBar';
 import { Segments } from '../components/Segments';
 import { SkeletonRows } from '../components/SkeletonRows';
+import { useIsOnline } from '../context/RuntimeContext';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { localValue } from '../data/LocalValues';
 import { byStage, filterContent, standingOf } from '../domain/pipeline';
@@ -25,6 +26,7 @@ import { dayOf } from '../domain/time';
 import { useBackButton } from '../hooks/useBackButton';
 import { useBottomSpace } from '../hooks/useBottomSpace';
 import { useContent } from '../hooks/useContent';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLocalValue } from '../hooks/useLocalValue';
 import { useNow } from '../hooks/useNow';
 import { useLoadState } from '../hooks/useRecords';
@@ -43,14 +45,19 @@ const VIEW = localValue(
 );
 const ADD_BUTTON = 52;
 
-function summaryOf(items: readonly ContentItem[], now: number): string {
+function summaryOf(
+  items: readonly ContentItem[],
+  now: number,
+  isBrief: boolean,
+): string {
   const overdue = byStage(items).scheduled.filter(
     item => standingOf(item, now) === 'overdue',
   ).length;
-  return (
-    plural(items.length, 'post') +
-    (overdue > 0 ? ` · ${formatCount(overdue)} overdue` : '')
-  );
+  const all = plural(items.length, 'post');
+  if (overdue === 0) {
+    return all;
+  }
+  return `${isBrief ? '' : `${all} · `}${formatCount(overdue)} overdue`;
 }
 
 export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
@@ -58,6 +65,9 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
   const now = useNow();
   const today = dayOf(now, useWorkspace().timeZone);
   const content = useContent();
+  const hasPosts = content.length > 0;
+  const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const isLoaded = useLoadState('content') === 'ready';
   const { actions, sheet } = useContentActions();
   const bottom = useBottomSpace();
@@ -99,7 +109,8 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
 
   function drawContent() {
     const shared = { items, actions, bottomSpace: bottom + ADD_BUTTON + 10 };
-    if (!isLoaded) {
+    // What is added offline shows even before the rest has ever loaded.
+    if (!isLoaded && (isOnline || !hasPosts)) {
       return <SkeletonRows />;
     }
     if (view === 'calendar') {
@@ -118,7 +129,7 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
         <Board {...shared} isFiltered={items !== content} wanted={params} />
       );
     }
-    return content.length > 0 ? (
+    return hasPosts ? (
       <EmptyState icon="search-outline" title="No posts match">
         <Button
           size="capsule"
@@ -143,7 +154,12 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
       {search === undefined ? (
         <TabHeader
           title="Pipeline"
-          subtitle={isLoaded && summaryOf(items, now)}
+          subtitle={
+            hasPosts &&
+            (isLoaded
+              ? summaryOf(items, now, isNarrow)
+              : !isOnline && 'Partly loaded')
+          }
           actions={
             <Segments
               label="View"
@@ -169,17 +185,21 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
       )}
       {drawContent()}
       <View style={[layout.row, styles.tools, { bottom }]}>
-        <IconButton
-          label="Search"
-          icon="search"
-          onPress={() => setSearch(search ?? '')}
-        />
-        <IconButton
-          label="Filter by platform"
-          icon="options-outline"
-          kind={platformKeys.length > 0 ? 'main' : 'floating'}
-          onPress={() => setFiltering(true)}
-        />
+        {hasPosts && (
+          <>
+            <IconButton
+              label="Search"
+              icon="search"
+              onPress={() => setSearch(search ?? '')}
+            />
+            <IconButton
+              label="Filter by platform"
+              icon="options-outline"
+              kind={platformKeys.length > 0 ? 'main' : 'floating'}
+              onPress={() => setFiltering(true)}
+            />
+          </>
+        )}
         <IconButton
           label="New post"
           icon="add"

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { Badge } from '../components/Badge';
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card, RowGroup } from '../components/Card';
 import { Header } from '../components/Header';
@@ -12,6 +13,7 @@ import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
 import { Text } from '../components/Text';
 import { showFailure, showToast } from '../components/Toast';
+import { useWorkspace } from '../context/WorkspaceContext';
 import { standingOf } from '../domain/pipeline';
 import { platformOf } from '../domain/platforms';
 import { PLATFORM_SITES, takesPosts } from '../domain/posting';
@@ -34,6 +36,7 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
   const navigation = useNavigation();
   const platforms = usePlatforms();
   const canEdit = useCanEdit(item);
+  const { isOwner } = useWorkspace();
   const now = useNow();
   const [isMarking, setMarking] = useState(false);
   const text = useMemo(() => postTextOf(item.body), [item.body]);
@@ -46,7 +49,10 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
   const byHand = targets.filter(
     ({ key }) => !accounts.some(account => account.platformKey === key),
   );
+  const unconnected = byHand.filter(takesPosts);
 
+  const edit = () =>
+    navigation.navigate('Editor', { contentId: item.id }, { pop: true });
   function copyText() {
     Clipboard.setString(text || item.title);
     showToast('Copied');
@@ -63,6 +69,9 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
         {accounts.length > 0 && <LapseNotice />}
         <ApprovalNotice item={item} posts={posts} />
         <Card>
+          <View style={layout.row}>
+            <Badge {...STANDING_BADGES[standingOf(item, now)]} />
+          </View>
           <Text
             variant="input"
             color={text ? 'text' : 'quiet'}
@@ -84,21 +93,17 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
                 kind="quiet"
                 icon="create-outline"
                 label="Edit"
-                onPress={() =>
-                  navigation.navigate(
-                    'Editor',
-                    { contentId: item.id },
-                    { pop: true },
-                  )
-                }
+                onPress={edit}
               />
             )}
-            <View style={layout.fill} />
-            <Badge {...STANDING_BADGES[standingOf(item, now)]} />
           </View>
         </Card>
         {targets.length === 0 && (
-          <Text color="quiet">No platforms are chosen for this post yet.</Text>
+          <Banner
+            icon="information-circle-outline"
+            message="No platforms are chosen for this post yet."
+            action={canEdit ? { label: 'Choose', onPress: edit } : undefined}
+          />
         )}
         <Accounts item={item} text={text} accounts={accounts} posts={posts} />
         <RowGroup title="Post it yourself">
@@ -109,29 +114,31 @@ function Review({ item, posts }: { item: ContentItem; posts: Reply[] }) {
                 key={key}
                 leading={<RowMark platformKey={key} />}
                 title={name}
-                trailing={
-                  site ? (
-                    <Button
-                      size="small"
-                      kind="quiet"
-                      label="Copy and open"
-                      spokenLabel={`Copy and open ${name}`}
-                      onPress={() => copyAndOpen(site)}
-                    />
-                  ) : (
-                    <Button
-                      size="small"
-                      kind="quiet"
-                      label="Copy"
-                      spokenLabel={`Copy for ${name}`}
-                      onPress={copyText}
-                    />
-                  )
+                action={
+                  <Button
+                    size="small"
+                    kind="quiet"
+                    label={site ? 'Copy and open' : 'Copy'}
+                    spokenLabel={`Copy ${site ? 'and open' : 'for'} ${name}`}
+                    onPress={site ? () => copyAndOpen(site) : copyText}
+                  />
                 }
               />
             );
           })}
         </RowGroup>
+        {isOwner && unconnected.length > 0 && (
+          <Banner
+            icon="link-outline"
+            message={`Connect ${unconnected
+              .map(({ name }) => name)
+              .join(' or ')} to post from here.`}
+            action={{
+              label: 'Connect',
+              onPress: () => navigation.navigate('Connections'),
+            }}
+          />
+        )}
         {canEdit && item.stage !== 'published' && (
           <Button
             kind={accounts.length > 0 ? 'outline' : 'main'}

@@ -6,7 +6,7 @@ import { Row } from '../components/Row';
 import { Screen, ScreenBody } from '../components/Screen';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { plural } from '../domain/text';
-import { useRecords } from '../hooks/useRecords';
+import { useLoadState, useRecords } from '../hooks/useRecords';
 import { useWorkspaces } from '../hooks/useWorkspaces';
 import type { ScreenProps } from '../navigation/routes';
 import { AccountSection } from './settings/AccountSection';
@@ -22,6 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { name, timeZone, isOwner } = useWorkspace();
   const hasSeveral = useWorkspaces().length > 1;
   const connections = useRecords('connections');
+  const areLoaded = useLoadState('connections') === 'ready';
   const [isSigningOut, setSigningOut] = useState(false);
   return (
     <Screen>
@@ -32,7 +33,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <Row
             icon="link-outline"
             title="Connections"
-            detail={plural(connections.length, 'account')}
+            detail={
+              areLoaded ? plural(connections.length, 'account') : undefined
+            }
             onPress={() => navigation.navigate('Connections')}
           />
           <Row

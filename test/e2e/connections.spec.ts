@@ -90,6 +90,7 @@ test('acceptance 8: disconnecting Mastodon removes its items and metrics', async
   await app.openFromSettings('Connections');
   await app.inspect('connections');
   await app.button(`Manage ${handle}`).click();
+  await app.inspect('connection-menu');
   await app.button('Disconnect').click();
   await app.inspect('disconnect');
   await expect(app.sheet('Disconnect Mastodon?')).toContainText(handle);

@@ -163,6 +163,22 @@ test('a member whose owner has lapsed is told so, and is offered no plan and no 
     0,
   );
   await app.inspect('connections-member');
+
+  await app.button('Back').click();
+  await app.button('Back').click();
+  await app.tab('Pipeline').click();
+  await app.button('New post').click();
+  await app.button('Ideas from Copilot').click();
+  await expect(app.text('The owner’s subscription has ended')).toBeVisible();
+  await app.inspect('paywall-member');
+  await app.button('Got it').click();
+  await app.button('Close').click();
+
+  await app.openFromSettings('Workspaces');
+  await app.button('Leave workspace').click();
+  await app.inspect('leave-workspace');
+  await app.button('Leave').click();
+  await expect.poll(() => owner.stored('members', workspaceId)).toHaveLength(1);
 });
 
 test('with no Billing handed in, the Paywall shows the tiers and sells nothing', async ({

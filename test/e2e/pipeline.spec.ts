@@ -91,6 +91,7 @@ test('the editor explains bad input, and loses nothing to a restart, a deletion 
 }) => {
   const creator = await signUp({ tier: 'none' });
   await openPipeline(app, creator);
+  await app.inspect('pipeline-empty');
   await app.button('New post').click();
   await app.field('Body').fill('x'.repeat(50_001));
   await app.field('Notes').fill('Bring the meter');
@@ -117,6 +118,11 @@ test('the editor explains bad input, and loses nothing to a restart, a deletion 
   expect(await app.field('Body').inputValue()).toHaveLength(50_001);
   await app.field('Title').fill('Mic test');
   await app.field('Body').fill('Short');
+  await app.button('Add a link').click();
+  await app.button('Add link').click();
+  await expect(app.text('Enter a link.')).toBeVisible();
+  await app.inspect('editor-link');
+  await app.sheet('Add a link').button('Close').click();
   await app.field('Published link (optional)').fill('');
   await app.choice('Draft').click();
   await app.button('Remove the date').click();
@@ -150,6 +156,7 @@ test('a full pipeline is searched, filtered and rescheduled, and another memberâ
   await openPipeline(app, creator);
   await cardIn(app, 'idea', 'Their idea').click();
   await expect(app.text('Only its author can edit this post.')).toBeVisible();
+  await app.inspect('post-reader');
   await app.button('Close').click();
   await expect(app.button('Move stage of Their idea')).toHaveCount(0);
   await app.choice('Scheduled 4').click();
@@ -158,6 +165,7 @@ test('a full pipeline is searched, filtered and rescheduled, and another memberâ
 
   await app.button('Filter by platform').click();
   await app.choice('Mastodon').click();
+  await app.inspect('platform-filter');
   await app.button('Done').click();
   await expect(app.choice('Scheduled 2')).toBeVisible();
   await app.button('Search').click();
@@ -171,6 +179,7 @@ test('a full pipeline is searched, filtered and rescheduled, and another memberâ
   await app.inspect('editor');
   await app.button('Close').click();
   await app.field('Search posts').fill('nothing like it');
+  await app.inspect('pipeline-no-match');
   await app.button('Show all posts').click();
 
   await app.choice('Calendar').click();

@@ -127,3 +127,40 @@ test('a post sent while the app was closed is Published, and one deleted while i
     { text: 'Out' },
   ]);
 });
+
+test('with no account connected, a post is guided to its platforms and marked published by hand', async ({
+  app,
+  creator,
+}) => {
+  await seedContent(creator, [{ title: 'Desk tour', body: 'Come and see' }]);
+  await openPipeline(app, creator);
+  await cardIn(app, 'idea', 'Desk tour').click();
+  await app.button(/^Post now/).click();
+  await app.button('Choose').click();
+  await app.button('More platforms').click();
+  await app.sheet('Platforms').getByLabel('Bluesky').click();
+  await app.inspect('editor-platforms');
+  await app.button('Done').click();
+  await app.button(/^Post now/).click();
+  await expect(app.text('Connect Bluesky to post from here.')).toBeVisible();
+
+  await app.button('Mark published').click();
+  await app.field('Link (optional)').fill('posts.example/desk');
+  await app.inspect('mark-published');
+  await app.sheet('Mark published').button('Mark published').click();
+  await expect
+    .poll(() => creator.stored('content'))
+    .toMatchObject([
+      { stage: 'published', publishedUrl: 'https://posts.example/desk' },
+    ]);
+
+  await app.page.evaluate(
+    `notificationTray.tap(${JSON.stringify({
+      userId: creator.id,
+      workspaceId: creator.workspaceId,
+      link: 'editor/gone',
+    })})`,
+  );
+  await expect(app.text('This post is no longer here')).toBeVisible();
+  await app.inspect('post-missing');
+});

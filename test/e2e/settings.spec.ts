@@ -16,6 +16,7 @@ test('name, time zone and appearance change at once offline, reach the server la
   await app.field('Name').fill('  ');
   await app.button('Save').click();
   await expect(app.text('Enter a name.')).toBeVisible();
+  await app.inspect('your-name');
   await app.field('Name').fill(' Maya Ōkoro-Lind ');
   await app.button('Save').click();
   await expect(app.button(/^Maya Ōkoro-Lind, /)).toBeVisible();
@@ -28,6 +29,11 @@ test('name, time zone and appearance change at once offline, reach the server la
   await app.button(/^Tokyo/).click();
   await expect(app.button('Time zone, Asia/Tokyo')).toBeVisible();
   await app.choice('Dark').click();
+  await app.inspect('settings-dark');
+  await app.button('Sign out').click();
+  await expect(app.sheet('Sign out?')).toContainText('not reached the server');
+  await app.inspect('sign-out');
+  await app.button('Cancel').click();
 
   await context.setOffline(false);
   const workspace = emulatedBackend().db.doc(

@@ -1,6 +1,7 @@
 import { createTeam } from '../../dev/teams';
 import { uniqueName } from '../support/names';
 import { expect, signUp, standIns, test } from './fixtures';
+import { cardIn } from './planning';
 
 const capsule = (app, name = '') =>
   app.button(new RegExp(`^Switch workspace, now ${name}`));
@@ -50,6 +51,7 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.openFromSettings('Workspaces');
   await app.button('New workspace').click();
   await app.field('Client or brand name').fill('Halden');
+  await app.inspect('new-workspace');
   await app.button('Create').click();
   await expect(capsule(app, 'Halden')).toBeVisible();
 
@@ -57,6 +59,7 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.button(/^Brand kit/).click();
   await app.button(/^Rename/).click();
   await app.field('Name').fill('Halden Audio');
+  await app.inspect('rename-workspace');
   await app.button('Save').click();
   await expect(app.sheet('Rename workspace')).toBeHidden();
   await app.button('Add a color').click();
@@ -80,11 +83,15 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.field('Their email').fill(lead.email);
   await app.button('Send invitation').click();
   await expect(app.text('is already a member')).toBeVisible();
+  await app.inspect('invite');
   await app.field('Their email').fill(member.email);
   await app.button('Send invitation').click();
   await expect(app.text(/^Expires/)).toBeVisible();
   expect(await standIns.mail.received(member.email)).toHaveLength(1);
   await app.inspect('members');
+  await app.button(/, Expires /).click();
+  await app.inspect('sent-invitation');
+  await app.sheet('Invitation').button('Close').click();
 
   await leo.signIn(member);
   await capsule(leo).click();
@@ -110,6 +117,7 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.button('Knowledge Base').click();
   await app.text('Spare clips').click();
   await app.button('Take over to edit').click();
+  await app.inspect('take-over');
   await app.button('Take over').click();
   await app.field('Title').fill('Spare clips and foam');
   await app.button('Save').click();
@@ -119,6 +127,7 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.openFromSettings('Workspaces');
   await app.button(/^Members/).click();
   await app.button('Remove Leo Park').click();
+  await app.inspect('remove-member');
   await app.sheet('Remove Leo Park?').button('Remove').click();
   await expect(
     leo.text('You are no longer a member of Halden Audio.'),
@@ -128,6 +137,7 @@ test('a lead sets up a client, invites a member, takes over their entry, removes
   await app.button('Back').click();
   await app.button('Delete workspace').click();
   await app.field('Type “delete” to confirm').fill('Delete');
+  await app.inspect('delete-workspace');
   await app.sheet('Delete Halden Audio?').button('Delete workspace').click();
   await expect(app.text('Halden Audio was deleted.')).toBeVisible();
   await expect(capsule(app)).toHaveCount(0);
@@ -223,4 +233,30 @@ test('typing, an AI draft, an AI answer and a send each stay in the workspace wh
     ...(await lead.stored('replies')),
     ...(await lead.stored('chats')),
   ]).toEqual([]);
+});
+
+test('a workspace first opened offline claims no counts, and shows an idea noted there', async ({
+  app,
+  context,
+}) => {
+  const lead = await signUp({ tier: 'elite' });
+  const workspaceId = await createTeam(lead);
+  await lead.addAccount('twitch', [], { workspaceId });
+  await app.signIn(lead);
+  await capsule(app).waitFor();
+  await context.setOffline(true);
+  await switchTo(app, 'Halden Audio');
+
+  await app.tab('Pipeline').click();
+  await app.button('New post').click();
+  await app.field('Title').fill('Noted on the train');
+  await app.button('Save').click();
+  await expect(cardIn(app, 'idea', 'Noted on the train')).toBeVisible();
+  await expect(app.text('Partly loaded')).toBeVisible();
+
+  await app.openFromSettings('Connections$');
+  await expect(app.text('Full inbox')).toBeVisible();
+  await expect(app.text('no limit')).toHaveCount(0);
+  await context.setOffline(false);
+  await expect(app.text('1 account, no limit')).toBeVisible();
 });

@@ -63,6 +63,7 @@ test('an Apple user signs in with Apple again, and that sign-in is revoked', asy
   await expect.poll(async () => (await profiles.get()).size).toBe(1);
   await app.openFromSettings('Delete my account');
   await app.button('Continue to delete').click();
+  await app.inspect('delete-provider');
   await app.button('Sign in with Apple and delete').click();
   await expect(app.button('Sign in')).toBeVisible();
   await expect

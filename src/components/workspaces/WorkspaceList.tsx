@@ -66,9 +66,7 @@ function WorkspaceRow({
     >
       <WorkspaceMark workspace={workspace} />
       <View style={[layout.fill, styles.lines]}>
-        <Text variant="row" numberOfLines={2}>
-          {workspace.name}
-        </Text>
+        <Text variant="row">{workspace.name}</Text>
         <View style={[layout.wrap, styles.badges]}>
           {badges.map(badge => (
             <Badge key={badge.label} {...badge} />

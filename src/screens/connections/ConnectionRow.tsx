@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
+import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { disconnect } from '../../data/actions/connections';
@@ -14,8 +15,7 @@ import {
 } from '../../domain/records/connection';
 import type { PlatformDef } from '../../domain/records/platform';
 import { usePlatform } from '../../hooks/usePlatforms';
-import { layout } from '../../theme/measures';
-import { PlatformLine } from './PlatformLine';
+import { PlatformDisc } from './PlatformDisc';
 import { useStanding } from './standing';
 
 export function ConnectionRow({
@@ -36,52 +36,42 @@ export function ConnectionRow({
 
   return (
     <>
-      <PlatformLine
-        platform={platform}
-        detail={
-          <View style={layout.wrap}>
-            <Text
-              variant="caption"
-              color="supporting"
-              numberOfLines={1}
-              style={layout.shrink}
-            >
-              {handle}
-            </Text>
-            {note && (
-              <Text
-                variant="small"
-                color={color ?? 'quiet'}
-                style={layout.shrink}
-              >
-                {note}
-              </Text>
-            )}
-          </View>
-        }
-        menu={
-          isOwner && (
-            <IconButton
-              kind="plain"
-              size={32}
-              icon="ellipsis-horizontal"
-              label={`Manage ${handle}`}
-              onPress={() => setSheet('menu')}
+      <Row
+        leading={<PlatformDisc platformKey={platform.key} />}
+        title={platform.name}
+        detail={handle}
+        action={
+          isOwner && needsReconnect(connection) ? (
+            <Button
+              size="small"
+              label="Reconnect"
+              spokenLabel={`Reconnect ${handle}`}
+              onPress={reconnect}
             />
+          ) : (
+            <Badge {...badge} />
+          )
+        }
+        trailing={
+          isOwner && (
+            <View style={styles.menu}>
+              <IconButton
+                kind="plain"
+                size={32}
+                icon="ellipsis-horizontal"
+                label={`Manage ${handle}`}
+                onPress={() => setSheet('menu')}
+              />
+            </View>
           )
         }
       >
-        {isOwner && needsReconnect(connection) ? (
-          <Button
-            size="small"
-            label="Reconnect"
-            spokenLabel={`Reconnect ${handle}`}
-            onPress={reconnect}
-          />
-        ) : (
-          <Badge {...badge} />
+        {note && (
+          <Text variant="small" color={color ?? 'quiet'}>
+            {note}
+          </Text>
         )}
-      </PlatformLine>
+      </Row>
       {sheet === 'menu' && (
         <MenuSheet
           title={connection.name}
@@ -115,3 +105,8 @@ export function ConnectionRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Its touch target reaches into the gaps on both sides.
+  menu: { marginHorizontal: -11 },
+});

@@ -59,6 +59,7 @@ export function ConsentSheet({ url, renewUrl, onReturn }: Props) {
               <Text
                 variant="section"
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
                 ellipsizeMode="head"
                 style={layout.shrink}
               >

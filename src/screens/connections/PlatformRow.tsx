@@ -1,8 +1,9 @@
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Row';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import type { PlatformDef } from '../../domain/records/platform';
-import { PlatformLine } from './PlatformLine';
+import { PlatformDisc } from './PlatformDisc';
 import { STATUS_BADGES } from './standing';
 
 type Props = {
@@ -35,24 +36,25 @@ export function PlatformRow({
   const { status } = platform;
   const isInReview = status === 'coming_soon';
   return (
-    <PlatformLine
-      platform={platform}
-      detail={
-        isOwner && status === 'live' && <Badge {...STATUS_BADGES.live} isBare />
+    <Row
+      leading={<PlatformDisc platformKey={platform.key} />}
+      title={platform.name}
+      action={
+        isOwner ? (
+          <Button
+            {...labelsOf(platform, hasAccount)}
+            kind={isInReview ? 'quiet' : 'outline'}
+            size="small"
+            disabled={isInReview}
+            isBusy={isBusy}
+            onPress={onConnect}
+          />
+        ) : (
+          <Badge {...STATUS_BADGES[status]} />
+        )
       }
     >
-      {isOwner ? (
-        <Button
-          {...labelsOf(platform, hasAccount)}
-          kind={isInReview ? 'quiet' : 'outline'}
-          size="small"
-          disabled={isInReview}
-          isBusy={isBusy}
-          onPress={onConnect}
-        />
-      ) : (
-        <Badge {...STATUS_BADGES[status]} />
-      )}
-    </PlatformLine>
+      {isOwner && status === 'live' && <Badge {...STATUS_BADGES.live} isBare />}
+    </Row>
   );
 }

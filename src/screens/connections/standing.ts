@@ -65,6 +65,8 @@ export function useStanding(
   }
   return {
     badge: STATUS_BADGES.live,
-    note: lastSyncAt ? ageOf(lastSyncAt, now, workspace.timeZone) : 'syncing',
+    note: lastSyncAt
+      ? `Synced ${ageOf(lastSyncAt, now, workspace.timeZone)}`
+      : 'Syncing',
   };
 }

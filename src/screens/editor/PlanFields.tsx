@@ -22,7 +22,7 @@ import { useNow } from '../../hooks/useNow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, TOUCH_TARGET } from '../../theme/measures';
 import { TYPE } from '../../theme/typography';
-import { ADDRESS_INPUT } from '../pipeline/AddressForm';
+import { ADDRESS_INPUT } from '../pipeline/addressInput';
 import { STAYS_PUBLISHED } from '../pipeline/useContentActions';
 import { ReminderNote, WhenFields } from '../pipeline/WhenFields';
 
@@ -103,12 +103,17 @@ export function PlanFields({
           )}
         <View style={[layout.row, styles.notesHeading]}>
           <Icon name="reader-outline" size={19} />
-          <Text variant="section">Notes</Text>
+          <Text variant="section" style={layout.fill}>
+            Notes
+          </Text>
+          <Text variant="caption" color="quiet">
+            Not posted
+          </Text>
         </View>
         <GrowingInput
           ref={notes.field.ref}
           label="Notes"
-          placeholder="Shot lists, links, reminders. Never posted."
+          placeholder="Shots, links…"
           minHeight={TOUCH_TARGET}
           maxHeight={210}
           value={notes.field.value}

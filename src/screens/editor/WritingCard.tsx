@@ -1,14 +1,16 @@
 import { useRef, useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
+import * as v from 'valibot';
 import { Card } from '../../components/Card';
 import { FieldError } from '../../components/FieldError';
 import { GrowingInput } from '../../components/GrowingInput';
 import { IconButton } from '../../components/IconButton';
 import { Markdown } from '../../components/Markdown';
+import { OneFieldForm } from '../../components/OneFieldForm';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import type { ContentForm } from '../../domain/contentForm';
+import { AddressSchema, type ContentForm } from '../../domain/contentForm';
 import {
   insertLink,
   toggleEmphasis,
@@ -18,12 +20,20 @@ import {
 } from '../../domain/formatting';
 import { themedStyles } from '../../hooks/useStyles';
 import { RADIUS, TOUCH_TARGET } from '../../theme/measures';
-import { TYPE } from '../../theme/typography';
-import { AddressForm } from '../pipeline/AddressForm';
+import { TYPE, type Weight } from '../../theme/typography';
+import { ADDRESS_INPUT } from '../pipeline/addressInput';
 
 const TITLE_HEIGHT = { minHeight: TOUCH_TARGET, maxHeight: 128 };
 // A long body scrolls inside, so the formatting bar stays above the keyboard.
 const BODY_HEIGHT = { minHeight: 154, maxHeight: 242 };
+/** What the header, the title, the bar and a tablet's keyboard take. The body may have the rest. */
+const AROUND_BODY = 640;
+const LinkSchema = v.pipe(AddressSchema, v.nonEmpty('Enter a link.'));
+
+/** Stands for an icon, so it keeps an icon's size. */
+function Letter(props: { weight?: Weight; children: string }) {
+  return <Text {...props} variant="row" allowFontScaling={false} />;
+}
 
 /** The title and the Markdown body, with its formatting bar and preview. */
 export function WritingCard({
@@ -34,6 +44,7 @@ export function WritingCard({
   isNew: boolean;
 }) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const title = useController({ control, name: 'title' });
   const body = useController({ control, name: 'body' });
   const text = body.field.value;
@@ -81,7 +92,8 @@ export function WritingCard({
         </View>
       ) : (
         <GrowingInput
-          {...BODY_HEIGHT}
+          minHeight={BODY_HEIGHT.minHeight}
+          maxHeight={Math.max(BODY_HEIGHT.maxHeight, height - AROUND_BODY)}
           ref={node => {
             input.current = node;
             body.field.ref(node);
@@ -108,25 +120,21 @@ export function WritingCard({
           label="Bold"
           onPress={() => format(edited => toggleEmphasis(edited, '**'))}
         >
-          <Text variant="row" weight="bold">
-            B
-          </Text>
+          <Letter weight="bold">B</Letter>
         </IconButton>
         <IconButton
           {...tool}
           label="Italic"
           onPress={() => format(edited => toggleEmphasis(edited, '*'))}
         >
-          <Text variant="row" weight="italic">
-            I
-          </Text>
+          <Letter weight="italic">I</Letter>
         </IconButton>
         <IconButton
           {...tool}
           label="Heading"
           onPress={() => format(edited => toggleLines(edited, '## '))}
         >
-          <Text variant="row">H</Text>
+          <Letter>H</Letter>
         </IconButton>
         <IconButton
           {...tool}
@@ -150,9 +158,12 @@ export function WritingCard({
       </View>
       {isLinking && (
         <Sheet title="Add a link" onClose={() => setLinking(false)}>
-          <AddressForm
+          <OneFieldForm
+            {...ADDRESS_INPUT}
+            label="Link"
+            schema={LinkSchema}
             submitLabel="Add link"
-            onSubmit={address => {
+            onSubmit={async address => {
               setLinking(false);
               format(edited => insertLink(edited, address));
             }}

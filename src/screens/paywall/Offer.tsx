@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { FinePrintLinks } from '../../components/LegalLinks';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ScreenBody } from '../../components/Screen';
-import { useRuntime } from '../../context/RuntimeContext';
 import { isAtLeast, type PaywallReason } from '../../domain/plans';
 import { manageUrlOf, PAID_TIERS, type PaidTier } from '../../domain/products';
 import type { Entitlement } from '../../domain/records/account';
@@ -26,7 +25,6 @@ function tierNeeded(plan: Entitlement, reason?: PaywallReason): PaidTier {
 type Props = { reason?: PaywallReason; onSatisfied(): void; onClose(): void };
 
 export function Offer({ reason, onSatisfied, onClose }: Props) {
-  const { termsUrl, privacyUrl } = useRuntime().settings;
   const plan = useOwnPlan();
   const [needed] = useState(() => tierNeeded(plan, reason));
   const [selected, select] = useState(() => {
@@ -67,13 +65,7 @@ export function Offer({ reason, onSatisfied, onClose }: Props) {
         </View>
         <View>
           <Checkout tier={selected} plan={plan} shop={shop} />
-          <FinePrintLinks
-            links={{
-              ...(manageUrl && { Manage: manageUrl }),
-              'Terms of Use': termsUrl,
-              'Privacy Policy': privacyUrl,
-            }}
-          />
+          <LegalLinks links={manageUrl ? { Manage: manageUrl } : {}} />
         </View>
       </ScreenBody>
     </>
@@ -88,5 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   body: { paddingTop: 0, gap: 16 },
-  tiers: { flexGrow: 1, gap: 10 },
+  tiers: { gap: 10 },
 });

@@ -4,6 +4,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { TIER_NAMES, type PaywallReason } from '../../domain/plans';
 import type { Entitlement } from '../../domain/records/account';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS, TOUCH_TARGET } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
@@ -53,13 +54,15 @@ export function Pitch({
   plan: Entitlement;
 }) {
   const styles = useStyles();
+  // The tiers matter more than the pictures.
+  const isBrief = useIsNarrow();
   const pitch = reason && PITCHES[reason];
   return (
     <View style={styles.pitch}>
-      <AppMark size={52} />
+      {!isBrief && <AppMark size={52} />}
       <Text
         role="heading"
-        variant="display"
+        variant={isBrief ? 'title' : 'display'}
         color="heading"
         style={layout.centeredText}
       >
@@ -72,21 +75,24 @@ export function Pitch({
           </Text>
         )}
         <Text color="supporting" style={layout.centeredText}>
-          Every tier is a one-time unlock plus a monthly plan that covers:
+          Every tier is a one-time unlock plus a monthly plan that covers
+          {isBrief ? ' syncing, the inbox, analytics and Copilot.' : ':'}
         </Text>
       </View>
-      <View style={styles.services}>
-        {Object.entries(SERVICES).map(([name, icon]) => (
-          <View key={name} style={styles.service}>
-            <View style={styles.circle}>
-              <Icon name={icon} />
+      {!isBrief && (
+        <View style={styles.services}>
+          {Object.entries(SERVICES).map(([name, icon]) => (
+            <View key={name} style={styles.service}>
+              <View style={styles.circle}>
+                <Icon name={icon} />
+              </View>
+              <Text variant="caption" weight="medium" color="supporting">
+                {name}
+              </Text>
             </View>
-            <Text variant="caption" weight="medium" color="supporting">
-              {name}
-            </Text>
-          </View>
-        ))}
-      </View>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

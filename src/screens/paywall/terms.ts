@@ -33,7 +33,7 @@ export function termsOf(
   const offer = (action: string, today: string) => ({
     due: charges.map(charge => prices[charge]),
     action: needsUnlock ? `Unlock ${name}` : action,
-    finePrint: `${today}\nRenews at ${monthly} a month until you cancel in the store.`,
+    finePrint: `${today} Renews at ${monthly} a month until you cancel in the store.`,
   });
 
   if (charges.length === 0 || (!needsUnlock && running?.renewsAs === tier)) {

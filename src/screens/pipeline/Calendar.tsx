@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RowGroup } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -31,6 +32,7 @@ type Props = {
   bottomSpace: number;
 };
 
+const FIRST_ROW_HEIGHT = 80;
 const idOf = (entry: CalendarEntry) => entry.item.id;
 
 export function Calendar({
@@ -62,8 +64,25 @@ export function Calendar({
     [now, actions],
   );
 
+  const list = useRef<FlashListRef<CalendarEntry>>(null);
+  const animated = !useReducedMotion();
+  /** Where the month fills the screen, a tap on a day would otherwise seem to do nothing. */
+  function revealPosts() {
+    if (list.current) {
+      const offset =
+        list.current.getFirstItemOffset() +
+        FIRST_ROW_HEIGHT +
+        bottomSpace -
+        list.current.getWindowSize().height;
+      if (offset > list.current.getAbsoluteLastScrollOffset()) {
+        list.current.scrollToOffset({ offset, animated });
+      }
+    }
+  }
+
   return (
     <FlashList
+      ref={list}
       data={ofDay}
       keyExtractor={idOf}
       renderItem={drawRow}
@@ -83,6 +102,7 @@ export function Calendar({
             today={today}
             now={now}
             onSelect={onSelect}
+            onDayPress={revealPosts}
           />
           <View style={[layout.row, styles.day]}>
             <Text role="heading" variant="section" style={layout.fill}>

@@ -10,6 +10,7 @@ import { useWorkspace } from '../../context/WorkspaceContext';
 import type { CalendarEntry } from '../../domain/calendar';
 import { isDue, overdueLabel, standingOf } from '../../domain/pipeline';
 import { useCanEdit } from '../../hooks/useContent';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { layout } from '../../theme/measures';
 import { clockTime } from '../../utils/formatTime';
 import { STANDING_BADGES } from './standings';
@@ -20,6 +21,7 @@ type Props = CalendarEntry & { now: number; actions: ContentActions };
 export const DayRow = memo(function Entry({ item, time, now, actions }: Props) {
   const { timeZone } = useWorkspace();
   const canEdit = useCanEdit(item);
+  const isNarrow = useIsNarrow();
   const standing = standingOf(item, now);
   const clock = clockTime(time, timeZone);
   const label =
@@ -27,6 +29,11 @@ export const DayRow = memo(function Entry({ item, time, now, actions }: Props) {
       ? overdueLabel(time, now, timeZone)
       : STANDING_BADGES[standing].label;
   const canSchedule = canEdit && standing !== 'published';
+  const clockText = (
+    <Text variant="caption" weight="medium" color="quiet" style={styles.clock}>
+      {clock}
+    </Text>
+  );
 
   return (
     <Card testID="day-entry" style={styles.card}>
@@ -36,15 +43,9 @@ export const DayRow = memo(function Entry({ item, time, now, actions }: Props) {
         onPress={() => actions.open(item)}
         style={({ pressed }) => [styles.summary, pressed && layout.pressed]}
       >
-        <Text
-          variant="caption"
-          weight="medium"
-          color="quiet"
-          style={styles.clock}
-        >
-          {clock}
-        </Text>
+        {!isNarrow && clockText}
         <View style={[layout.fill, layout.tightStack]}>
+          {isNarrow && clockText}
           <Text weight="semibold" numberOfLines={3}>
             {item.title}
           </Text>
@@ -56,7 +57,9 @@ export const DayRow = memo(function Entry({ item, time, now, actions }: Props) {
         <Icon name="chevron-forward" size={17} color="quiet" />
       </Pressable>
       {(canSchedule || isDue(item, now)) && (
-        <View style={[layout.wrap, styles.actions]}>
+        <View
+          style={[layout.wrap, styles.actions, !isNarrow && styles.indented]}
+        >
           {isDue(item, now) && (
             <Button
               size="small"
@@ -82,5 +85,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, marginBottom: 8 },
   summary: { flexDirection: 'row', gap: 6, padding: 14 },
   clock: { minWidth: 62, paddingTop: 2 },
-  actions: { marginTop: -8, paddingStart: 82, paddingBottom: 8 },
+  actions: { marginTop: -8, paddingStart: 14, paddingBottom: 8 },
+  indented: { paddingStart: 82 },
 });

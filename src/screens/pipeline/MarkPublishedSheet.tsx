@@ -1,9 +1,11 @@
+import { OneFieldForm } from '../../components/OneFieldForm';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/Toast';
 import { useCopy } from '../../context/WorkspaceContext';
 import { moveContent } from '../../data/actions/content';
+import { AddressSchema } from '../../domain/contentForm';
 import type { ContentItem } from '../../domain/records/contentItem';
-import { AddressForm } from './AddressForm';
+import { ADDRESS_INPUT } from './addressInput';
 
 export function MarkPublishedSheet({
   item,
@@ -26,8 +28,10 @@ export function MarkPublishedSheet({
       subtitle={`This records “${item.title}” as published. It posts nothing.`}
       onClose={onClose}
     >
-      <AddressForm
-        isOptional
+      <OneFieldForm
+        {...ADDRESS_INPUT}
+        label="Link (optional)"
+        schema={AddressSchema}
         initial={item.publishedUrl ?? ''}
         submitLabel="Mark published"
         onSubmit={mark}

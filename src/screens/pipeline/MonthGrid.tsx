@@ -1,14 +1,20 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { monthStart, type CalendarEntry } from '../../domain/calendar';
 import { standingOf, type Standing } from '../../domain/pipeline';
-import { plural } from '../../domain/text';
+import { formatCount, plural } from '../../domain/text';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles, usePalette } from '../../hooks/useStyles';
-import { GUTTER, layout, RADIUS, TOUCH_TARGET } from '../../theme/measures';
+import {
+  GUTTER,
+  layout,
+  RADIUS,
+  READING_WIDTH,
+  TOUCH_TARGET,
+} from '../../theme/measures';
 import type { ColorName } from '../../theme/palette';
 import { formatDay } from '../../utils/formatTime';
 import { STANDING_BADGES } from './standings';
@@ -22,6 +28,9 @@ const DOT_COLORS: Record<Standing, ColorName> = {
   published: 'positive',
 };
 const LEGEND = ['published', 'scheduled', 'overdue', 'draft'] as const;
+/** Seven columns leave text little room to grow. */
+const MAX_SCALE = 1.3;
+const TITLE_LINES = 2;
 
 type Props = {
   weeks: string[][];
@@ -30,11 +39,40 @@ type Props = {
   today: string;
   now: number;
   onSelect(day: string): void;
+  /** Follows `onSelect` when the day itself was tapped. */
+  onDayPress(): void;
 };
 
 function Dot({ color }: { color: ColorName }) {
   return (
     <View style={[useStyles().dot, { backgroundColor: usePalette()[color] }]} />
+  );
+}
+
+function Titles({ entries, now }: { entries: CalendarEntry[]; now: number }) {
+  const named =
+    entries.length > TITLE_LINES ? entries.slice(0, TITLE_LINES - 1) : entries;
+  return (
+    <View style={useStyles().titles}>
+      {named.map(({ item }) => (
+        <View key={item.id} style={layout.tightRow}>
+          <Dot color={DOT_COLORS[standingOf(item, now)]} />
+          <Text
+            variant="small"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SCALE}
+            style={layout.shrink}
+          >
+            {item.title}
+          </Text>
+        </View>
+      ))}
+      {named !== entries && (
+        <Text variant="small" color="quiet" maxFontSizeMultiplier={MAX_SCALE}>
+          {`${formatCount(entries.length - named.length)} more`}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -45,9 +83,11 @@ export function MonthGrid({
   today,
   now,
   onSelect,
+  onDayPress,
 }: Props) {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const showsTitles = useWindowDimensions().width >= READING_WIDTH;
   const month = monthStart(selected);
 
   function drawDay(day: string) {
@@ -65,33 +105,41 @@ export function MonthGrid({
           ofDay.length,
           'post',
         )}`}
-        onPress={() => onSelect(day)}
-        style={styles.day}
+        onPress={() => {
+          onSelect(day);
+          onDayPress();
+        }}
+        style={[styles.day, showsTitles && styles.roomyDay]}
       >
         {({ pressed }) => (
-          <View
-            style={[
-              styles.circle,
-              (pressed || day === today) && styles.today,
-              day === selected && styles.selected,
-            ]}
-          >
-            <Text
-              weight={day === today ? 'bold' : 'medium'}
-              color={day === selected ? 'onAction' : ink}
-              maxFontSizeMultiplier={1.3}
+          <>
+            <View
+              style={[
+                styles.circle,
+                (pressed || day === today) && styles.today,
+                day === selected && styles.selected,
+              ]}
             >
-              {Number(day.slice(8))}
-            </Text>
-            <View style={styles.dots}>
-              {[...colors].map(color => (
-                <Dot
-                  key={color}
-                  color={day === selected ? 'onAction' : color}
-                />
-              ))}
+              <Text
+                weight={day === today ? 'bold' : 'medium'}
+                color={day === selected ? 'onAction' : ink}
+                maxFontSizeMultiplier={MAX_SCALE}
+              >
+                {Number(day.slice(8))}
+              </Text>
+              {!showsTitles && (
+                <View style={styles.dots}>
+                  {[...colors].map(color => (
+                    <Dot
+                      key={color}
+                      color={day === selected ? 'onAction' : color}
+                    />
+                  ))}
+                </View>
+              )}
             </View>
-          </View>
+            {showsTitles && <Titles entries={ofDay} now={now} />}
+          </>
         )}
       </Pressable>
     );
@@ -104,6 +152,7 @@ export function MonthGrid({
           role="heading"
           variant="header"
           color="heading"
+          maxFontSizeMultiplier={MAX_SCALE}
           style={layout.fill}
         >
           {formatDay(month, 'month')}
@@ -137,6 +186,7 @@ export function MonthGrid({
             variant="small"
             weight="semibold"
             color="quiet"
+            maxFontSizeMultiplier={MAX_SCALE}
             style={[layout.fill, layout.centeredText]}
           >
             {formatDay(day, 'initial')}
@@ -186,6 +236,14 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
   },
+  roomyDay: {
+    justifyContent: 'flex-start',
+    minHeight: 80,
+    paddingVertical: 2,
+    borderTopWidth: 1,
+    borderColor: palette.rule,
+  },
+  titles: { maxWidth: '100%', paddingHorizontal: 4 },
   circle: {
     width: 40,
     height: 40,
@@ -198,5 +256,5 @@ const useStyles = themedStyles(palette => ({
   selected: { backgroundColor: palette.action },
   dots: { position: 'absolute', bottom: 5, flexDirection: 'row', gap: 2 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.capsule },
-  legend: { justifyContent: 'center', columnGap: 14 },
+  legend: { justifyContent: 'center', columnGap: 12, paddingHorizontal: 8 },
 }));

@@ -30,8 +30,16 @@ export function PlatformSheet({ chosen, onChange, ...sheet }: Props) {
           />
         ))}
       </View>
-      <Button label="Done" onPress={sheet.onClose} />
-      <Button kind="outline" label="Clear" onPress={() => onChange([])} />
+      <View style={layout.row}>
+        <Button
+          kind="outline"
+          label="Clear"
+          disabled={chosen.length === 0}
+          style={layout.fill}
+          onPress={() => onChange([])}
+        />
+        <Button label="Done" style={layout.fill} onPress={sheet.onClose} />
+      </View>
     </Sheet>
   );
 }

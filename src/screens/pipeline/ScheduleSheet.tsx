@@ -35,9 +35,7 @@ function ScheduleForm({ item, onClose }: Props) {
       <RowGroup>
         <Row
           title="When"
-          trailing={
-            <WhenFields value={scheduledAt} onChange={setScheduledAt} />
-          }
+          action={<WhenFields value={scheduledAt} onChange={setScheduledAt} />}
         />
       </RowGroup>
       <FieldError

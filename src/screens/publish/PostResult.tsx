@@ -21,7 +21,7 @@ export function PostResult({ post, connection }: Props) {
         leading={<RowMark platformKey={platformKey} />}
         title={name}
         detail={handle}
-        trailing={
+        action={
           !!url && (
             <Button
               size="small"

@@ -27,7 +27,7 @@ export function CopilotSection() {
               ? `Shares data with ${status.provider}`
               : 'Asks before sharing anything'
           }
-          trailing={
+          action={
             <Button
               kind="quiet"
               size="small"

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { showFailure } from '../../components/Toast';
 import { manageUrlOf } from '../../domain/products';
 import { useNow } from '../../hooks/useNow';
 import { useOwnPlan } from '../../hooks/usePlan';
@@ -28,7 +29,7 @@ export function PlanSection() {
           icon="storefront-outline"
           title="Manage or cancel in the store"
           trailing={<Icon name="open-outline" size={17} color="quiet" />}
-          onPress={() => Linking.openURL(manageUrl)}
+          onPress={() => Linking.openURL(manageUrl).catch(showFailure)}
         />
       )}
     </RowGroup>
