@@ -40,6 +40,10 @@ export const savedRepliesIn = perObject((entries: readonly KnowledgeEntry[]) =>
   entries.filter(entry => entry.category === 'faq' && entry.body),
 );
 
+const titleStemsOf = perObject(({ title }: KnowledgeEntry) =>
+  topicStemsOf(title),
+);
+
 /** The best matches, but only those whose title shares a topic with the message. */
 export function suggestedReplies(
   entries: readonly KnowledgeEntry[],
@@ -47,11 +51,12 @@ export function suggestedReplies(
 ): KnowledgeEntry[] {
   const said = ownWords(message).slice(0, 500);
   const topics = topicStemsOf(said);
-  return rankKnowledge(savedRepliesIn(entries), said)
-    .slice(0, MAX_SUGGESTIONS)
-    .filter(({ title }) =>
-      topicStemsOf(title).some(stem => topics.includes(stem)),
-    );
+  const isOnTopic = (entry: KnowledgeEntry) =>
+    titleStemsOf(entry).some(stem => topics.includes(stem));
+  const saved = savedRepliesIn(entries);
+  return saved.some(isOnTopic)
+    ? rankKnowledge(saved, said).slice(0, MAX_SUGGESTIONS).filter(isOnTopic)
+    : [];
 }
 
 /** What someone wrote in private is never offered as a title. */

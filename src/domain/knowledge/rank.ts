@@ -44,6 +44,12 @@ const indexOf = perObject((entries: readonly Rankable[]) => {
   const meanLength =
     lengths.reduce((sum, length) => sum + length, 0) / entries.length || 1;
   const vocabulary = [...byWord.values()];
+  // One search through all the stems is far quicker than a search in each.
+  const stems = vocabulary.map(({ stem }) => `${stem}\n`).join('');
+  let end = -1;
+  const usesEndingAt = new Map(
+    vocabulary.map(({ stem, uses }) => [(end += stem.length + 1), uses]),
+  );
 
   return {
     damping: lengths.map(
@@ -53,12 +59,13 @@ const indexOf = perObject((entries: readonly Rankable[]) => {
     ),
     countsOf(fragment: string) {
       const counts = new Map<number, number>();
-      for (const { stem, uses } of vocabulary) {
-        if (stem.includes(fragment)) {
-          uses.forEach(([place, count]) =>
+      for (let at = 0; (at = stems.indexOf(fragment, at)) >= 0; ) {
+        at = stems.indexOf('\n', at);
+        usesEndingAt
+          .get(at)
+          ?.forEach(([place, count]) =>
             counts.set(place, (counts.get(place) ?? 0) + count),
           );
-        }
       }
       return counts;
     },
