@@ -28,6 +28,7 @@ import { BacklogOffer } from './BacklogOffer';
 import { EmptyInbox } from './EmptyInbox';
 import { InboxRow } from './InboxRow';
 import { SwipedRow, useSwipeToDone } from './swipe';
+import { useRowKeys } from './useRowKeys';
 import { useSteadyList } from './useSteadyList';
 
 type Props = {
@@ -41,7 +42,8 @@ type Props = {
   onRefresh(): void;
 };
 
-const idOf = (item: InboxItem) => item.id;
+/** The phone's default. A browser's is twice as far. */
+const DRAW_DISTANCE = 250;
 const NO_ANCHORING = { disabled: true };
 
 export function InboxList({
@@ -64,6 +66,7 @@ export function InboxList({
     items,
     isRefreshing,
   );
+  const keyOf = useRowKeys(shown, JSON.stringify([filter, search]));
   const { gesture, onTouch, offset, swipedId } = useSwipeToDone();
   const older = useTask(() => loadOlderItems(copy), showProblem);
 
@@ -117,12 +120,11 @@ export function InboxList({
         onTouchCancel={() => noteTouch(false)}
       >
         <FlashList
-          // FlashList can leave a stale row behind when all of its keys change at once.
-          key={JSON.stringify([filter, search === undefined])}
           ref={list}
           testID="inbox-list"
           data={shown}
-          keyExtractor={search === undefined ? idOf : undefined}
+          keyExtractor={keyOf}
+          drawDistance={DRAW_DISTANCE}
           renderItem={drawRow}
           refreshing={isRefreshing}
           onRefresh={onRefresh}
