@@ -4,7 +4,12 @@ import {
   useMemo,
   type PropsWithChildren,
 } from 'react';
-import { ACTIVE_WORKSPACE, PROFILE, WORKSPACES } from '../data/account';
+import {
+  ACTIVE_WORKSPACE,
+  activeWorkspace,
+  PROFILE,
+  WORKSPACES,
+} from '../data/account';
 import type { WorkspaceCopy } from '../data/copy/WorkspaceCopy';
 import { NO_PLAN } from '../domain/plans';
 import type { Workspace } from '../domain/records/account';
@@ -38,13 +43,10 @@ function expectedWorkspace(userId: string): Workspace {
 export function WorkspaceProvider({ children }: PropsWithChildren) {
   const data = useUserData();
   const { userId, local } = data;
-  const workspaces = useStore(local.watch(WORKSPACES));
-  const profile = useStore(local.watch(PROFILE));
-  const activeId =
-    useStore(local.watch(ACTIVE_WORKSPACE)) ?? profile?.activeWorkspaceId;
-  const known =
-    workspaces?.find(({ id }) => id === activeId) ??
-    workspaces?.find(({ id }) => id === userId);
+  useStore(local.watch(WORKSPACES));
+  useStore(local.watch(PROFILE));
+  useStore(local.watch(ACTIVE_WORKSPACE));
+  const known = activeWorkspace(local, userId);
 
   const workspace = useMemo(() => {
     const open = known ?? expectedWorkspace(userId);

@@ -52,6 +52,36 @@ export function storedWorkspace(
   return local.get(WORKSPACES)?.find(({ id }) => id === workspaceId);
 }
 
+/** The chosen workspace, or the user's own if that one has gone. */
+export function activeWorkspace(
+  local: LocalValues,
+  userId: string,
+): Workspace | undefined {
+  const chosenId =
+    local.get(ACTIVE_WORKSPACE) ?? local.get(PROFILE)?.activeWorkspaceId;
+  return (
+    storedWorkspace(local, chosenId ?? userId) ?? storedWorkspace(local, userId)
+  );
+}
+
+/** Shows a change that waits in the outbox, until the server's version replaces it. */
+export function changeStoredWorkspace(
+  local: LocalValues,
+  workspaceId: string,
+  changesTo: (workspace: Workspace) => Partial<Workspace>,
+): Promise<void> {
+  return local.set(
+    WORKSPACES,
+    local
+      .get(WORKSPACES)
+      ?.map(workspace =>
+        workspace.id === workspaceId
+          ? { ...workspace, ...changesTo(workspace) }
+          : workspace,
+      ) ?? null,
+  );
+}
+
 /** The workspace once it is known and `isReady`. After a few seconds, whatever is stored. */
 export function workspaceOnce(
   local: LocalValues,

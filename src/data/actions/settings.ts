@@ -1,4 +1,4 @@
-import { PROFILE, WORKSPACES } from '../account';
+import { changeStoredWorkspace, PROFILE } from '../account';
 import { call } from '../outbox/action';
 import type { UserData } from '../UserData';
 
@@ -30,12 +30,5 @@ export async function setTimeZone(
     operation: call('account.setTimeZone', { workspaceId, timeZone }),
     effects: [],
   });
-  await local.set(
-    WORKSPACES,
-    local
-      .get(WORKSPACES)
-      ?.map(workspace =>
-        workspace.id === workspaceId ? { ...workspace, timeZone } : workspace,
-      ) ?? null,
-  );
+  await changeStoredWorkspace(local, workspaceId, () => ({ timeZone }));
 }

@@ -5,9 +5,9 @@ import { LOGO_PIXELS, LogoSchema } from '../../domain/team';
 import { phoneTimeZone } from '../../utils/formatTime';
 import {
   ACTIVE_WORKSPACE,
+  changeStoredWorkspace,
   logoOf,
   workspaceOnce,
-  WORKSPACES,
 } from '../account';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { call, patched } from '../outbox/action';
@@ -41,20 +41,14 @@ export async function saveBrand(
     operation: call('workspaces.saveBrand', { workspaceId, ...changes }),
     effects: [],
   });
-  const changed = local.get(WORKSPACES)?.map(workspace =>
-    workspace.id === workspaceId
-      ? {
-          ...workspace,
-          name: name ?? workspace.name,
-          brandKit: {
-            ...workspace.brandKit,
-            colors: colors ?? workspace.brandKit.colors,
-          },
-        }
-      : workspace,
-  );
   await Promise.all([
-    local.set(WORKSPACES, changed ?? null),
+    changeStoredWorkspace(local, workspaceId, stored => ({
+      name: name ?? stored.name,
+      brandKit: {
+        ...stored.brandKit,
+        colors: colors ?? stored.brandKit.colors,
+      },
+    })),
     logoUri !== undefined && local.set(logoOf(workspaceId), logoUri),
   ]);
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { hasTeam } from '../../domain/approvals';
 import { SECOND_MS } from '../../domain/time';
 import { pause } from '../../utils/waiting';
-import { ACTIVE_WORKSPACE, PROFILE, WORKSPACES } from '../account';
+import { activeWorkspace, WORKSPACES } from '../account';
 import { refreshQueue } from '../approvalQueue';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
 import { holdUserData } from '../holdUserData';
@@ -21,10 +21,7 @@ const PATIENCE_MS = 25 * SECOND_MS;
 const POLL_MS = 200;
 
 function lastOpenCopy(data: UserData): WorkspaceCopy | undefined {
-  const { local } = data;
-  const activeId =
-    local.get(ACTIVE_WORKSPACE) ?? local.get(PROFILE)?.activeWorkspaceId;
-  const known = local.get(WORKSPACES)?.find(({ id }) => id === activeId);
+  const known = activeWorkspace(data.local, data.userId);
   return data.copy ?? (known && data.openWorkspace(known.id));
 }
 

@@ -36,7 +36,7 @@ export type Source = {
   receive(replica: Replica, records: Dated[], removedIds: string[]): void;
 };
 
-export function recordsQuery(
+function recordsQuery(
   { db, userId, workspaceId }: Source,
   { name }: Replica,
 ): Query {

@@ -70,7 +70,7 @@ const FactsSchema = v.object({
 });
 export type Facts = v.InferOutput<typeof FactsSchema>;
 
-export const DRAFT_CHANGES = ['shorter', 'warmer', 'different'] as const;
+const DRAFT_CHANGES = ['shorter', 'warmer', 'different'] as const;
 export type DraftChange = (typeof DRAFT_CHANGES)[number];
 
 const paid = { access: 'member', plan: 'paid' } as const;

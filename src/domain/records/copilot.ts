@@ -26,7 +26,7 @@ export const AiDraftSchema = v.object({
 export const MAX_QUESTION_LENGTH = 8_000;
 export const MAX_CHAT_MESSAGES = 40;
 
-export const ChatMessageSchema = v.object({
+const ChatMessageSchema = v.object({
   role: v.picklist(['user', 'assistant']),
   text: v.string(),
   ...groundingFields,

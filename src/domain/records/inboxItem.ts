@@ -1,13 +1,7 @@
 import * as v from 'valibot';
 import { storedFields, TimeSchema } from './common';
 
-export const ITEM_TYPES = [
-  'comment',
-  'mention',
-  'reply',
-  'quote',
-  'dm',
-] as const;
+const ITEM_TYPES = ['comment', 'mention', 'reply', 'quote', 'dm'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
 /** From most to least public. */
