@@ -1,6 +1,7 @@
 source 'https://rubygems.org'
 
-ruby ">= 2.6.10"
+# Expo's scripts use filter_map, which the Ruby that comes with macOS lacks.
+ruby ">= 2.7"
 
 # The excluded versions break `pod install`.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'

@@ -6,10 +6,19 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { Files } from '../src/device/files';
 import { AppError } from '../src/domain/errors';
+
+/** iOS counts Markdown as plain text, and Android does not. */
+const IMPORTED_TYPES = [
+  types.pdf,
+  types.plainText,
+  types.csv,
+  Platform.OS === 'android' ? 'text/markdown' : [],
+].flat();
 
 function nothingIfCancelled(error: unknown): never[] {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -20,7 +29,7 @@ function nothingIfCancelled(error: unknown): never[] {
 
 export const files: Files = {
   async pickDocument() {
-    const [picked] = await pick({ type: [types.pdf, types.plainText] }).catch(
+    const [picked] = await pick({ type: IMPORTED_TYPES }).catch(
       nothingIfCancelled,
     );
     if (!picked) {

@@ -1,5 +1,5 @@
 import { errorCodes } from '@react-native-documents/picker';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { files } from '../../native/files';
 
 const { NativeDocumentPicker: picker } = jest.requireMock(
@@ -28,6 +28,26 @@ test('a picked document is read from a local copy, by its decoded path', async (
     false,
   );
   expect(disk.unlink.mock.lastCall[0]).toBe('/app cache/import');
+});
+
+test('every kind of file that the import reads can be chosen', async () => {
+  picker.pick.mockRejectedValueOnce(cancelled);
+  await files.pickDocument();
+  expect(picker.pick.mock.lastCall[0].type).toEqual(
+    Platform.OS === 'ios'
+      ? [
+          'com.adobe.pdf',
+          'public.plain-text',
+          'public.comma-separated-values-text',
+        ]
+      : [
+          'application/pdf',
+          'text/plain',
+          'text/csv',
+          'text/comma-separated-values',
+          'text/markdown',
+        ],
+  );
 });
 
 test('backing out gives no document, and a failed copy names the file', async () => {
