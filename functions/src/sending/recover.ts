@@ -83,18 +83,18 @@ export async function retryReply(
   await queueSend(server, workspaceId, replyId);
 }
 
-/** Editing a failed send that was posted after all would lead to a second post. */
+/** Editing a failed send that was posted after all would lead to a second post. True if it was looked for. */
 async function settleDoubt(
   server: Server,
   workspaceId: string,
   replyId: string,
-): Promise<void> {
+): Promise<boolean> {
   const { reply, job, item } = await server.db.runTransaction(
     transaction => readSend(server, transaction, workspaceId, replyId),
     { readOnly: true },
   );
   if (reply?.state !== 'failed' || !job?.mayBePosted) {
-    return;
+    return false;
   }
   try {
     await askPlatform(server, reply.connectionId, (inbox, lease) =>
@@ -111,6 +111,7 @@ async function settleDoubt(
         : error;
     }
   }
+  return true;
 }
 
 /** The tombstone also stops a request for this id that is still on its way. */
@@ -118,7 +119,7 @@ export async function voidReply(
   server: Server,
   { input: { workspaceId, replyId } }: Call<'replies.void'>,
 ): Promise<void> {
-  await settleDoubt(server, workspaceId, replyId);
+  const wasLookedFor = await settleDoubt(server, workspaceId, replyId);
   await server.db.runTransaction(async transaction => {
     const { replyRef, jobRef, reply, job, item } = await readSend(
       server,
@@ -129,7 +130,7 @@ export async function voidReply(
     if (reply?.state === 'sent') {
       throw new AppError('conflict', 'That was already sent.');
     }
-    if (reply?.state === 'sending' && job?.mayBePosted) {
+    if (job?.mayBePosted && (reply?.state === 'sending' || !wasLookedFor)) {
       throw new AppError(
         'conflict',
         'That is being sent right now, and can no longer be stopped.',
