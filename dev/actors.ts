@@ -3,14 +3,15 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { grantPlan } from '../functions/src/billing/entitlements';
 import { openFirestore } from '../functions/src/store/documents';
+import { APP_RETURN_URL } from '../native/releaseSettings';
 import { createApi } from '../src/api/client';
 import type { Entitlement, Tier } from '../src/domain/records/account';
 import { DAY_MS } from '../src/domain/time';
 import { functionsUrlOf, originOf, PROJECT_ID } from './ports';
 import { currentPorts } from './stack/environment';
 
+export { APP_RETURN_URL };
 export const DEMO_PASSWORD = 'demo-password';
-export const APP_RETURN_URL = 'creatorinbox://connected';
 const PLAN_LIFE_MS = 365 * DAY_MS;
 
 /** Where an actor's calls go, and the database behind them. */
@@ -77,7 +78,7 @@ export async function answerConsent(
   return new URL(location).search;
 }
 
-export type Person = {
+type Person = {
   email: string;
   name: string;
   tier?: Tier;

@@ -3,6 +3,7 @@ import { PROVIDERS } from '../functions/src/platforms/connectOnly/providers';
 import { readAiSettings } from '../functions/src/copilot/settings';
 import { smtpMailer } from '../functions/src/mail/mailer';
 import type { Clock, ServerSettings } from '../functions/src/server';
+import { APP_RETURN_URL } from '../native/releaseSettings';
 import { HOST } from './ports';
 
 /** Bluesky wants a client id on a public-looking https host. `.alt` can never resolve. */
@@ -19,7 +20,7 @@ export const STAND_IN_APP = {
   serviceAccount: 'billing@demo.test',
 };
 
-export type Addresses = { standInsUrl: string; pagesUrl: string };
+type Addresses = { standInsUrl: string; pagesUrl: string };
 
 /** Every outside host is served by the stand-ins, under its own name, so nothing leaves this machine. */
 export function locator({ standInsUrl, pagesUrl }: Addresses) {
@@ -60,7 +61,7 @@ export function devServerSettings(
 ): ServerSettings {
   return {
     publicUrl: PUBLIC_URL,
-    appReturnUrls: ['creatorinbox://connected', parts.browserReturnUrl],
+    appReturnUrls: [APP_RETURN_URL, parts.browserReturnUrl],
     tokenKey: createHash('sha256').update('development only').digest(),
     clock: parts.clock,
     ai:

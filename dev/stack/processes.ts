@@ -4,7 +4,7 @@ import { createWriteStream, readFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { HOST } from '../ports';
 
-export type Stop = () => Promise<unknown>;
+type Stop = () => Promise<unknown>;
 
 type Service = SpawnOptions & {
   command: string;

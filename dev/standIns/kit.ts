@@ -84,6 +84,19 @@ export function mustFind<Value>(
   return value;
 }
 
+/** The controls that are the same on every inbox platform. */
+export function accountControls(
+  accounts: Map<string, { followers: number; posted: SeenPost[] }>,
+): Pick<InboxControl, 'accounts' | 'setFollowers' | 'posted'> {
+  return {
+    accounts: () => [...accounts.keys()],
+    setFollowers(handle, followers) {
+      mustFind(accounts, handle).followers = followers;
+    },
+    posted: handle => mustFind(accounts, handle).posted,
+  };
+}
+
 export const isoTime = (time: number) => new Date(time).toISOString();
 
 /** Makes a costly value on first use, so that tests which never need it do not pay for it. */

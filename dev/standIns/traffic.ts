@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Response } from 'express';
 import type { Kit } from './kit';
 
-export type Fault = {
+type Fault = {
   account: string;
   /** Part of the path. */
   path: string;
@@ -20,7 +20,7 @@ export type Fault = {
   body?: object;
 };
 
-export type SeenRequest = {
+type SeenRequest = {
   account?: string;
   method: string;
   url: string;

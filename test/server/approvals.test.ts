@@ -13,7 +13,6 @@ import { draftIdOf } from '../../src/domain/records/copilot';
 import { DAY_MS } from '../../src/domain/time';
 import { newId } from '../../src/utils/newId';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
-import { syncedAccount } from '../support/accounts';
 import { startTeam } from '../support/team';
 import { SOON, test as base } from './fixtures';
 
@@ -219,10 +218,11 @@ test('submitting, taking back and approving all work offline, and the lead is al
 test('an account that a downgrade left over the limit cannot send', async ({
   world,
   creator,
+  synced,
 }) => {
   const accounts = [];
   for (let count = 0; count < 4; count++) {
-    accounts.push(await syncedAccount(world, creator, 'mastodon'));
+    accounts.push(await synced('mastodon'));
   }
   await grantPlan(
     world,

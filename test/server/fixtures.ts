@@ -1,4 +1,5 @@
 import { test as base } from 'vitest';
+import { connectedAccount, syncedAccount } from '../support/accounts';
 import { startPhone } from '../support/phone';
 import { startWorld } from '../support/world';
 
@@ -11,6 +12,11 @@ export const test = base.extend({
     await world.stop();
   },
   creator: async ({ world }, use) => use(await world.signUp()),
+  /** Connects an account for `creator`, and leaves its first sync queued. */
+  connected: async ({ world, creator }, use) =>
+    use((...details) => connectedAccount(world, creator, ...details)),
+  synced: async ({ world, creator }, use) =>
+    use((...details) => syncedAccount(world, creator, ...details)),
   openPhone: async ({ world }, use) => {
     const phones = [];
     await use(async (creator, options) => {

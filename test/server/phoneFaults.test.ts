@@ -8,19 +8,12 @@ import { ALERTS_ON } from '../../src/data/background/alerts';
 import { call } from '../../src/data/outbox/action';
 import { STORAGE_DAMAGED, STORAGE_FULL } from '../../src/data/storage';
 import { DAY_MS } from '../../src/domain/time';
-import { messages, syncedAccount } from '../support/accounts';
+import { messages } from '../support/accounts';
 import { SOON, test as base } from './fixtures';
 
 const test = base.extend({
-  account: async ({ world, creator }, use) =>
-    use(
-      await syncedAccount(
-        world,
-        creator,
-        'mastodon',
-        messages(20, world.clock.now(), 'Why?'),
-      ),
-    ),
+  account: async ({ world, synced }, use) =>
+    use(await synced('mastodon', messages(20, world.clock.now(), 'Why?'))),
   phone: async ({ account, creator, openPhone }, use) => {
     const phone = await openPhone(creator);
     await expect

@@ -1,8 +1,8 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { LEASE_MS } from '../../functions/src/connections/lease';
 import { runTask } from '../../functions/src/tasks';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { sweepFor, syncedAccount } from '../support/accounts';
+import { sweepFor } from '../support/accounts';
 import { runDyingTask } from '../support/dyingWorker';
 import { INBOX_PLATFORMS } from '../support/names';
 import { SOON, test } from './fixtures';
@@ -25,8 +25,8 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
     ['a 504', { status: 504 }],
   ])(
     'a stored reply whose answer is %s is found two hours later, not posted again',
-    async ([, fault], { world, creator }) => {
-      const account = await syncedAccount(world, creator, platformKey);
+    async ([, fault], { world, synced }) => {
+      const account = await synced(platformKey);
       account.spoilPosting({ ...fault, afterEffect: true });
       world.clock.sleep = async ms =>
         world.clock.advance(ms > 0 ? 2 * HOUR_MS : 0);
@@ -38,9 +38,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('a worker that dies after any step posts once, even with the same words each time', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.spoilListing(OUTAGE);
     let sent = 0;
     for (let died = true; died; ) {
@@ -63,8 +63,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('a repeated request and task post once, and a second phone is asked to look again', async ({
     world,
     creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     const input = await account.confirm('Yes');
     await creator.api('replies.send', { ...input, body: 'Changed' });
     await expect(
@@ -80,8 +81,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('a send fails after three retries, which rate limits do not use, and Retry posts it', async ({
     world,
     creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.spoilPosting({ status: 429, times: 2 });
     account.spoilPosting(OUTAGE);
     const input = await account.confirm('Yes');
@@ -103,8 +105,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('a failed send that may have been posted cannot be edited until the platform says', async ({
     world,
     creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.spoilPosting({ drop: true, afterEffect: true });
     account.spoilSearching(OUTAGE);
     account.spoilListing(OUTAGE);
@@ -129,9 +132,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('a reply to something deleted fails at once and keeps its text', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.platform.remove(account.handle, account.ids[0]);
     const { body } = await account.confirm('Yes');
     await world.runTasks();
@@ -148,8 +151,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('disconnecting during a send leaves nothing behind', async ({
     world,
     creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.spoilPosting({ delayMs: 1000 });
     await account.confirm('Yes');
     const sending = world.runTasks();
@@ -169,8 +173,8 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
 test.for(['youtube', 'bluesky'])(
   'a closed thread on %s fails clearly',
-  async (platformKey, { world, creator }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+  async (platformKey, { world, synced }) => {
+    const account = await synced(platformKey);
     account.platform.closeReplies(account.handle, account.ids[0]);
     await account.confirm('Yes').then(world.runTasks);
     expect(await account.replies()).toMatchObject([
@@ -186,8 +190,9 @@ test.for(['youtube', 'bluesky'])(
 test('a voided send is never posted, even by a request that was still on its way', async ({
   world,
   creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
   const input = await account.confirm('Yes');
   await creator.api('replies.void', input);
   await creator.api('replies.send', input);
@@ -195,11 +200,36 @@ test('a voided send is never posted, even by a request that was still on its way
   expect([...account.posted(), ...(await account.replies())]).toEqual([]);
 });
 
-test('a sync settles a send in doubt that a later reply has overtaken', async ({
+test('a send that fails in doubt while it is being voided is not given back for editing', async ({
   world,
   creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
+  account.spoilPosting({ drop: true, afterEffect: true });
+  account.spoilSearching({ status: 403 });
+  const input = await account.confirm('Yes');
+  vi.spyOn(world.db, 'runTransaction').mockImplementationOnce(
+    async (...args) => {
+      const firstLook = await world.db.runTransaction(...args);
+      await world.runTasks();
+      return firstLook;
+    },
+  );
+  await expect(creator.api('replies.void', input)).rejects.toMatchObject({
+    code: 'conflict',
+  });
+  await expect(creator.api('replies.void', input)).rejects.toThrow(
+    /already sent/,
+  );
+  await expectSentOnce(account);
+});
+
+test('a sync settles a send in doubt that a later reply has overtaken', async ({
+  world,
+  synced,
+}) => {
+  const account = await synced('youtube');
   account.spoilPosting({ drop: true, afterEffect: true });
   account.spoilSearching(OUTAGE);
   await account.confirm('First').then(world.runTasks);

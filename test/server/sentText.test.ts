@@ -1,5 +1,4 @@
 import { describe, expect } from 'vitest';
-import { syncedAccount } from '../support/accounts';
 import { test } from './fixtures';
 
 const letters = count => 'a'.repeat(count);
@@ -8,9 +7,9 @@ const link = length => 'https://example.com/'.padEnd(length, 'x');
 describe('Mastodon', () => {
   test('the answer to a direct message is direct, names its reader and keeps the warning', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'mastodon', [
+    const account = await synced('mastodon', [
       {
         text: 'A slot?',
         from: 'Bo',
@@ -35,14 +34,8 @@ describe('Mastodon', () => {
     [5000, letters(900)],
   ])(
     'a server whose limit is %i takes what fits as it counts',
-    async ([maxCharacters, body], { world, creator }) => {
-      const account = await syncedAccount(
-        world,
-        creator,
-        'mastodon',
-        undefined,
-        { maxCharacters },
-      );
+    async ([maxCharacters, body], { world, synced }) => {
+      const account = await synced('mastodon', undefined, { maxCharacters });
       await expect(
         account.confirm('', { body: letters(maxCharacters + 1) }),
       ).rejects.toThrow(/Too long by 1 /);
@@ -53,10 +46,10 @@ describe('Mastodon', () => {
 
   test('a reply that the server finds too long keeps its text', async ({
     world,
-    creator,
+    synced,
   }) => {
     const body = '@bo@far.example https://a.co';
-    const account = await syncedAccount(world, creator, 'mastodon', undefined, {
+    const account = await synced('mastodon', undefined, {
       maxCharacters: 27,
     });
     account.spoilPosting({
@@ -77,11 +70,9 @@ describe('Mastodon', () => {
 describe('Bluesky', () => {
   test('a reply deep in a thread names the thread’s root and its own parent', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'bluesky', [
-      { text: 'A posts', from: 'A' },
-    ]);
+    const account = await synced('bluesky', [{ text: 'A posts', from: 'A' }]);
     const [root] = account.ids;
     const [parent] = account.receive([
       { text: 'B replies', from: 'B', under: root, type: 'mention' },
@@ -94,8 +85,8 @@ describe('Bluesky', () => {
     });
   });
 
-  test('a link counts in full', async ({ world, creator }) => {
-    const account = await syncedAccount(world, creator, 'bluesky');
+  test('a link counts in full', async ({ synced }) => {
+    const account = await synced('bluesky');
     await expect(
       account.confirm(`${letters(270)} ${link(40)}`),
     ).rejects.toThrow('Too long by 11 characters');
@@ -103,9 +94,9 @@ describe('Bluesky', () => {
 
   test('facets count bytes, leave out a full stop, and skip an unknown handle', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'bluesky');
+    const account = await synced('bluesky');
     for (const text of [
       '🎉 é #win',
       'see https://example.com.',

@@ -1,20 +1,14 @@
 import { describe, expect } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import {
-  connectedAccount,
-  messages,
-  sweepFor,
-  syncedAccount,
-  youtubeError,
-} from '../support/accounts';
+import { messages, sweepFor, youtubeError } from '../support/accounts';
 import { test } from './fixtures';
 
 describe('YouTube', () => {
   test('all 12 replies of a thread appear once, and the channel’s own answers it', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'youtube');
+    const account = await synced('youtube');
     const [under] = account.ids;
     account.receive(
       messages(11, world.clock.now()).map(reply => ({
@@ -32,10 +26,9 @@ describe('YouTube', () => {
   });
 
   test('a stranger with the channel’s name makes an item and answers nothing', async ({
-    world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'youtube');
+    const account = await synced('youtube');
     account.receive([
       {
         text: 'Text me for a prize',
@@ -52,11 +45,9 @@ describe('YouTube', () => {
 
   test('a new reply is found under a thread from months ago', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(
-      world,
-      creator,
+    const account = await synced(
       'youtube',
       messages(250, world.clock.now() - 90 * DAY_MS),
     );
@@ -67,19 +58,13 @@ describe('YouTube', () => {
     ]);
   });
 
-  const withOldThreads = (world, creator) =>
-    syncedAccount(
-      world,
-      creator,
-      'youtube',
-      messages(2050, world.clock.now() - 90 * DAY_MS),
-    );
+  const oldThreads = world => messages(2050, world.clock.now() - 90 * DAY_MS);
 
   test('replies are found under any of 2,050 old threads, again and again, at 11 listings a reread', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await withOldThreads(world, creator);
+    const account = await synced('youtube', oldThreads(world));
     for (const pass of [1, 2]) {
       account.receive(
         [0, 700, 1200, 2049].map(place => ({
@@ -98,9 +83,9 @@ describe('YouTube', () => {
 
   test('the pass over old threads begins again when its place has expired', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await withOldThreads(world, creator);
+    const account = await synced('youtube', oldThreads(world));
     account.receive([{ text: 'Still true?', under: account.ids[1200] }]);
     account.spoilListing({ skip: 6, ...youtubeError(400, 'invalidPageToken') });
     await world.sweepAfter(8 * HOUR_MS);
@@ -113,15 +98,10 @@ describe('YouTube', () => {
 
   test('what long old threads cost is taken from the pass’s later turns', async ({
     world,
-    creator,
+    connected,
   }) => {
     const longAgo = world.clock.now() - 90 * DAY_MS;
-    const account = await connectedAccount(
-      world,
-      creator,
-      'youtube',
-      messages(800, longAgo),
-    );
+    const account = await connected('youtube', messages(800, longAgo));
     account.receive(
       account.ids
         .slice(100, 109)
@@ -138,10 +118,8 @@ describe('YouTube', () => {
     expect(account.requests('/videos')).toEqual([]);
   });
 
-  test('an expired page token skips nothing', async ({ world, creator }) => {
-    const account = await connectedAccount(
-      world,
-      creator,
+  test('an expired page token skips nothing', async ({ world, connected }) => {
+    const account = await connected(
       'youtube',
       messages(250, world.clock.now() - DAY_MS),
     );
@@ -158,14 +136,9 @@ describe('YouTube', () => {
 
   test('comments being turned off leaves the connection active, and deletes nothing', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(
-      world,
-      creator,
-      'youtube',
-      messages(4, world.clock.now()),
-    );
+    const account = await synced('youtube', messages(4, world.clock.now()));
     account.spoilListing(youtubeError(403, 'commentsDisabled'));
     account.spoilSearching(youtubeError(404, 'commentNotFound'));
     await account.refresh();
@@ -178,14 +151,9 @@ describe('YouTube', () => {
 
   test('stored comments are refreshed long after the backfill window, and a deleted one’s text is erased', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(
-      world,
-      creator,
-      'youtube',
-      messages(2, world.clock.now()),
-    );
+    const account = await synced('youtube', messages(2, world.clock.now()));
     await world.sweepAfter(40 * DAY_MS);
     account.spoilListing({ status: 200, body: { items: [] }, times: 100 });
     account.platform.edit(account.handle, account.ids[0], 'Edited late');
@@ -205,23 +173,21 @@ describe('YouTube', () => {
 describe('Bluesky', () => {
   test('posts with the same time across a page’s edge are all kept', async ({
     world,
-    creator,
+    synced,
   }) => {
     const now = world.clock.now();
     const tied = messages(230, now).map((message, n) => ({
       ...message,
       createdAt: now - Math.floor(n / 30),
     }));
-    expect(
-      await (await syncedAccount(world, creator, 'bluesky', tied)).items(),
-    ).toHaveLength(230);
+    expect(await (await synced('bluesky', tied)).items()).toHaveLength(230);
   });
 
   test('an empty page with a cursor is not the end', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'bluesky', []);
+    const account = await synced('bluesky', []);
     account.receive([{ text: 'Behind it' }]);
     account.spoilListing({
       status: 200,
@@ -235,10 +201,9 @@ describe('Bluesky', () => {
   });
 
   test('a post that was only hidden comes back unanswered', async ({
-    world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, 'bluesky');
+    const account = await synced('bluesky');
     account.inject({ path: 'getPosts', status: 200, body: { posts: [] } });
     await account.refresh();
     expect(await account.items()).toMatchObject([{ done: true }]);
@@ -251,14 +216,9 @@ describe('Bluesky', () => {
 describe('Mastodon', () => {
   test('a notification without a status is passed, and paging goes on from notification ids', async ({
     world,
-    creator,
+    connected,
   }) => {
-    const account = await connectedAccount(
-      world,
-      creator,
-      'mastodon',
-      messages(3, world.clock.now()),
-    );
+    const account = await connected('mastodon', messages(3, world.clock.now()));
     account.platform.loseStatus(account.handle, account.ids[2]);
     await world.runTasks();
     expect(await account.items()).toHaveLength(2);
@@ -278,14 +238,9 @@ describe('Mastodon', () => {
 
   test('a server too old to look up many statuses is asked for each', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(
-      world,
-      creator,
-      'mastodon',
-      messages(2, world.clock.now()),
-    );
+    const account = await synced('mastodon', messages(2, world.clock.now()));
     account.platform.remove(account.handle, account.ids[0]);
     account.inject({ path: 'v1/statuses?', status: 404 });
     await account.refresh();

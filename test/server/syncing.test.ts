@@ -1,13 +1,7 @@
 import { describe, expect } from 'vitest';
 import { LEASE_MS } from '../../functions/src/connections/lease';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import {
-  connectedAccount,
-  messages,
-  PATHS,
-  sweepFor,
-  syncedAccount,
-} from '../support/accounts';
+import { messages, PATHS, sweepFor } from '../support/accounts';
 import { runDyingTask } from '../support/dyingWorker';
 import { INBOX_PLATFORMS } from '../support/names';
 import { SOON, test } from './fixtures';
@@ -17,14 +11,14 @@ const texts = records => records.map(record => record.text).sort();
 describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('the first sync reaches back 30 days, and resumes after an outage and a dead worker', async ({
     world,
-    creator,
+    connected,
   }) => {
     const now = world.clock.now();
     const wanted = [
       ...messages(5, now - 29 * DAY_MS, 'Old'),
       ...messages(250, now - HOUR_MS),
     ];
-    const account = await connectedAccount(world, creator, platformKey, [
+    const account = await connected(platformKey, [
       ...messages(3, now - 31 * DAY_MS, 'Too old'),
       ...wanted,
     ]);
@@ -51,11 +45,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('a slow platform is read in slices, and the sync still ends', async ({
     world,
-    creator,
+    connected,
   }) => {
-    const account = await connectedAccount(
-      world,
-      creator,
+    const account = await connected(
       platformKey,
       messages(350, world.clock.now()),
     );
@@ -70,10 +62,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   });
 
   test('a malformed or enormous item does not block its page', async ({
-    world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey, [
+    const account = await synced(platformKey, [
       { text: 'Before' },
       { text: 'Broken', raw: { text: 7, content: null, textDisplay: null } },
       { text: 'x'.repeat(1_100_000) },
@@ -88,9 +79,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('an answer from the platform’s own app marks the item answered, through any number of syncs', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.platform.replyElsewhere(
       account.handle,
       account.ids[0],
@@ -109,14 +100,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('a deletion makes its item Done: recent ones on a refresh, and old ones within the weekly pass', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(
-      world,
-      creator,
-      platformKey,
-      messages(130, world.clock.now()),
-    );
+    const account = await synced(platformKey, messages(130, world.clock.now()));
     const gone = async () =>
       texts(
         (await account.items()).filter(
@@ -136,9 +122,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
   test('a 429 that states no time pauses everything for 60 s', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.spoilListing({ status: 429 });
     await account.refresh();
     const { resumesAt, status } = await account.connection();
@@ -156,10 +142,9 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
   test('disconnecting during a sync leaves nothing behind', async ({
     world,
     creator,
+    connected,
   }) => {
-    const account = await connectedAccount(
-      world,
-      creator,
+    const account = await connected(
       platformKey,
       messages(150, world.clock.now()),
     );
@@ -176,10 +161,8 @@ describe.each(INBOX_PLATFORMS)('%s', platformKey => {
 
 test.for(['youtube', 'mastodon'])(
   'an edit on %s updates the item in place and ranks it again',
-  async (platformKey, { world, creator }) => {
-    const account = await syncedAccount(world, creator, platformKey, [
-      { text: 'Nice lens' },
-    ]);
+  async (platformKey, { world, creator, synced }) => {
+    const account = await synced(platformKey, [{ text: 'Nice lens' }]);
     const [{ id }] = await account.items();
     await creator.api('inbox.markRead', {
       workspaceId: creator.workspaceId,
@@ -202,8 +185,8 @@ test.for([
   ['youtube', until => ({ 'retry-after': new Date(until).toUTCString() })],
 ])(
   'the reset header of %s is read as a time, not a delay',
-  async ([platformKey, headersFor], { world, creator }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+  async ([platformKey, headersFor], { world, synced }) => {
+    const account = await synced(platformKey);
     const until = (Math.floor(world.clock.now() / 1000) + 90) * 1000;
     account.spoilListing({ status: 429, headers: headersFor(until) });
     await account.refresh();
@@ -217,8 +200,9 @@ test.for([
 test('an account is read every 2 minutes while active, every 15 when quiet, and at once when the app opens', async ({
   world,
   creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'bluesky');
+  const account = await synced('bluesky');
   async function syncsDuring(work) {
     const before = account.requests(PATHS.bluesky.list).length;
     await work();

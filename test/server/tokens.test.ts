@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 import { APP_RETURN_URL } from '../../dev/actors';
 import { runTask } from '../../functions/src/tasks';
 import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
-import { connectedAccount, messages, syncedAccount } from '../support/accounts';
+import { messages } from '../support/accounts';
 import { SOON, test } from './fixtures';
 
 const refreshes = account => account.requests('/token').length;
@@ -13,8 +13,8 @@ test.for([
   ['mastodon', 'revoked'],
 ])(
   'a send on a dead %s token keeps its text, and goes on Retry after reconnecting',
-  async ([platformKey, status], { world, creator }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+  async ([platformKey, status], { world, creator, synced }) => {
+    const account = await synced(platformKey);
     account.platform.revokeAccess(account.handle);
     const input = await account.confirm('Yes');
     await world.runTasks();
@@ -39,9 +39,9 @@ test.for([
 describe.each(['youtube', 'bluesky'])('%s', platformKey => {
   test('a refresh that meets a 502 leaves the connection active, and the next sync works', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     account.inject({ path: '/token', status: 502 });
     account.receive([{ text: 'Later' }]);
     await world.sweepAfter(2 * HOUR_MS);
@@ -55,9 +55,9 @@ describe.each(['youtube', 'bluesky'])('%s', platformKey => {
 
   test('a sync and a send that start together on an expired token refresh it once', async ({
     world,
-    creator,
+    synced,
   }) => {
-    const account = await syncedAccount(world, creator, platformKey);
+    const account = await synced(platformKey);
     await account.confirm('Yes');
     account.receive([{ text: 'Later' }]);
     account.platform.expireAccessTokens(account.handle);
@@ -74,11 +74,9 @@ describe.each(['youtube', 'bluesky'])('%s', platformKey => {
 
   test('a token that expires between two pages is refreshed and kept', async ({
     world,
-    creator,
+    connected,
   }) => {
-    const account = await connectedAccount(
-      world,
-      creator,
+    const account = await connected(
       platformKey,
       messages(150, world.clock.now()),
     );
@@ -100,9 +98,9 @@ describe.each(['youtube', 'bluesky'])('%s', platformKey => {
 
 test('a worker that loses its lease during a slow refresh does not post', async ({
   world,
-  creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
   await account.confirm('Yes');
   world.clock.advance(2 * HOUR_MS);
   account.inject({ path: '/token', delayMs: 1500 });
@@ -119,9 +117,9 @@ test('a worker that loses its lease during a slow refresh does not post', async 
 
 test('Bluesky’s 400 ExpiredToken on a send is refreshed silently', async ({
   world,
-  creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'bluesky');
+  const account = await synced('bluesky');
   account.spoilPosting({ status: 400, body: { error: 'ExpiredToken' } });
   await account.confirm('Yes').then(world.runTasks);
   expect([refreshes(account), account.posted().length]).toEqual([1, 1]);
@@ -130,8 +128,9 @@ test('Bluesky’s 400 ExpiredToken on a send is refreshed silently', async ({
 test('reconnecting YouTube asks for offline access again, so it still syncs two hours on', async ({
   world,
   creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
   const { url } = await creator.api('connections.begin', {
     workspaceId: creator.workspaceId,
     platformKey: 'youtube',
@@ -150,9 +149,9 @@ test('reconnecting YouTube asks for offline access again, so it still syncs two 
 
 test('a Google grant is revoked only with the last connection that uses it', async ({
   world,
-  creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
   const agency = await world.signUp();
   const connectionId = await agency.connect('youtube', account.handle);
   await account.disconnect().then(world.runTasks);
@@ -167,10 +166,9 @@ test('a Google grant is revoked only with the last connection that uses it', asy
 });
 
 test('a Mastodon handle keeps its domain while calls go to the server that WebFinger names', async ({
-  world,
-  creator,
+  synced,
 }) => {
-  const account = await syncedAccount(world, creator, 'mastodon', undefined, {
+  const account = await synced('mastodon', undefined, {
     handle: '@ann@example.com',
     host: 'social.example.com',
   });

@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
 import { dayOf, HOUR_MS, MINUTE_MS, nextMidnight } from '../../src/domain/time';
 import {
-  connectedAccount,
   messages,
   sweepFor,
   syncedAccount,
@@ -22,16 +21,11 @@ const unitsUsed = account =>
 
 test('when Google says the quota is spent, every channel waits for Pacific midnight and skips nothing', async ({
   world,
-  creator,
+  connected,
 }) => {
   world.clock.advance(untilReset(world) + HOUR_MS);
   const other = await syncedAccount(world, await world.signUp(), 'youtube');
-  const account = await connectedAccount(
-    world,
-    creator,
-    'youtube',
-    messages(150, world.clock.now()),
-  );
+  const account = await connected('youtube', messages(150, world.clock.now()));
   account.spoilListing({ skip: 1, ...youtubeError(403, 'quotaExceeded') });
   await world.runTasks();
 
@@ -57,12 +51,12 @@ test('when Google says the quota is spent, every channel waits for Pacific midni
 
 test('refreshing cannot spend the units kept for replies, and replies stop at the ceiling', async ({
   world,
-  creator,
+  synced,
 }) => {
   world.server.youtubeDailyUnits = 300;
   world.clock.advance(untilReset(world) + 22 * HOUR_MS);
   await ledger(world).set({ drawn: 225 });
-  const account = await syncedAccount(world, creator, 'youtube');
+  const account = await synced('youtube');
   for (let pull = 0; pull < 9; pull++) {
     world.clock.advance(9 * MINUTE_MS);
     await account.refresh();
@@ -115,10 +109,10 @@ test.for([
   [6100, 2],
 ])(
   'with %i units drawn early in the day, an active channel is read %i times an hour',
-  async ([drawn, syncs], { world, creator }) => {
+  async ([drawn, syncs], { world, creator, synced }) => {
     world.clock.advance(untilReset(world) + 90 * MINUTE_MS);
     await ledger(world).set({ drawn });
-    const account = await syncedAccount(world, creator, 'youtube');
+    const account = await synced('youtube');
     await sweepFor(world, 61);
     expect(account.requests('commentThreads')).toHaveLength(1 + syncs);
 

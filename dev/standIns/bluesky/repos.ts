@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { TID } from '@atproto/common-web';
 import {
+  accountControls,
   isoTime,
   mustFind,
   secret,
@@ -102,7 +103,7 @@ export function createRepos(kit: Kit) {
   }
 
   const shared = {
-    accounts: () => [...repos.keys()],
+    ...accountControls(repos),
     addAccount({ handle, name, followers = 890 }) {
       repos.set(handle, {
         self: authorNamed(handle.slice(1), name),
@@ -111,9 +112,6 @@ export function createRepos(kit: Kit) {
         notifications: [],
         posted: [],
       });
-    },
-    setFollowers(handle, followers) {
-      mustFind(repos, handle).followers = followers;
     },
     publish: (handle, text, createdAt = kit.now()) =>
       writeOwn(handle, text, createdAt),
@@ -151,7 +149,6 @@ export function createRepos(kit: Kit) {
     remove(handle, id) {
       mustFind(repos, handle).posts.delete(id);
     },
-    posted: handle => mustFind(repos, handle).posted,
   } satisfies Partial<InboxControl>;
 
   return {

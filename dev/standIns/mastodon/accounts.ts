@@ -1,6 +1,5 @@
-import escapeHtml from 'escape-html';
 import {
-  isoTime,
+  accountControls,
   mustFind,
   slug,
   type InboxControl,
@@ -43,41 +42,6 @@ export type Account = {
   posted: SeenPost[];
 };
 
-/** Mentions lose their domain, as they do in Mastodon's HTML. */
-function contentOf(text: string): string {
-  const linked = escapeHtml(text).replace(
-    /(?<!\S)@(\w+)(@[\w.-]*\w)?/g,
-    '<span class="h-card"><a class="u-url mention">@<span>$1</span></a></span>',
-  );
-  return linked
-    .split('\n\n')
-    .map(paragraph => `<p>${paragraph.replaceAll('\n', '<br />')}</p>`)
-    .join('');
-}
-
-export function statusJson(account: Account, status: Status): object {
-  const { id, author, parent, quoted } = status;
-  return {
-    id,
-    url: `https://${account.host}/@${author.acct}/${id}`,
-    created_at: isoTime(status.createdAt),
-    account: author,
-    content:
-      (quoted ? '<p class="quote-inline">RE: <a>a link</a></p>' : '') +
-      contentOf(status.text),
-    visibility: status.visibility,
-    spoiler_text: status.warning ?? '',
-    in_reply_to_id: parent?.id ?? null,
-    in_reply_to_account_id: parent?.author.id ?? null,
-    mentions: author === account.self ? [] : [account.self],
-    media_attachments: [],
-    quote: quoted
-      ? { state: 'accepted', quoted_status: statusJson(account, quoted) }
-      : null,
-    ...status.raw,
-  };
-}
-
 export function createAccounts(kit: Kit) {
   const accounts = kit.state('mastodon accounts', new Map<string, Account>());
   const counter = kit.state('mastodon counter', { last: 0 });
@@ -113,7 +77,7 @@ export function createAccounts(kit: Kit) {
   }
 
   const shared = {
-    accounts: () => [...accounts.keys()],
+    ...accountControls(accounts),
     addAccount({
       handle,
       name,
@@ -137,9 +101,6 @@ export function createAccounts(kit: Kit) {
         notifications: [],
         posted: [],
       });
-    },
-    setFollowers(handle, followers) {
-      mustFind(accounts, handle).followers = followers;
     },
     publish: (handle, text, createdAt = kit.now()) =>
       ownStatus(handle, text, createdAt),
@@ -187,7 +148,6 @@ export function createAccounts(kit: Kit) {
         ({ statusId }) => statusId !== id,
       );
     },
-    posted: handle => mustFind(accounts, handle).posted,
   } satisfies Partial<InboxControl>;
 
   return {

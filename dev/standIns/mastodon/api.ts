@@ -2,12 +2,8 @@ import { Router, type Request, type Response } from 'express';
 import { HOUR_MS } from '../../../src/domain/time';
 import { isoTime, mustFind, queryOf, type Kit } from '../kit';
 import type { Authority } from '../oauth';
-import {
-  statusJson,
-  type Account,
-  type createAccounts,
-  type Status,
-} from './accounts';
+import { type Account, type createAccounts, type Status } from './accounts';
+import { statusJson } from './statusJson';
 
 const NOT_FOUND = { error: 'Record not found' };
 

@@ -4,7 +4,7 @@ import type { Kit } from '../kit';
 import { compose, readPrompt, type ChatRequest } from './compose';
 
 /** How one answer should differ from the usual. */
-export type Scripted = {
+type Scripted = {
   content?: string;
   /** Null ends the stream without one. */
   finishReason?: string | null;

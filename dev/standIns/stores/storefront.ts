@@ -38,10 +38,10 @@ export type StoreEvent =
   | 'grace'
   | 'expire'
   | 'refund';
-export type Notification = { body: object; headers?: Record<string, string> };
+type Notification = { body: object; headers?: Record<string, string> };
 
 /** How one store words what both do. */
-export type Dialect = {
+type Dialect = {
   store: Store;
   notificationsPath: string;
   /** Whether a change of plan continues the subscription, or starts one that replaces it. */

@@ -1,4 +1,5 @@
 import {
+  accountControls,
   mustFind,
   secret,
   slug,
@@ -64,7 +65,7 @@ export function createChannels(kit: Kit) {
 
   const shared = {
     publish,
-    accounts: () => [...channels.keys()],
+    ...accountControls(channels),
     addAccount({
       handle,
       name = handle,
@@ -82,9 +83,6 @@ export function createChannels(kit: Kit) {
         posted: [],
         moderated: [],
       });
-    },
-    setFollowers(handle, followers) {
-      mustFind(channels, handle).followers = followers;
     },
     receive(handle, messages) {
       const { videos, threads } = mustFind(channels, handle);
@@ -127,7 +125,6 @@ export function createChannels(kit: Kit) {
       }).id;
     },
     remove: (handle, id) => removeComment(mustFind(channels, handle), id),
-    posted: handle => mustFind(channels, handle).posted,
   } satisfies Partial<InboxControl>;
 
   return {

@@ -5,26 +5,27 @@ import { entitlementRef } from '../billing/entitlements';
 import type { Server } from '../server';
 import type { Written } from '../store/documents';
 import { addWorkspace } from '../workspaces/addWorkspace';
+import { profileRef } from '../workspaces/queries';
 
 export async function setUpAccount(
   server: Server,
   { user, input }: Call<'account.setUp'>,
 ): Promise<void> {
-  const profileRef = server.db.collection('users').doc(user.uid);
+  const ref = profileRef(server, user.uid);
   const email = user.email ?? '';
   const name: string =
     input.name ?? user.name ?? (email.split('@')[0] || 'Creator');
 
   await server.db.runTransaction(async transaction => {
     const [profile, entitlement] = await transaction.getAll(
-      profileRef,
+      ref,
       entitlementRef(server, user.uid),
     );
     if (profile?.exists) {
       return;
     }
     const plan = (entitlement?.data() as Entitlement | undefined) ?? NO_PLAN;
-    transaction.create(profileRef, {
+    transaction.create(ref, {
       email,
       name,
       createdAt: server.clock.now(),

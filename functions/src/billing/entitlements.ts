@@ -1,22 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import {
-  ACCOUNT_LIMITS,
-  isPaidFor,
-  isWithinLimit,
-} from '../../../src/domain/plans';
-import type {
-  Entitlement,
-  Workspace,
-} from '../../../src/domain/records/account';
-import type { Connection } from '../../../src/domain/records/connection';
-import { grants } from '../connections/grants';
+import type { Entitlement } from '../../../src/domain/records/account';
 import type { Server } from '../server';
-import {
-  collectionRef,
-  recordOf,
-  recordsOf,
-  workspaceRef,
-} from '../store/documents';
+import { recordsOf } from '../store/documents';
 import { ownedWorkspaces, profileRef } from '../workspaces/queries';
 import { derivePlan, type GrantedPlan } from './derivePlan';
 import { buyers, purchasesOf, type Buyer } from './ledger';
@@ -104,36 +89,4 @@ export async function grantPlan(
     .doc(userId)
     .set({ granted } satisfies Buyer, { merge: true });
   return settlePlan(books, userId, now);
-}
-
-/** Whether the owner's plan pays for syncing this account. */
-export async function isCovered(
-  server: Server,
-  connection: Connection,
-): Promise<boolean> {
-  const { workspaceId } = connection;
-  const workspace = recordOf<Workspace>(
-    await workspaceRef(server, workspaceId).get(),
-  );
-  if (!workspace || !isPaidFor(workspace, server.clock.now())) {
-    return false;
-  }
-  // A count costs one read, and settles it for everyone who has not downgraded.
-  const limit = ACCOUNT_LIMITS[workspace.plan.tier];
-  const counting = grants(server)
-    .where('workspaceId', '==', workspaceId)
-    .count();
-  if (limit === Infinity || (await counting.get()).data().count <= limit) {
-    return true;
-  }
-  const { docs } = await collectionRef(
-    server,
-    workspaceId,
-    'connections',
-  ).get();
-  return isWithinLimit(
-    workspace.plan.tier,
-    connection,
-    recordsOf<Connection>(docs),
-  );
 }

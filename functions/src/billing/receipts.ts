@@ -6,7 +6,7 @@ import type { Receipt } from '../../../src/domain/products';
 import type { Entitlement } from '../../../src/domain/records/account';
 import { grants } from '../connections/grants';
 import type { Server } from '../server';
-import { recordsOf } from '../store/documents';
+import { idsOf, recordsOf } from '../store/documents';
 import { unseal } from '../store/vault';
 import { queueSyncs } from '../sync/queue';
 import { countsFor, entitlementRef, settlePlan } from './entitlements';
@@ -40,15 +40,8 @@ export async function updatePlans(
       isSubscribed(plan, now) &&
       (!isSubscribed(before, now) || before.tier !== plan.tier)
     ) {
-      const { docs } = await grants(server)
-        .where('ownerId', '==', userId)
-        .select()
-        .get();
-      await queueSyncs(
-        server,
-        docs.map(grant => grant.id),
-        'opened',
-      );
+      const owned = grants(server).where('ownerId', '==', userId);
+      await queueSyncs(server, await idsOf(owned), 'opened');
     }
   }
 }
@@ -116,12 +109,10 @@ async function reviewPlan(server: Server, userId: string): Promise<void> {
 
 /** When a subscription or a grant runs out, another may be left to take over. */
 export async function reviewEndedPlans(server: Server): Promise<void> {
-  const { docs } = await buyers(server)
+  const ended = buyers(server)
     .where('reviewAt', '<=', server.clock.now())
-    .select()
-    .limit(REVIEWS_PER_SWEEP)
-    .get();
-  await pMap(docs, ({ id }) => reviewPlan(server, id), {
+    .limit(REVIEWS_PER_SWEEP);
+  await pMap(await idsOf(ended), id => reviewPlan(server, id), {
     concurrency: 10,
     stopOnError: false,
   });

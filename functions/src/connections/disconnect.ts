@@ -4,6 +4,7 @@ import { loadAdapter } from '../platforms/registry';
 import { sendJobs } from '../sending/jobs';
 import type { Server } from '../server';
 import { collectionRef, deleteAll, tombstone } from '../store/documents';
+import { queueDue } from '../store/queueDue';
 import { unseal } from '../store/vault';
 import { grants, type Grant } from './grants';
 
@@ -106,12 +107,9 @@ export async function cleanUpConnection(
   await ref.delete();
 }
 
-export async function queueDueCleanups(server: Server): Promise<void> {
-  const { docs } = await cleanups(server)
-    .where('dueAt', '<=', server.clock.now())
-    .select()
-    .get();
-  await Promise.all(
-    docs.map(({ id }) => server.enqueue({ kind: 'cleanUp', connectionId: id })),
-  );
+export function queueDueCleanups(server: Server): Promise<void> {
+  return queueDue(server, cleanups(server), connectionId => ({
+    kind: 'cleanUp',
+    connectionId,
+  }));
 }

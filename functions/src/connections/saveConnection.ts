@@ -12,6 +12,7 @@ import {
   type Written,
 } from '../store/documents';
 import { seal } from '../store/vault';
+import { profileRef } from '../workspaces/queries';
 import { ownedConnections, requireRoom } from './accountLimit';
 import { grants, type Grant } from './grants';
 
@@ -36,7 +37,7 @@ export function saveConnection(
   } = signedIn;
   const { accountId } = profile;
   const connections = collectionRef(server, workspaceId, 'connections');
-  const ownerRef = server.db.collection('users').doc(ownerId);
+  const ownerRef = profileRef(server, ownerId);
 
   return server.db.runTransaction(async transaction => {
     const now = server.clock.now();

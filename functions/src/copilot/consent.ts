@@ -1,12 +1,13 @@
 import type { AiStatus } from '../../../src/domain/contract/copilot';
 import type { Server } from '../server';
+import { profileRef } from '../workspaces/queries';
 
 /** Consent names a provider, so changing the provider asks everyone again. */
 export async function aiStatusOf(
   { db, ai }: Server,
   userId: string,
 ): Promise<AiStatus> {
-  const profile = await db.collection('users').doc(userId).get();
+  const profile = await profileRef({ db }, userId).get();
   return {
     provider: ai?.provider ?? null,
     hasConsented: !!ai && profile.get('aiConsent') === ai.provider,
@@ -18,5 +19,5 @@ export async function recordConsent(
   userId: string,
   provider: string | null,
 ): Promise<void> {
-  await db.collection('users').doc(userId).update({ aiConsent: provider });
+  await profileRef({ db }, userId).update({ aiConsent: provider });
 }

@@ -14,7 +14,7 @@ import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Reply } from '../../../src/domain/records/reply';
 import { composeReply } from '../../../src/domain/replyText';
 import { fillSavedReply } from '../../../src/domain/savedReplies';
-import { itemIdOf } from '../inbox/items';
+import { itemIdOf, readItem } from '../inbox/items';
 import { currentPlatform } from '../platforms/registry';
 import {
   collectionRef,
@@ -52,10 +52,7 @@ const CHANGES: Record<DraftChange, string> = {
 
 async function readThread({ server, workspace }: AiCall, itemId: string) {
   const items = collectionRef(server, workspace.id, 'items');
-  const item = requireRecord<InboxItem>(
-    await items.doc(itemId).get(),
-    'message',
-  );
+  const item = await readItem(server, workspace.id, itemId);
   const [connection, parent, recent, platform] = await Promise.all([
     collectionRef(server, workspace.id, 'connections')
       .doc(item.connectionId)

@@ -1,13 +1,8 @@
 import type { inboxRoutes } from '../../../src/domain/contract/inbox';
-import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Handlers } from '../api/handler';
-import {
-  collectionRef,
-  ignoreLostRace,
-  requireRecord,
-  stamped,
-} from '../store/documents';
+import { collectionRef, ignoreLostRace, stamped } from '../store/documents';
 import { askPlatform } from './askPlatform';
+import { readItem } from './items';
 import { assign, moderate, setDone } from './triage';
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {
@@ -29,12 +24,7 @@ export const inboxHandlers: Handlers<typeof inboxRoutes> = {
   'inbox.moderate': moderate,
 
   async 'inbox.context'(server, { input }) {
-    const item = requireRecord<InboxItem>(
-      await collectionRef(server, input.workspaceId, 'items')
-        .doc(input.itemId)
-        .get(),
-      'message',
-    );
+    const item = await readItem(server, input.workspaceId, input.itemId);
     const messages = await askPlatform(server, item.connectionId, inbox =>
       inbox.context(item),
     );

@@ -1,6 +1,12 @@
 import { priorityOf } from '../../../src/domain/priority';
 import type { InboxItem } from '../../../src/domain/records/inboxItem';
-import { hashId, type Written } from '../store/documents';
+import type { Server } from '../server';
+import {
+  collectionRef,
+  hashId,
+  requireRecord,
+  type Written,
+} from '../store/documents';
 
 export type StoredItem = InboxItem & {
   /** External ids of the posts known to answer it, so a sync records each only once. */
@@ -13,6 +19,17 @@ export type StoredItem = InboxItem & {
 
 export function itemIdOf(connectionId: string, externalId: string): string {
   return hashId(connectionId, externalId);
+}
+
+export async function readItem(
+  server: Server,
+  workspaceId: string,
+  itemId: string,
+): Promise<StoredItem> {
+  return requireRecord(
+    await collectionRef(server, workspaceId, 'items').doc(itemId).get(),
+    'message',
+  );
 }
 
 export function answeredFields(

@@ -124,6 +124,13 @@ export async function requestTokens(
   };
 }
 
+export function checkRevoked(server: Server, response: OutboundResponse): void {
+  // 400 means that the token is dead already.
+  if (!isOk(response) && response.status !== 400) {
+    throw failureOf(response, { now: server.clock.now() });
+  }
+}
+
 /** Makes calls with the access token, refreshing it when it is about to lapse or is refused once. */
 export function refreshingCaller<Credentials extends Tokens>(
   server: Server,

@@ -12,7 +12,7 @@ const CODES = {
   outcomeUnknown: 'unavailable',
 } satisfies Record<string, ErrorCode>;
 
-export type PlatformErrorKind = keyof typeof CODES;
+type PlatformErrorKind = keyof typeof CODES;
 
 /** All that code outside `platforms/` learns of a failure. */
 export class PlatformError extends Error {

@@ -1,8 +1,9 @@
 import { warn } from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { DEFAULT_BACKOFF_MS } from '../../../src/domain/limits';
-import { DAY_MS, SECOND_MS } from '../../../src/domain/time';
+import { DAY_MS } from '../../../src/domain/time';
 import type { OutboundResponse } from '../outbound/http';
+import { retryAfter } from '../outbound/retryAfter';
 import { PlatformError } from './errors';
 
 export const InstantSchema = v.pipe(
@@ -68,13 +69,6 @@ export function readEach<Schema extends v.GenericSchema>(
   });
 }
 
-function retryAfter({ headers }: OutboundResponse, now: number): number {
-  const stated = headers['retry-after'] ?? '';
-  return /^\d+$/.test(stated)
-    ? now + Number(stated) * SECOND_MS
-    : Date.parse(stated);
-}
-
 type Circumstances = {
   now: number;
   method?: string;
@@ -91,7 +85,7 @@ export function failureOf(
   const { status, host } = response;
   if (status === 429) {
     const until =
-      [resetsAt, retryAfter(response, now)].find(time => time > now) ??
+      [resetsAt, retryAfter(response.headers, now)].find(time => time > now) ??
       now + DEFAULT_BACKOFF_MS;
     return new PlatformError(
       'rateLimited',

@@ -7,7 +7,7 @@ import type { Reply } from '../../../src/domain/records/reply';
 import { isMorePublic } from '../../../src/domain/replyText';
 import { whileSending } from '../../../src/domain/sendStates';
 import type { Call } from '../api/handler';
-import { isCovered } from '../billing/entitlements';
+import { isCovered } from '../connections/accountLimit';
 import { currentPlatform } from '../platforms/registry';
 import type { Server } from '../server';
 import {
@@ -145,17 +145,23 @@ export function queueSend(
 }
 
 /** Sends under an id made on the phone. An id that was seen before, or voided, sends nothing. */
-export async function sendOnce(
+export async function sendOnce<Send extends Confirmed>(
   server: Server,
   workspaceId: string,
-  confirmed: Confirmed,
+  confirmed: Send,
+  accept: (
+    server: Server,
+    transaction: Transaction,
+    workspaceId: string,
+    send: Send,
+  ) => Promise<void> = acceptSend,
 ): Promise<void> {
   await server.db.runTransaction(async transaction => {
     const earlier = await transaction.get(
       collectionRef(server, workspaceId, 'replies').doc(confirmed.id),
     );
     if (!earlier.exists) {
-      await acceptSend(server, transaction, workspaceId, confirmed);
+      await accept(server, transaction, workspaceId, confirmed);
     }
   });
   await queueSend(server, workspaceId, confirmed.id);

@@ -1,12 +1,12 @@
-import pMap from 'p-map';
 import type { Reply } from '../../../src/domain/records/reply';
 import { SECOND_MS } from '../../../src/domain/time';
 import { withLease, type Lease } from '../connections/lease';
 import { WAIT_FOR_SYNC } from '../inbox/askPlatform';
-import type { StoredItem } from '../inbox/items';
+import { readItem } from '../inbox/items';
 import { PlatformError } from '../platforms/errors';
 import type { Server } from '../server';
 import { collectionRef, recordOf, requireRecord } from '../store/documents';
+import { queueDue } from '../store/queueDue';
 import { Attempt } from './attempt';
 import { sendJobs, type SendJob } from './jobs';
 
@@ -30,12 +30,7 @@ async function step(
     'reply',
   );
   const item = reply.inboxItemId
-    ? requireRecord<StoredItem>(
-        await collectionRef(server, job.workspaceId, 'items')
-          .doc(reply.inboxItemId)
-          .get(),
-        'message',
-      )
+    ? await readItem(server, job.workspaceId, reply.inboxItemId)
     : undefined;
   await new Attempt(server, lease, snapshot, { reply, item }).run();
 }
@@ -64,12 +59,6 @@ export async function deliver(server: Server, jobId: string): Promise<void> {
   }
 }
 
-export async function queueDueSends(server: Server): Promise<void> {
-  const { docs } = await sendJobs(server)
-    .where('dueAt', '<=', server.clock.now())
-    .select()
-    .get();
-  await pMap(docs, ({ id }) => server.enqueue({ kind: 'send', jobId: id }), {
-    concurrency: 20,
-  });
+export function queueDueSends(server: Server): Promise<void> {
+  return queueDue(server, sendJobs(server), jobId => ({ kind: 'send', jobId }));
 }

@@ -100,6 +100,10 @@ export function hashId(...parts: string[]): string {
     .slice(0, 28);
 }
 
+export async function idsOf(query: Query): Promise<string[]> {
+  return (await query.select().get()).docs.map(({ id }) => id);
+}
+
 export async function deleteAll(query: Query): Promise<void> {
   for (;;) {
     const { docs } = await query.select().limit(DELETE_PAGE).get();

@@ -1,8 +1,9 @@
 import { error as logError } from 'firebase-functions/logger';
-import pMap from 'p-map';
 import { chunk } from '../../../src/domain/lists';
 import { grants } from '../connections/grants';
 import type { Server } from '../server';
+import { idsOf } from '../store/documents';
+import { queueAll } from '../store/queueDue';
 import { syncConnection } from './syncConnection';
 
 /** A sync mostly waits on its platform, so one instance runs many. */
@@ -13,23 +14,19 @@ export async function queueSyncs(
   ids: string[],
   cause: 'due' | 'opened',
 ): Promise<void> {
-  await pMap(
-    chunk(ids, SYNCS_PER_TASK),
-    connectionIds => server.enqueue({ kind: 'sync', connectionIds, cause }),
-    { concurrency: 20 },
+  await queueAll(
+    server,
+    chunk(ids, SYNCS_PER_TASK).map(connectionIds => ({
+      kind: 'sync',
+      connectionIds,
+      cause,
+    })),
   );
 }
 
 export async function queueDueSyncs(server: Server): Promise<void> {
-  const { docs } = await grants(server)
-    .where('nextSyncAt', '<=', server.clock.now())
-    .select()
-    .get();
-  await queueSyncs(
-    server,
-    docs.map(grant => grant.id),
-    'due',
-  );
+  const due = grants(server).where('nextSyncAt', '<=', server.clock.now());
+  await queueSyncs(server, await idsOf(due), 'due');
 }
 
 export async function syncMany(

@@ -11,6 +11,7 @@ import { readWaiting } from '../approvals/queue';
 import type { StoredItem } from '../inbox/items';
 import type { Server } from '../server';
 import { collectionRef, recordsOf } from '../store/documents';
+import { joinedWorkspaces } from '../workspaces/queries';
 
 const MAX_LISTED = 100;
 const PREVIEW_CHARACTERS = 140;
@@ -85,10 +86,7 @@ export async function summarizeWorkspaces(
     input.since === undefined
       ? undefined
       : Math.max(input.since, serverTime - DAY_MS);
-  const { docs } = await server.db
-    .collection('workspaces')
-    .where('memberIds', 'array-contains', user.uid)
-    .get();
+  const { docs } = await joinedWorkspaces(server, user.uid).get();
   const workspaces = await pMap(
     recordsOf<Workspace>(docs).sort((a, b) => a.createdAt - b.createdAt),
     workspace => summarize(server, workspace, user.uid, since),

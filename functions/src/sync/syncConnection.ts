@@ -3,7 +3,7 @@ import { DEFAULT_BACKOFF_MS } from '../../../src/domain/limits';
 import type { Connection } from '../../../src/domain/records/connection';
 import { HOUR_MS } from '../../../src/domain/time';
 import { takeDailySnapshot } from '../analytics/snapshots';
-import { isCovered } from '../billing/entitlements';
+import { isCovered } from '../connections/accountLimit';
 import type { Grant } from '../connections/grants';
 import {
   LEASE_POLL_MS,

@@ -3,6 +3,7 @@ import { AppError } from '../../../../src/domain/errors';
 import { DEFAULT_BACKOFF_MS } from '../../../../src/domain/limits';
 import { plural } from '../../../../src/domain/text';
 import { SECOND_MS } from '../../../../src/domain/time';
+import { retryAfter } from '../../outbound/retryAfter';
 
 export const timedOut = () =>
   new AppError('unavailable', 'The AI took too long to answer. Try again.');
@@ -24,20 +25,6 @@ export const malformed = () =>
 export const declined = () =>
   new AppError('refused', 'The AI declined to answer this.');
 
-function statedWaitMs(
-  headers: Partial<Record<string, string>>,
-  now: number,
-): number {
-  const stated = headers['retry-after'] ?? '';
-  return (
-    [
-      Number(headers['retry-after-ms']),
-      Number(stated) * SECOND_MS,
-      Date.parse(stated) - now,
-    ].find(ms => ms > 0) ?? DEFAULT_BACKOFF_MS
-  );
-}
-
 /** Error bodies differ between servers, and a proxy may answer in HTML, so they are matched as text. */
 export function modelFailure(
   status: number,
@@ -46,7 +33,10 @@ export function modelFailure(
   now: number,
 ): AppError {
   if (status === 429 && !body.includes('insufficient_quota')) {
-    const waitMs = statedWaitMs(headers, now);
+    const waitMs =
+      [Number(headers['retry-after-ms']), retryAfter(headers, now) - now].find(
+        ms => ms > 0,
+      ) ?? DEFAULT_BACKOFF_MS;
     return new AppError(
       'rateLimited',
       `The AI is busy. Try again in ${plural(

@@ -9,9 +9,10 @@ import type { ServerSettings } from '../../server';
 import type { PlatformAdapter } from '../contract';
 import { PlatformError } from '../errors';
 import { blueskyClient } from './client';
+import { conversationOf } from './conversation';
 import { memoryStore, oauthClient, platformErrorWithin } from './oauth';
 import { ActorSchema, getPosts, messageOf } from './post';
-import { conversationOf, createPost, findPost } from './posting';
+import { createPost, findPost } from './posting';
 import { fetchNotifications } from './sync';
 
 const ProfileSchema = v.object({

@@ -48,7 +48,7 @@ export const PostSchema = v.object({
   indexedAt: InstantSchema,
   viewer: v.optional(v.object({ replyDisabled: v.optional(v.boolean()) })),
 });
-export type Post = v.InferOutput<typeof PostSchema>;
+type Post = v.InferOutput<typeof PostSchema>;
 
 export function webUrlOf(uri: string): string {
   const [did, , key] = uri.replace('at://', '').split('/');

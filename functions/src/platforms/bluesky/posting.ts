@@ -1,37 +1,16 @@
 import { TID } from '@atproto/common-web';
 import * as v from 'valibot';
-import type {
-  IncomingItem,
-  Message,
-} from '../../../../src/domain/records/inboxItem';
+import type { IncomingItem } from '../../../../src/domain/records/inboxItem';
 import { hashId } from '../../store/documents';
 import type { Outgoing, Posted } from '../contract';
 import { isKind, PlatformError } from '../errors';
-import { readEach } from '../responses';
 import type { BlueskyClient } from './client';
-import {
-  getPosts,
-  messageOf,
-  POST_COLLECTION,
-  PostSchema,
-  webUrlOf,
-} from './post';
+import { getPosts, POST_COLLECTION, webUrlOf } from './post';
 
 const PostedSchema = v.pipe(
   v.object({ uri: v.string() }),
   v.transform(({ uri }): Posted => ({ externalId: uri, url: webUrlOf(uri) })),
 );
-
-type ThreadNode = {
-  post?: unknown;
-  parent?: ThreadNode;
-  replies?: ThreadNode[];
-};
-const ThreadNodeSchema: v.GenericSchema<ThreadNode> = v.object({
-  post: v.optional(v.unknown()),
-  parent: v.optional(v.lazy(() => ThreadNodeSchema)),
-  replies: v.optional(v.array(v.lazy(() => ThreadNodeSchema))),
-});
 
 /** The same on every try, so a repeat cannot make a second post. */
 function recordAddress(client: BlueskyClient, { id, createdAt }: Outgoing) {
@@ -129,24 +108,4 @@ export async function findPost(
     recordAddress(client, outgoing),
   );
   return posted ? [posted] : [];
-}
-
-function postsIn({ parent, post, replies = [] }: ThreadNode): unknown[] {
-  return [
-    ...(parent ? postsIn(parent) : []),
-    ...(post ? [post] : []),
-    ...replies.flatMap(postsIn),
-  ];
-}
-
-export async function conversationOf(
-  client: BlueskyClient,
-  item: IncomingItem,
-): Promise<Message[]> {
-  const found = await client.find(
-    'app.bsky.feed.getPostThread',
-    v.object({ thread: ThreadNodeSchema }),
-    { uri: item.externalId },
-  );
-  return readEach(PostSchema, postsIn(found?.thread ?? {})).map(messageOf);
 }

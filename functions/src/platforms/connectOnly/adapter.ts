@@ -3,6 +3,7 @@ import { platformOf } from '../../../../src/domain/platforms';
 import { callOut, encodeParams, withQuery } from '../../outbound/http';
 import type { OAuthClient, Server } from '../../server';
 import {
+  checkRevoked,
   codeGrant,
   refreshingCaller,
   requestTokens,
@@ -150,10 +151,7 @@ export function connectOnlyAdapter(
             }),
           }),
         );
-        // 400 means that the token is dead already.
-        if (!isOk(response) && response.status !== 400) {
-          throw failureOf(response, { now: server.clock.now() });
-        }
+        checkRevoked(server, response);
       },
     }),
   };

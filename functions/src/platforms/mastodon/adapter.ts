@@ -11,9 +11,10 @@ import {
   type Instance,
   type MastodonClient,
 } from './client';
+import { conversationOf } from './conversation';
 import { findInstance, lengthRuleAt } from './instance';
 import { lookUpStatuses } from './lookUp';
-import { conversationOf, findStatuses, postStatus } from './posting';
+import { findStatuses, postStatus } from './posting';
 import { clientFields, registrationAt, SCOPES } from './registration';
 import { AccountSchema, fullHandle } from './status';
 import { fetchNotifications } from './sync';

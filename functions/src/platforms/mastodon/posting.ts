@@ -1,33 +1,10 @@
 import * as v from 'valibot';
-import type {
-  IncomingItem,
-  Message,
-} from '../../../../src/domain/records/inboxItem';
 import type { Outgoing, Posted } from '../contract';
 import { readEach, WebUrlSchema } from '../responses';
 import { couldBe, earliestPostTime } from '../sameText';
 import type { MastodonClient, Self } from './client';
 import { ownStatuses, readFeed } from './feed';
 import { messageOf, StatusSchema, VISIBILITIES } from './status';
-
-const ContextSchema = v.object({
-  ancestors: v.array(v.unknown()),
-  descendants: v.array(v.unknown()),
-});
-
-export async function conversationOf(
-  client: MastodonClient,
-  self: Self,
-  item: IncomingItem,
-): Promise<Message[]> {
-  const { ancestors, descendants } = await client(
-    `statuses/${encodeURIComponent(item.externalId)}/context`,
-    ContextSchema,
-  );
-  return readEach(StatusSchema, [...ancestors, ...descendants]).map(status =>
-    messageOf(status, self),
-  );
-}
 
 export async function postStatus(
   client: MastodonClient,

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../../../src/domain/time';
 import { callOut, encodeParams, withQuery } from '../../outbound/http';
 import type { OAuthClient, Server } from '../../server';
 import {
+  checkRevoked,
   codeGrant,
   refreshingCaller,
   requestTokens,
@@ -12,7 +13,7 @@ import {
 } from '../codeFlow';
 import type { Counts, PlatformAdapter, Profile } from '../contract';
 import { PlatformError } from '../errors';
-import { failureOf, isOk, WebUrlSchema } from '../responses';
+import { WebUrlSchema } from '../responses';
 import { NO_CHANNEL, youtubeClient, type YoutubeClient } from './client';
 import { lookUpComments } from './comments';
 import { youtubeQuota } from './quota';
@@ -130,10 +131,7 @@ export function youtubeAdapter(
             url: 'https://oauth2.googleapis.com/revoke',
             body: encodeParams({ token: refreshToken ?? accessToken }),
           });
-          // 400 means that the token is dead already.
-          if (!isOk(response) && response.status !== 400) {
-            throw failureOf(response, { now: server.clock.now() });
-          }
+          checkRevoked(server, response);
         },
         inbox: {
           fetchSince: cursor =>

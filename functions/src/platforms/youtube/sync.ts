@@ -60,6 +60,7 @@ async function pageOf(
   listed: v.InferOutput<typeof ThreadSchema>[],
 ) {
   const threads = [];
+  const counts: Cursor['longThreads'] = {};
   for (const { id, snippet, replies: inline } of listed) {
     const {
       topLevelComment: top,
@@ -71,7 +72,7 @@ async function pageOf(
     if (replies.length < totalReplyCount) {
       replies =
         longThreads[id] === totalReplyCount ? [] : await allReplies(client, id);
-      longThreads[id] = totalReplyCount;
+      counts[id] = totalReplyCount;
     }
     if ([top, ...replies].some(({ createdAt }) => createdAt >= horizon)) {
       threads.push({ top, replies, canReply, videoId });
@@ -82,6 +83,8 @@ async function pageOf(
     videos,
     threads.flatMap(thread => thread.videoId ?? []),
   );
+  // Only now, or a refusal on the way would leave unstored replies counted as read.
+  Object.assign(longThreads, counts);
 
   const page: Omit<SyncPage, 'cursor'> = { items: [], ownReplies: [] };
   for (const thread of threads) {
