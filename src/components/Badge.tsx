@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/useStyles';
-import { RADIUS } from '../theme/measures';
+import { layout, RADIUS } from '../theme/measures';
 import { TONES, type Tone } from '../theme/palette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,6 +28,7 @@ export function Badge({ label, tone = 'neutral', icon, isBare }: BadgeProps) {
         variant={isBare ? 'small' : 'badge'}
         weight="semibold"
         color={color}
+        style={layout.shrink}
       >
         {label}
       </Text>
@@ -36,7 +37,12 @@ export function Badge({ label, tone = 'neutral', icon, isBare }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+  },
   filled: {
     paddingVertical: 3,
     paddingHorizontal: 7,

@@ -5,6 +5,7 @@ import { TONES, type Tone } from '../theme/palette';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { WrapCell } from './TextScale';
 
 type Props = {
   title?: string;
@@ -34,7 +35,7 @@ export function Banner({
     >
       <Icon name={icon} size={22} color={color} />
       <View style={[layout.fill, layout.wrap]}>
-        <View style={styles.words}>
+        <WrapCell width={120}>
           {title && (
             <Text variant="section" color={tone === 'neutral' ? 'text' : color}>
               {title}
@@ -43,7 +44,7 @@ export function Banner({
           <Text variant="caption" color={color}>
             {message}
           </Text>
-        </View>
+        </WrapCell>
         {action && <Button size="small" {...action} />}
       </View>
     </View>
@@ -60,6 +61,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.card,
   },
-  // A long button drops below the words before it squeezes them.
-  words: { flex: 1, minWidth: 120 },
 });

@@ -99,6 +99,7 @@ const useStyles = themedStyles(palette => ({
   },
   small: {
     minHeight: 34,
+    marginVertical: 3,
     paddingVertical: 5,
     paddingHorizontal: 13,
     borderRadius: RADIUS.capsule,

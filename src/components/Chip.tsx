@@ -31,7 +31,6 @@ export function Chip({
       aria-checked={isSelected}
       label={count === undefined ? label : `${label} ${formatCount(count)}`}
       onPress={onPress}
-      style={styles.target}
       shape={[styles.chip, isSelected && styles.selected]}
     >
       {leading}
@@ -57,13 +56,13 @@ export function Chip({
 }
 
 const useStyles = themedStyles(palette => ({
-  target: { maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
+    marginVertical: 3,
     paddingHorizontal: 12,
     borderRadius: RADIUS.capsule,
     borderWidth: 1,

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { themedStyles } from '../hooks/useStyles';
 import { GUTTER, layout } from '../theme/measures';
 import { Icon } from './Icon';
+import { Pinned } from './TextScale';
 import { Touchable } from './Touchable';
 
 type Props = PropsWithChildren<{
@@ -44,7 +45,7 @@ export function ChipStrip({ children, showsEnd, style }: Props) {
         }
         contentContainerStyle={[layout.row, styles.chips]}
       >
-        {children}
+        <Pinned>{children}</Pinned>
       </ScrollView>
       {isAtStart && overflows && (
         <Touchable

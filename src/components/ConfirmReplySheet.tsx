@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsOnline } from '../context/RuntimeContext';
 import { lengthRuleOf, measure } from '../domain/length';
 import type { Connection } from '../domain/records/connection';
 import type { InboxItem } from '../domain/records/inboxItem';
@@ -26,6 +27,7 @@ export function ConfirmReplySheet({
   children,
   ...sheet
 }: Props) {
+  const isOnline = useIsOnline();
   const rule = lengthRuleOf(usePlatform(item.platformKey), connection);
   const newcomers = isMorePublic(item.audience, 'followers')
     ? []
@@ -34,7 +36,11 @@ export function ConfirmReplySheet({
     <ConfirmSheet
       {...sheet}
       title="Send this reply?"
-      subtitle="Nothing is sent until you confirm."
+      subtitle={
+        isOnline
+          ? 'Nothing is sent until you confirm.'
+          : 'You’re offline. Once confirmed, it sends on reconnect.'
+      }
       confirmLabel="Send"
     >
       <RowGroup>

@@ -16,14 +16,16 @@ export function EmptyState({
   return (
     <View style={[styles.empty, isNarrow && styles.compact]}>
       <Icon name={icon} size={isNarrow ? 32 : 48} color="quiet" />
-      <Text variant="row" style={layout.centeredText}>
-        {title}
-      </Text>
-      {message && (
-        <Text color="quiet" style={layout.centeredText}>
-          {message}
+      <View style={styles.words}>
+        <Text variant="row" style={layout.centeredText}>
+          {title}
         </Text>
-      )}
+        {message && (
+          <Text color="quiet" style={layout.centeredText}>
+            {message}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -36,5 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: 48,
     paddingHorizontal: 32,
   },
-  compact: { gap: 6, paddingVertical: 16, paddingHorizontal: 16 },
+  words: { gap: 6, maxWidth: 420, marginBottom: 4 },
+  compact: { paddingVertical: 16, paddingHorizontal: 16 },
 });

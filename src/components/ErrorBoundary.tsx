@@ -1,10 +1,26 @@
-import { Component, type PropsWithChildren } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { Component, use, type PropsWithChildren } from 'react';
 import { Button } from './Button';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
 type Props = PropsWithChildren<{ fillsScreen?: boolean }>;
+
+/** A screen that crashes takes its header with it. */
+function WayBack() {
+  const navigation = use(NavigationContext);
+  return (
+    navigation?.canGoBack() && (
+      <Button
+        kind="outline"
+        size="capsule"
+        label="Back"
+        onPress={navigation.goBack}
+      />
+    )
+  );
+}
 
 /** Keeps a crash inside one card or screen, and offers to draw it again. */
 export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
@@ -15,10 +31,11 @@ export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
   }
 
   render() {
+    const { children, fillsScreen } = this.props;
     if (!this.state.hasCrashed) {
-      return this.props.children;
+      return children;
     }
-    const Frame = this.props.fillsScreen ? Screen : Card;
+    const Frame = fillsScreen ? Screen : Card;
     return (
       <Frame>
         <EmptyState
@@ -31,6 +48,7 @@ export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
             size="capsule"
             onPress={() => this.setState({ hasCrashed: false })}
           />
+          {fillsScreen && <WayBack />}
         </EmptyState>
       </Frame>
     );

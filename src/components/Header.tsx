@@ -7,18 +7,27 @@ import { GUTTER, HEADER_CIRCLE, layout } from '../theme/measures';
 import { initialsOf } from './Avatar';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Pinned } from './TextScale';
 import { WorkspaceCapsule } from './workspaces/WorkspaceCapsule';
 
 type Props = { title: string; subtitle?: ReactNode; actions?: ReactNode };
 
-/** A header never scrolls away, so its title grows less than the text under it. */
-const MAX_TITLE_SCALE = 1.3;
+export function HeaderNote({ children }: { children: string }) {
+  return (
+    <Text
+      variant="caption"
+      color="quiet"
+      numberOfLines={1}
+      style={layout.shrink}
+    >
+      {children}
+    </Text>
+  );
+}
 
 function Subtitle({ children }: { children: ReactNode }) {
   return typeof children === 'string' ? (
-    <Text variant="caption" color="quiet" numberOfLines={1}>
-      {children}
-    </Text>
+    <HeaderNote>{children}</HeaderNote>
   ) : (
     children
   );
@@ -33,26 +42,30 @@ export function Header({
 }: Props & { closes?: boolean }) {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
-      <IconButton
-        label={closes ? 'Close' : 'Back'}
-        icon={closes ? 'close' : 'chevron-back'}
-        onPress={navigation.goBack}
-      />
-      <View style={styles.center}>
-        <Text
-          role="heading"
-          variant="header"
-          color="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-        >
-          {title}
-        </Text>
-        <Subtitle>{subtitle}</Subtitle>
+    <Pinned>
+      <View style={styles.header}>
+        <IconButton
+          label={closes ? 'Close' : 'Back'}
+          icon={closes ? 'close' : 'chevron-back'}
+          onPress={navigation.goBack}
+        />
+        <View style={styles.center}>
+          <Text
+            role="heading"
+            variant="header"
+            color="heading"
+            numberOfLines={2}
+            style={layout.centeredText}
+          >
+            {title}
+          </Text>
+          <View style={styles.within}>
+            <Subtitle>{subtitle}</Subtitle>
+          </View>
+        </View>
+        <View style={[layout.row, styles.actions]}>{actions}</View>
       </View>
-      <View style={[layout.row, styles.actions]}>{actions}</View>
-    </View>
+    </Pinned>
   );
 }
 
@@ -68,7 +81,7 @@ export function TabHeader({
   const isInvited = useIsInvited();
   const canSwitch = useWorkspaces().length > 1 || isInvited;
   return (
-    <>
+    <Pinned>
       {canSwitch && <WorkspaceCapsule />}
       <View style={[styles.header, canSwitch && styles.withCapsule]}>
         <View style={styles.start}>
@@ -78,7 +91,6 @@ export function TabHeader({
             variant="title"
             color="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
           >
             {title}
           </Text>
@@ -94,7 +106,7 @@ export function TabHeader({
           </Text>
         </IconButton>
       </View>
-    </>
+    </Pinned>
   );
 }
 
@@ -109,6 +121,7 @@ const styles = StyleSheet.create({
   // The capsule's touch target brings its own margin.
   withCapsule: { paddingTop: 0 },
   center: { flex: 1, alignItems: 'center' },
+  within: { maxWidth: '100%' },
   start: { flex: 1, paddingStart: 2 },
   actions: { minWidth: HEADER_CIRCLE },
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { themedStyles } from '../hooks/useStyles';
 import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../theme/measures';
 import { Input } from './Field';
@@ -10,12 +11,13 @@ type Props = { label: string; onChange(text: string): void; onClose(): void };
 /** Takes a header's place while searching. It keeps its own text, so typing never waits for the results. */
 export function SearchBar({ label, onChange, onClose }: Props) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View style={[layout.row, styles.bar]}>
       <Icon name="search" color="quiet" />
       <Input
         label={label}
-        placeholder={label}
+        placeholder={isNarrow ? 'Search' : label}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

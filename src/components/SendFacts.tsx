@@ -13,6 +13,9 @@ import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsCramped, useTextScale } from './TextScale';
+
+const LABEL_WIDTH = 64;
 
 /** One line of a confirm sheet's summary. */
 export function Fact({
@@ -28,12 +31,14 @@ export function Fact({
 }) {
   // A handle that reads whole matters more than the picture beside it.
   const showsPicture = !useIsNarrow();
+  const isStacked = useIsCramped();
+  const minWidth = LABEL_WIDTH * useTextScale();
   return (
-    <View style={styles.fact}>
-      <Text variant="caption" color="quiet" style={styles.label}>
+    <View style={[styles.fact, !isStacked && layout.row]}>
+      <Text variant="caption" color="quiet" style={{ minWidth }}>
         {label}
       </Text>
-      <View style={layout.fill}>
+      <View style={!isStacked && layout.fill}>
         <Text weight="semibold">{value}</Text>
         {!!detail && detail !== value && (
           <Text variant="caption" color="quiet">
@@ -104,8 +109,8 @@ export function ExactText({
 }) {
   return (
     <Card>
-      <View style={layout.row}>
-        <Text variant="caption" color="quiet" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text variant="caption" color="quiet" style={layout.grow}>
           Exact text
         </Text>
         {measured && <LengthCount measured={measured} />}
@@ -117,12 +122,8 @@ export function ExactText({
 
 const styles = StyleSheet.create({
   fact: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
     minHeight: 56,
     paddingVertical: 11,
     paddingHorizontal: 16,
   },
-  label: { minWidth: 64 },
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from '../context/RuntimeContext';
 import { useCopy, useWorkspace } from '../context/WorkspaceContext';
 import { decisionIdOf } from '../data/actions/approvals';
-import { retryIdOf, retryReply, takeBackReply } from '../data/actions/replies';
+import { takeBackReply } from '../data/actions/replies';
 import type { InboxItem } from '../domain/records/inboxItem';
 import type { Reply } from '../domain/records/reply';
 import { themedStyles } from '../hooks/useStyles';
@@ -15,6 +15,7 @@ import { Button } from './Button';
 import { STATE_BADGES } from './ItemBadges';
 import { Text } from './Text';
 import { showProblem } from './Toast';
+import { useRetry } from './useRetry';
 
 /** Why something did not go through. `children` are the ways on, besides Retry. */
 export function Failure({
@@ -28,7 +29,7 @@ export function Failure({
       <Text variant="caption" weight="medium" color="error">
         {message}
       </Text>
-      <View style={[layout.row, styles.choices]}>
+      <View style={[layout.wrap, styles.choices]}>
         {onRetry && (
           <Button size="small" icon="refresh" label="Retry" onPress={onRetry} />
         )}
@@ -45,17 +46,12 @@ export function SendStatus({ reply, item, onTakenBack }: Props) {
   const copy = useCopy();
   const { timeZone, isOwner } = useWorkspace();
   const actions = useStore(copy.user.outbox.actions);
-  const [sending, retrying, approving] = [
-    reply.id,
-    retryIdOf(reply),
-    decisionIdOf(reply),
-  ].map(id => actions.find(action => action.id === id));
+  const [sending, approving] = [reply.id, decisionIdOf(reply)].map(id =>
+    actions.find(action => action.id === id),
+  );
   const waiting = sending ?? approving;
-  const problem = (sending ?? retrying)?.problem ?? reply.problem;
   const canCancel = isOwner && (waiting ? !waiting.hasLeft : !!reply.resumesAt);
-  const canRetry =
-    isOwner && problem?.code !== 'confirmAgain' && !item?.deletedAtSource;
-  const retry = useTask(() => retryReply(copy, reply), showProblem);
+  const { problem, retry } = useRetry(reply, item);
   const takeBack = useTask(
     // Cancelling an approval that has not left puts the draft back in the queue.
     () =>
@@ -76,7 +72,7 @@ export function SendStatus({ reply, item, onTakenBack }: Props) {
       );
     case 'sending':
       return (
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Badge
             {...STATE_BADGES.sending}
             isBare
@@ -98,10 +94,7 @@ export function SendStatus({ reply, item, onTakenBack }: Props) {
       );
     case 'failed':
       return (
-        <Failure
-          message={problem?.message}
-          onRetry={canRetry ? retry.run : undefined}
-        >
+        <Failure message={problem?.message} onRetry={retry}>
           {isOwner && (
             <Button
               kind="outline"
@@ -127,5 +120,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.errorFill,
   },
-  choices: { flexWrap: 'wrap', minHeight: 6 },
+  choices: { minHeight: 6 },
 }));

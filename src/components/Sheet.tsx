@@ -122,7 +122,7 @@ export function Sheet({
           style={[styles.content, { paddingBottom }]}
         >
           <View style={[layout.row, styles.heading]}>
-            <View style={layout.fill}>
+            <View style={styles.words}>
               <Text role="heading" variant="title" color="heading">
                 {title}
               </Text>
@@ -151,7 +151,10 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    borderTopWidth: 1,
+    // The sides show only on a tablet.
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderColor: palette.outline,
     pointerEvents: 'none',
   },
@@ -164,5 +167,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.fieldOutline,
   },
   content: { gap: 12, paddingTop: 6, paddingHorizontal: GUTTER },
-  heading: { paddingStart: 4 },
+  heading: { alignItems: 'flex-start', paddingStart: 4 },
+  words: { flex: 1, alignSelf: 'center' },
 }));

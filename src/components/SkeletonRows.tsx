@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,13 +6,17 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { useIsOnline } from '../context/RuntimeContext';
 import { themedStyles } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
+import { EmptyState } from './EmptyState';
 
 const SHIMMER_MS = 1150;
+/** What is stored on the phone has been read by then. */
+const STORAGE_WAIT_MS = 3000;
 const LINE_WIDTHS = ['45%', '92%', '70%'] as const;
 
-export function SkeletonRows({ count = 6 }: { count?: number }) {
+function ShimmeringRows({ count }: { count: number }) {
   const styles = useStyles();
   const opacity = useSharedValue(1);
   // Reanimated holds this still when the phone asks for reduced motion.
@@ -28,6 +32,8 @@ export function SkeletonRows({ count = 6 }: { count?: number }) {
   return (
     <Animated.View
       accessible
+      // A keyboard can then scroll the list around it.
+      tabIndex={0}
       role="progressbar"
       aria-label="Loading"
       style={shimmer}
@@ -44,6 +50,29 @@ export function SkeletonRows({ count = 6 }: { count?: number }) {
       ))}
     </Animated.View>
   );
+}
+
+function OfflineRows({ count }: { count: number }) {
+  const [hasWaited, setWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), STORAGE_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasWaited ? (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Not on this phone yet"
+      message="This loads as soon as you’re back online."
+    />
+  ) : (
+    <ShimmeringRows count={count} />
+  );
+}
+
+/** Stands in for what is loading. Offline, it soon says why nothing comes. */
+export function SkeletonRows({ count = 6 }: { count?: number }) {
+  const Rows = useIsOnline() ? ShimmeringRows : OfflineRows;
+  return <Rows count={count} />;
 }
 
 const useStyles = themedStyles(palette => ({

@@ -1,7 +1,15 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '../hooks/useStyles';
 import type { ColorName } from '../theme/palette';
-import { FONTS, TYPE, type Variant, type Weight } from '../theme/typography';
+import {
+  FONTS,
+  LARGE_TYPE_SCALES,
+  TYPE,
+  type Variant,
+  type Weight,
+} from '../theme/typography';
+import { MaxTextScaleContext } from './TextScale';
 
 type Props = TextProps & {
   variant?: Variant;
@@ -17,9 +25,13 @@ export function Text({
   ...props
 }: Props) {
   const palette = usePalette();
+  const maxScale = Math.min(
+    use(MaxTextScaleContext),
+    LARGE_TYPE_SCALES[variant] ?? Infinity,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
         TYPE[variant],

@@ -1,7 +1,9 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import NativeToast, {
   type ToastConfigParams,
+  type ToastPosition,
 } from 'react-native-toast-message';
 import { problemOf, type Problem } from '../domain/errors';
 import { useBottomInset } from '../hooks/useBottomSpace';
@@ -15,16 +17,28 @@ import {
 } from '../theme/measures';
 import { SHADOWS } from '../theme/shadows';
 import { Text } from './Text';
+import { Pinned } from './TextScale';
 import { Touchable } from './Touchable';
 
-type ToastAction = { label: string; onPress(): void };
+type ToastAction = { label: string; onPress(): unknown };
 
-export function showToast(message: string, action?: ToastAction): void {
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
+/** A note sits under the header, clear of composers. One with a button sits in the thumb's reach, unless told otherwise. */
+export function showToast(
+  message: string,
+  action?: ToastAction,
+  position: ToastPosition = action ? 'bottom' : 'top',
+): void {
+  // VoiceOver has no live regions.
+  if (Platform.OS === 'ios') {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
   NativeToast.show({
     type: 'note',
     text1: message,
     props: { action },
-    position: action ? 'bottom' : 'top',
+    position,
     visibilityTime: action ? 7000 : 4000,
   });
 }
@@ -61,7 +75,7 @@ function Note({
             label={action.label}
             onPress={() => {
               hide();
-              action.onPress();
+              Promise.resolve(action.onPress()).catch(showFailure);
             }}
           >
             <Text variant="section" weight="bold" color="onAction">
@@ -76,16 +90,18 @@ function Note({
 
 const CONFIG = {
   note: (params: ToastConfigParams<{ action?: ToastAction }>) => (
-    <Note {...params} />
+    <Pinned>
+      <Note {...params} />
+    </Pinned>
   ),
 };
 
-/** A note sits under the header, clear of composers. One with a button sits above the tab bar, in the thumb's reach. */
 export function ToastHost() {
   return (
     <NativeToast
       config={CONFIG}
       type="note"
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
       bottomOffset={useBottomInset() + TAB_BAR_HEIGHT + 10}
       topOffset={useSafeAreaInsets().top + HEADER_CIRCLE + GUTTER}
     />

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     justifyContent: 'center',
   },
 });

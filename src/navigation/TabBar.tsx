@@ -6,7 +6,13 @@ import { useBottomInset } from '../hooks/useBottomSpace';
 import { useUnansweredCount } from '../hooks/useInbox';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { themedStyles } from '../hooks/useStyles';
-import { GUTTER, RADIUS, TAB_BAR_HEIGHT } from '../theme/measures';
+import {
+  GUTTER,
+  layout,
+  RADIUS,
+  TAB_BAR_HEIGHT,
+  TOUCH_TARGET,
+} from '../theme/measures';
 import { SHADOWS } from '../theme/shadows';
 
 const ICONS: Partial<Record<string, [idle: IconName, active: IconName]>> = {
@@ -49,6 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               onPress={open}
               style={({ pressed }) => [
                 styles.tab,
+                isNarrow ? styles.fitted : layout.fill,
                 (isActive || pressed) && styles.active,
               ]}
             >
@@ -98,6 +105,7 @@ const useStyles = themedStyles(palette => ({
     start: 0,
     end: 0,
     backgroundColor: palette.canvas,
+    boxShadow: `0 -14px 16px 8px ${palette.canvas}`,
   },
   bar: {
     flexDirection: 'row',
@@ -112,12 +120,12 @@ const useStyles = themedStyles(palette => ({
     boxShadow: SHADOWS.floating,
   },
   tab: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
     borderRadius: RADIUS.capsule,
   },
+  fitted: { flexGrow: 1, minWidth: TOUCH_TARGET + 4 },
   active: { backgroundColor: palette.fill },
   count: {
     position: 'absolute',

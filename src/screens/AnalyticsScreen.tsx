@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { Button } from '../components/Button';
+import { ConnectButton } from '../components/ConnectButton';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { TabHeader } from '../components/Header';
@@ -7,9 +7,7 @@ import { LapseNotice } from '../components/LapseNotice';
 import { Screen, ScreenBody } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { useIsOnline } from '../context/RuntimeContext';
-import { useWorkspace } from '../context/WorkspaceContext';
 import { useFigures, type Figures } from '../hooks/useFigures';
-import { openLink } from '../navigation/openLink';
 import { AudienceCard } from './analytics/AudienceCard';
 import { HealthCard } from './analytics/HealthCard';
 import { InsightCards } from './analytics/InsightCards';
@@ -23,13 +21,7 @@ function ConnectPrompt() {
       title="No numbers yet"
       message="Connect an account to follow your audience and see how it grows."
     >
-      {useWorkspace().isOwner && (
-        <Button
-          size="capsule"
-          label="Connect an account"
-          onPress={() => openLink('connections')}
-        />
-      )}
+      <ConnectButton />
     </EmptyState>
   );
 }

@@ -18,7 +18,7 @@ import { BRIEF_ID, type Insight } from '../domain/records/copilot';
 import { dayOf } from '../domain/time';
 import { useFacts } from '../hooks/useFacts';
 import { usePlan } from '../hooks/usePlan';
-import { useRecord } from '../hooks/useRecords';
+import { useLoadState, useRecord } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
 import { layout } from '../theme/measures';
 import { clockTime, shortDate } from '../utils/formatTime';
@@ -68,6 +68,7 @@ export function BriefScreen() {
   const { id: workspaceId, timeZone } = useWorkspace();
   const { isActive } = usePlan();
   const brief = useRecord('insights', BRIEF_ID);
+  const isLoaded = useLoadState('insights') === 'ready';
   const currentFacts = useFacts();
   const { withCopilot, consentSheet } = useCopilotGate();
   const write = useTask(() =>
@@ -83,19 +84,24 @@ export function BriefScreen() {
       generate();
     }
   });
-  useEffect(() => generateIfStale(), []);
+  useEffect(() => {
+    if (isLoaded) {
+      generateIfStale();
+    }
+  }, [isLoaded]);
+  const isWaiting = write.isBusy || !isLoaded;
+  const written =
+    brief &&
+    `${shortDate(brief.createdAt, timeZone)}, ${clockTime(
+      brief.createdAt,
+      timeZone,
+    )}`;
 
   return (
     <Screen>
       <Header
         title="Operating brief"
-        subtitle={
-          brief &&
-          `${shortDate(brief.createdAt, timeZone)}, ${clockTime(
-            brief.createdAt,
-            timeZone,
-          )}`
-        }
+        subtitle={write.isBusy ? 'Writing…' : written}
         actions={
           <IconButton
             label="Generate again"
@@ -109,9 +115,9 @@ export function BriefScreen() {
         {write.problem && (
           <Banner tone="error" message={write.problem.message} />
         )}
-        {write.isBusy && <SkeletonRows count={brief ? 1 : 4} />}
+        {isWaiting && <SkeletonRows count={brief ? 1 : 4} />}
         {brief && <Brief brief={brief} />}
-        {!brief && !write.isBusy && (
+        {!brief && !isWaiting && (
           <EmptyState
             icon="reader-outline"
             title="No brief yet"

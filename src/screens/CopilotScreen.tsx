@@ -15,7 +15,7 @@ import { plural } from '../domain/text';
 import { useFacts } from '../hooks/useFacts';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLocalValue } from '../hooks/useLocalValue';
-import { useRecord, useRecords } from '../hooks/useRecords';
+import { useLoadState, useRecord, useRecords } from '../hooks/useRecords';
 import { useTask } from '../hooks/useTask';
 import { layout } from '../theme/measures';
 import { ChatHistorySheet } from './copilot/ChatHistorySheet';
@@ -32,7 +32,8 @@ export function CopilotScreen() {
   );
   const chat = useRecord('chats', chatId);
   const entryCount = useRecords('knowledge').length;
-  const isNarrow = useIsNarrow();
+  const isCounted = useLoadState('knowledge') === 'ready';
+  const kind = useIsNarrow() ? '' : 'knowledge ';
   const [showsHistory, setShowsHistory] = useState(false);
 
   const submit = useTask(async (question: string, onSaved?: () => void) => {
@@ -58,9 +59,9 @@ export function CopilotScreen() {
         <TabHeader
           title="Copilot"
           subtitle={
-            isNarrow
-              ? plural(entryCount, 'entry', 'entries')
-              : plural(entryCount, 'knowledge entry', 'knowledge entries')
+            isCounted
+              ? plural(entryCount, `${kind}entry`, `${kind}entries`)
+              : 'Loading…'
           }
           actions={
             <>

@@ -5,11 +5,13 @@ import { TabHeader } from '../components/Header';
 import { LapseNotice } from '../components/LapseNotice';
 import { Screen, ScreenBody } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
+import { WrapCell } from '../components/TextScale';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { dayOf } from '../domain/time';
 import { useDisplayName } from '../hooks/useDisplayName';
 import { useFigures, type Figures } from '../hooks/useFigures';
 import { useNow } from '../hooks/useNow';
+import { layout } from '../theme/measures';
 import { formatDay } from '../utils/formatTime';
 import { FirstStep } from './home/FirstStep';
 import { HealthTile } from './home/HealthTile';
@@ -52,13 +54,13 @@ export function HomeScreen() {
         {isNew && <FirstStep />}
         {figures ? (
           ROWS.map((tiles, row) => (
-            <View key={row} style={styles.row}>
+            <View key={row} style={layout.tiles}>
               {tiles.map((Tile, column) => (
-                <View key={column} style={styles.cell}>
+                <WrapCell key={column} width={125}>
                   <ErrorBoundary>
                     <Tile figures={figures} />
                   </ErrorBoundary>
-                </View>
+                </WrapCell>
               ))}
             </View>
           ))
@@ -70,8 +72,4 @@ export function HomeScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  body: { gap: 10 },
-  row: { flexDirection: 'row', gap: 10 },
-  cell: { flex: 1 },
-});
+const styles = StyleSheet.create({ body: { gap: 10 } });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { CheckRing } from '../components/CheckRing';
 import { Header } from '../components/Header';
-import { Icon } from '../components/Icon';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { showToast } from '../components/Toast';
@@ -13,7 +13,7 @@ import { Touchable } from '../components/Touchable';
 import { useCopy } from '../context/WorkspaceContext';
 import { addEntries } from '../data/actions/knowledge';
 import { toggled } from '../domain/lists';
-import { plural } from '../domain/text';
+import { excerpt, plural } from '../domain/text';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
@@ -60,16 +60,13 @@ export function ImportPreviewScreen({
           shape={layout.row}
           onPress={() => setSkipped(toggled(skipped, title))}
         >
-          <Icon
-            name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-          />
+          <CheckRing isChecked={isChosen} />
           <Text variant="row" style={layout.fill}>
             {title}
           </Text>
         </Touchable>
         <Text color="supporting">
-          {isCut ? `${body.slice(0, EXCERPT_CHARACTERS)}…` : body}
+          {isCut ? excerpt(body, EXCERPT_CHARACTERS) : body}
         </Text>
         {isCut && (
           <Button

@@ -10,16 +10,15 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { SearchBar } from '../components/SearchBar';
 import { SkeletonRows } from '../components/SkeletonRows';
+import { Pinned } from '../components/TextScale';
 import { useRuntime } from '../context/RuntimeContext';
 import { readPickedFile } from '../data/actions/knowledge';
-import { fold, matcherFor } from '../domain/folding';
 import { CATEGORY_NAMES } from '../domain/knowledge/entryForm';
-import { perObject } from '../domain/memoize';
 import {
   KNOWLEDGE_CATEGORIES,
   type KnowledgeCategory,
-  type KnowledgeEntry,
 } from '../domain/records/knowledgeEntry';
+import { useBackButton } from '../hooks/useBackButton';
 import { useBottomInset } from '../hooks/useBottomSpace';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLoadState, useRecords } from '../hooks/useRecords';
@@ -27,11 +26,8 @@ import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
 import { GUTTER, layout } from '../theme/measures';
 import { EntryRow } from './knowledge/EntryRow';
+import { searchEntries } from './knowledge/searchEntries';
 import { VoiceNotesRow } from './knowledge/VoiceNotesRow';
-
-const searchTextOf = perObject(({ title, body, keywords }: KnowledgeEntry) =>
-  fold([title, body, ...keywords].join('\n')),
-);
 
 export function KnowledgeBaseScreen({
   navigation,
@@ -43,13 +39,12 @@ export function KnowledgeBaseScreen({
   const paddingBottom = useBottomInset();
   const [category, setCategory] = useState<KnowledgeCategory>();
   const [search, setSearch] = useState<string>();
+  useBackButton(search !== undefined, () => setSearch(undefined));
 
-  const found = useMemo(() => {
-    const matches = matcherFor(search ?? '');
-    return search
-      ? entries.filter(entry => matches(searchTextOf(entry)))
-      : entries;
-  }, [entries, search]);
+  const found = useMemo(
+    () => searchEntries(entries, search),
+    [entries, search],
+  );
   const under = (chosen?: KnowledgeCategory) =>
     chosen ? found.filter(entry => entry.category === chosen) : found;
   const shown = under(category);
@@ -108,46 +103,50 @@ export function KnowledgeBaseScreen({
         )}
         ListHeaderComponent={
           <View style={styles.top}>
-            <View role="radiogroup" aria-label="Category" style={layout.wrap}>
-              {[undefined, ...KNOWLEDGE_CATEGORIES].map(choice => (
-                <Chip
-                  key={choice ?? 'all'}
-                  label={choice ? `${CATEGORY_NAMES[choice]}s` : 'All'}
-                  count={under(choice).length}
-                  isSelected={choice === category}
-                  onPress={() => setCategory(choice)}
-                />
-              ))}
-            </View>
+            {(entries.length > 0 || !isLoaded) && (
+              <View role="radiogroup" aria-label="Category" style={layout.wrap}>
+                {[undefined, ...KNOWLEDGE_CATEGORIES].map(choice => (
+                  <Chip
+                    key={choice ?? 'all'}
+                    label={choice ? `${CATEGORY_NAMES[choice]}s` : 'All'}
+                    count={isLoaded ? under(choice).length : undefined}
+                    isSelected={choice === category}
+                    onPress={() => setCategory(choice)}
+                  />
+                ))}
+              </View>
+            )}
             {search === undefined && <VoiceNotesRow />}
           </View>
         }
         ListEmptyComponent={isLoaded ? empty : <SkeletonRows />}
       />
       <View style={[styles.dock, { paddingBottom }]}>
-        {importFile.problem && (
-          <Banner tone="error" message={importFile.problem.message} />
-        )}
-        <View style={layout.row}>
-          <Button
-            kind="outline"
-            size="capsule"
-            icon="download-outline"
-            label={isNarrow ? 'Import' : 'Import text or PDF'}
-            isBusy={importFile.isBusy}
-            onPress={importFile.run}
-            style={styles.action}
-          />
-          <Button
-            size="capsule"
-            icon="add"
-            label="Add entry"
-            onPress={() =>
-              navigation.navigate('KnowledgeEntry', { start: { category } })
-            }
-            style={styles.action}
-          />
-        </View>
+        <Pinned>
+          {importFile.problem && (
+            <Banner tone="error" message={importFile.problem.message} />
+          )}
+          <View style={layout.row}>
+            <Button
+              kind="outline"
+              size="capsule"
+              icon="download-outline"
+              label={isNarrow ? 'Import' : 'Import text or PDF'}
+              isBusy={importFile.isBusy}
+              onPress={importFile.run}
+              style={styles.action}
+            />
+            <Button
+              size="capsule"
+              icon="add"
+              label="Add entry"
+              onPress={() =>
+                navigation.navigate('KnowledgeEntry', { start: { category } })
+              }
+              style={styles.action}
+            />
+          </View>
+        </Pinned>
       </View>
     </Screen>
   );

@@ -3,12 +3,13 @@ import { Card } from '../components/Card';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Screen, ScreenBody } from '../components/Screen';
+import { SkeletonRows } from '../components/SkeletonRows';
 import { TakeOverButton } from '../components/TakeOverButton';
 import { Text } from '../components/Text';
 import { useUser } from '../context/UserContext';
 import { CATEGORY_NAMES } from '../domain/knowledge/entryForm';
 import type { KnowledgeEntry } from '../domain/records/knowledgeEntry';
-import { useRecord } from '../hooks/useRecords';
+import { useLoadState, useRecord } from '../hooks/useRecords';
 import type { ScreenProps } from '../navigation/routes';
 import { EntryEditor } from './knowledge/EntryEditor';
 
@@ -44,6 +45,7 @@ export function KnowledgeEntryScreen({
   route: { params },
 }: ScreenProps<'KnowledgeEntry'>) {
   const entry = useRecord('knowledge', params.entryId);
+  const isLoaded = useLoadState('knowledge') === 'ready';
   const isOwn = entry?.ownerId === useUser().id;
   // An entry deleted on another phone must not take the open editor with it.
   const [openedToEdit] = useState(isOwn || !params.entryId);
@@ -62,7 +64,14 @@ export function KnowledgeEntryScreen({
       ) : (
         <>
           <Header title="Knowledge Base" />
-          <EmptyState icon="book-outline" title="This entry has been deleted" />
+          {isLoaded ? (
+            <EmptyState
+              icon="book-outline"
+              title="This entry has been deleted"
+            />
+          ) : (
+            <SkeletonRows count={2} />
+          )}
         </>
       )}
     </Screen>

@@ -2,6 +2,7 @@ import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { Screen, ScreenBody } from '../components/Screen';
+import { SkeletonRows } from '../components/SkeletonRows';
 import { useIsOnline } from '../context/RuntimeContext';
 import { useOutbox } from '../hooks/useOutbox';
 import { useLoadState } from '../hooks/useRecords';
@@ -29,6 +30,7 @@ export function OutboxScreen() {
         {changes.map(action => (
           <ChangeCard key={action.id} action={action} />
         ))}
+        {!isLoaded && <SkeletonRows count={2} />}
         {isLoaded && waiting + failed === 0 && (
           <EmptyState
             icon="checkmark-done-outline"

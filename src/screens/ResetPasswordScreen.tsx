@@ -8,7 +8,9 @@ import { useRuntime } from '../context/RuntimeContext';
 import { ResetSchema } from '../domain/signInForms';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
-import { AuthPage, EMAIL_INPUT } from './signIn/AuthPage';
+import { AuthPage } from './signIn/AuthPage';
+import { EMAIL_FIELD } from './signIn/fields';
+import { SubmitButton } from './signIn/SubmitButton';
 
 export function ResetPasswordScreen({
   navigation,
@@ -30,7 +32,6 @@ export function ResetPasswordScreen({
     <AuthPage
       title="Reset your password"
       subtitle="We’ll email you a link to choose a new one."
-      problem={send.problem}
       footer={
         <Button
           kind="plain"
@@ -48,14 +49,12 @@ export function ResetPasswordScreen({
         />
       )}
       <FormField
+        {...EMAIL_FIELD}
         control={control}
-        name="email"
-        label="Email"
-        {...EMAIL_INPUT}
         enterKeyHint="send"
         onSubmitEditing={send.run}
       />
-      <Button label="Send reset link" isBusy={send.isBusy} onPress={send.run} />
+      <SubmitButton label="Send reset link" task={send} />
     </AuthPage>
   );
 }

@@ -7,8 +7,10 @@ import { useRuntime } from '../context/RuntimeContext';
 import { SignInSchema } from '../domain/signInForms';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
-import { AuthPage, EMAIL_INPUT } from './signIn/AuthPage';
+import { AuthPage } from './signIn/AuthPage';
+import { EMAIL_FIELD, PASSWORD_FIELD } from './signIn/fields';
 import { ProviderButton } from './signIn/ProviderButton';
+import { SubmitButton } from './signIn/SubmitButton';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useRuntime();
@@ -24,7 +26,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <AuthPage
       title="Creator Inbox"
       subtitle="Every comment and plan, in one calm place."
-      problem={signIn.problem}
       footer={
         <Button
           kind="plain"
@@ -34,21 +35,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       }
     >
       <FormField
+        {...EMAIL_FIELD}
         control={control}
-        name="email"
-        label="Email"
-        {...EMAIL_INPUT}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
+        {...PASSWORD_FIELD}
         control={control}
-        name="password"
-        label="Password"
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="current-password"
-        enterKeyHint="go"
         onSubmitEditing={signIn.run}
       />
       <Button
@@ -60,7 +54,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           navigation.navigate('ResetPassword', { email: getValues('email') })
         }
       />
-      <Button label="Sign in" isBusy={signIn.isBusy} onPress={signIn.run} />
+      <SubmitButton label="Sign in" task={signIn} />
       <ProviderButton />
     </AuthPage>
   );

@@ -6,8 +6,10 @@ import { useRuntime } from '../context/RuntimeContext';
 import { SignUpSchema } from '../domain/signInForms';
 import { useTask } from '../hooks/useTask';
 import type { ScreenProps } from '../navigation/routes';
-import { AuthPage, EMAIL_INPUT } from './signIn/AuthPage';
+import { AuthPage } from './signIn/AuthPage';
+import { EMAIL_FIELD, PASSWORD_FIELD } from './signIn/fields';
 import { ProviderButton } from './signIn/ProviderButton';
+import { SubmitButton } from './signIn/SubmitButton';
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { session } = useRuntime();
@@ -25,7 +27,6 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
     <AuthPage
       title="Create your account"
       subtitle="Plan for free. Connect accounts when you’re ready."
-      problem={signUp.problem}
       footer={
         <Button
           kind="plain"
@@ -44,29 +45,18 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         onSubmitEditing={() => setFocus('email')}
       />
       <FormField
+        {...EMAIL_FIELD}
         control={control}
-        name="email"
-        label="Email"
-        {...EMAIL_INPUT}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <FormField
+        {...PASSWORD_FIELD}
         control={control}
-        name="password"
-        label="Password"
         hint="At least 8 characters."
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="new-password"
-        enterKeyHint="go"
         onSubmitEditing={signUp.run}
       />
-      <Button
-        label="Create account"
-        isBusy={signUp.isBusy}
-        onPress={signUp.run}
-      />
+      <SubmitButton label="Create account" task={signUp} />
       <ProviderButton />
     </AuthPage>
   );

@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { EmptyState } from '../components/EmptyState';
-import { Header } from '../components/Header';
+import { Header, HeaderNote } from '../components/Header';
 import { PlatformMark } from '../components/PlatformMark';
 import { Screen } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
-import { Text } from '../components/Text';
 import { showToast } from '../components/Toast';
 import { useCopy, useWorkspace } from '../context/WorkspaceContext';
 import { markRead } from '../data/actions/inbox';
@@ -48,12 +47,7 @@ function Thread({
           subtitle={
             <View style={layout.tightRow}>
               <PlatformMark platformKey={platform.key} size={12} />
-              <Text
-                variant="caption"
-                color="quiet"
-                numberOfLines={1}
-                style={layout.shrink}
-              >{`${platform.name} · ${connection.name}`}</Text>
+              <HeaderNote>{`${platform.name} · ${connection.name}`}</HeaderNote>
             </View>
           }
         />

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { ConnectButton } from '../components/ConnectButton';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
-import { Screen } from '../components/Screen';
+import { Screen, ScreenBody } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
 import { useWorkspace } from '../context/WorkspaceContext';
@@ -20,6 +21,7 @@ export function TopQuestionsScreen() {
   const { timeZone } = useWorkspace();
   const items = useRecords('items');
   const isLoaded = useLoadState('items') === 'ready';
+  const hasConnections = useRecords('connections').length > 0;
   const now = useNow();
   const paddingBottom = useBottomSpace();
   const groups = useMemo(() => topQuestions(items, now), [items, now]);
@@ -34,16 +36,21 @@ export function TopQuestionsScreen() {
           timeZone,
         )} to ${shortDate(now, timeZone)}`}
       />
-      {groups.length === 0 &&
-        (isLoaded ? (
-          <EmptyState
-            icon="help-circle-outline"
-            title="No questions this week"
-            message="Public questions from your audience are grouped here by topic."
-          />
-        ) : (
-          <SkeletonRows />
-        ))}
+      {groups.length === 0 && (
+        <ScreenBody>
+          {isLoaded ? (
+            <EmptyState
+              icon="help-circle-outline"
+              title="No questions this week"
+              message="Public questions from your audience are grouped here by topic."
+            >
+              {!hasConnections && <ConnectButton />}
+            </EmptyState>
+          ) : (
+            <SkeletonRows />
+          )}
+        </ScreenBody>
+      )}
       {groups.length > 0 && (
         <FlashList
           data={groups}

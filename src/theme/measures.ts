@@ -19,6 +19,7 @@ export const PRESS_SPRING = { mass: 0.3, stiffness: 600, damping: 20 };
 /** Arrangements that nearly every screen needs. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
@@ -28,6 +29,7 @@ export const layout = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   stack: { gap: 12 },
   tightStack: { gap: 4 },
   pressed: { opacity: 0.6 },

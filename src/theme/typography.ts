@@ -47,3 +47,12 @@ export const TYPE = StyleSheet.create({
   badge: face('semibold', 11, 15, 0),
 });
 export type Variant = keyof typeof TYPE;
+
+export const MAX_TEXT_SCALE = 2;
+export const PINNED_TEXT_SCALE = 1.3;
+/** Type that starts large grows less, as the system's own does, and still ends larger than the body. */
+export const LARGE_TYPE_SCALES: Partial<Record<Variant, number>> = {
+  metric: 1.3,
+  display: 1.4,
+  title: 1.6,
+};

@@ -34,6 +34,7 @@ test('the brief, ideas and insights rest on the workspace, and each record is cr
   await expect(action).toContainText('It came up 3× this week.');
   await action.getByRole('button', { name: 'Add to pipeline' }).click();
   await action.getByRole('button', { name: 'Add to mission' }).click();
+  await app.inspect('brief-replace');
   await app
     .sheet('Replace which action?')
     .button(/^Answer/)

@@ -234,6 +234,7 @@ test('a thread shows warnings, images, links, right-to-left text and earlier exc
   await expect(app.sheet('Open this link?')).toContainText(
     'It goes to gear.example.',
   );
+  await app.inspect('thread-link');
   await app.sheet('Open this link?').button('Cancel').click();
   await app.button('2 earlier messages from them').click();
   await app.button(/^شرح/).click();

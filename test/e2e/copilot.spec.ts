@@ -100,6 +100,7 @@ test('acceptance 7: the copilot asks for consent, then cites the gambling rule',
   await app.inspect('copilot-answer');
 
   await app.button('Report this answer').click();
+  await app.inspect('copilot-report');
   await app.button('Wrong or misleading').click();
   await expect
     .poll(
@@ -142,6 +143,7 @@ test('an answer streams and can be stopped, a failure keeps the question, and ch
   await app.button('Regenerate').click();
   await expect(app.text('was cut off')).toBeVisible();
   await expect(app.text('Tell me everything')).toBeVisible();
+  await app.inspect('copilot-failed');
   await app.button('Try again').click();
   await expect(page.getByTestId('answer')).toContainText('Done now.');
   await expect(page.locator('img[src*="elsewhere"]')).toHaveCount(0);

@@ -4,6 +4,7 @@ import { currentPorts } from '../../dev/stack/environment';
 import { remoteControls } from '../../dev/standIns/remote';
 import { createCreator } from '../support/creators';
 import { seriousViolations, smallTargets } from './accessibility';
+import { clippedText } from './clipping';
 
 export { expect };
 export const standIns = remoteControls(currentPorts());
@@ -66,12 +67,13 @@ export function drive(page) {
       await expect(app.sheet('Send this reply?')).toBeHidden();
     },
 
-    /** Fails on a serious accessibility fault or a small touch target. With SCREENSHOTS set, also saves the screen in light and dark. */
+    /** Fails on a serious accessibility fault, a small touch target or clipped text. With SCREENSHOTS set, also saves the screen in light and dark. */
     async inspect(name) {
       await page.waitForTimeout(400);
       const faults = [
         ...(await seriousViolations(page)),
         ...(await smallTargets(page)),
+        ...(await clippedText(page)),
       ];
       expect.soft(faults, name).toEqual([]);
       for (const colorScheme of process.env.SCREENSHOTS

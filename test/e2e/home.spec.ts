@@ -190,7 +190,7 @@ test('a known month gives the expected scores and mission, which move as the wor
     ]);
 });
 
-test('Analytics reads offline and lapsed, gives a touched day, and survives a broken card', async ({
+test('Analytics reads offline and lapsed, gives a touched day, and survives a broken card or screen', async ({
   app,
   page,
   creator,
@@ -234,7 +234,20 @@ test('Analytics reads offline and lapsed, gives a touched day, and survives a br
     .doc(id)
     .update(stamped({ date: `${date}?` }));
   await expect(app.text('This could not be shown')).toHaveCount(1);
+  await app.inspect('analytics-crashed');
   await expect(page.getByTestId('part-Cadence')).toContainText(
     '1 published, 2 planned',
   );
+
+  await app.tab('Inbox').click();
+  await app.row('Nice light').click();
+  const [newest] = await creator.stored('items');
+  await creator
+    .collection('items')
+    .doc(newest.id)
+    .update(stamped({ createdAt: Number.MIN_SAFE_INTEGER }));
+  await expect(page.getByTestId('thread-item')).toBeHidden();
+  await app.inspect('thread-crashed');
+  await app.button('Back').click();
+  await expect(app.tab('Inbox')).toBeVisible();
 });

@@ -56,6 +56,7 @@ test('with no plan, entries are imported after a preview, and edited offline wit
 
   await app.button(/^Voice notes/).click();
   await app.field('How you sound').pressSequentially('Dry and brief.');
+  await app.inspect('voice-notes');
   await app.sheet('Voice notes').button('Save').click();
   await expect(app.button('Voice notes, Dry and brief.')).toBeVisible();
 

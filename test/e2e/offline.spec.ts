@@ -224,3 +224,27 @@ test('coming back to the app syncs, and the background toggle is kept', async ({
   await app.button('Settings').click();
   await expect(toggle).not.toBeChecked();
 });
+
+test('a refused change waits in the outbox until it is discarded', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await creator.addAccount('bluesky', [{ text: 'Hello there' }]);
+  await app.openInbox(creator);
+  await page.route('**/api/inbox.*', route =>
+    route.fulfill({
+      status: 403,
+      json: { problem: { code: 'forbidden', message: 'Not allowed.' } },
+    }),
+  );
+  await app.button('Select').click();
+  await app.button('Select all 1').click();
+  await app.button('Mark 1 Done').click();
+  await app.button('Outbox').click();
+  await expect(page.getByTestId('outbox-entry')).toContainText('Not allowed.');
+  await app.button('Discard').click();
+  await app.inspect('outbox-discard');
+  await app.sheet('Discard this change?').button('Discard').click();
+  await expect(app.text('Everything has gone through')).toBeVisible();
+});

@@ -23,6 +23,7 @@ test.describe('in Tokyo', () => {
   test('a new user signs up, verifies their email, stays signed in and signs out', async ({
     app,
     page,
+    viewport,
   }) => {
     const name = `Ada ${uniqueName()}`;
     const email = `${uniqueName()}@demo.test`;
@@ -35,6 +36,12 @@ test.describe('in Tokyo', () => {
     await expect(app.text('Use at least 8 characters.')).toBeVisible();
     await app.inspect('sign-up');
     await app.field('Password').fill('long enough');
+    await page.setViewportSize({ width: 320, height: 400 });
+    await page.context().setOffline(true);
+    await app.button('Create account').click();
+    await expect(app.text('could not be reached')).toBeInViewport();
+    await page.context().setOffline(false);
+    await page.setViewportSize(viewport);
     await app.button('Create account').click();
 
     await app.tab('Inbox').click();

@@ -56,7 +56,6 @@ export function SourceChips({
           <Touchable
             key={id}
             label={`Source: ${title}`}
-            style={styles.target}
             shape={[layout.tightRow, styles.chip]}
             onPress={() => {
               onLeave?.();
@@ -81,7 +80,6 @@ export function SourceChips({
 }
 
 const useStyles = themedStyles(palette => ({
-  target: { maxWidth: '100%' },
   chip: {
     paddingVertical: 6,
     paddingHorizontal: 10,

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { RowMark } from '../../components/PlatformMarks';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import {
   formatChangePercent,
   growthFigures,
@@ -27,6 +28,7 @@ export function toneOf(change: number | null): Tone {
 
 export function AccountRow({ account, today, isChosen, onPress }: Props) {
   const styles = useStyles();
+  const isStacked = useIsCramped();
   const { connection, latest, isRounded } = account;
   const platform = usePlatform(connection.platformKey);
   const { followers, posts, changePercent } = growthFigures([account]);
@@ -61,27 +63,29 @@ export function AccountRow({ account, today, isChosen, onPress }: Props) {
       ]}
     >
       <RowMark platformKey={platform.key} />
-      <View style={layout.fill}>
-        <Text variant="section" numberOfLines={1}>
-          {connection.handle}
-        </Text>
-        <Text variant="small" color="quiet">
-          {facts.join(' · ')}
-        </Text>
-      </View>
-      <View style={styles.counts}>
-        <Text variant="section" color={followers === null ? 'quiet' : 'text'}>
-          {count}
-        </Text>
-        {followers !== null && (
-          <Text
-            variant="small"
-            weight="medium"
-            color={TONES[toneOf(changePercent)].color}
-          >
-            {change}
+      <View style={[layout.fill, !isStacked && layout.row]}>
+        <View style={!isStacked && layout.fill}>
+          <Text variant="section" numberOfLines={1}>
+            {connection.handle}
           </Text>
-        )}
+          <Text variant="small" color="quiet">
+            {facts.join(' · ')}
+          </Text>
+        </View>
+        <View style={isStacked ? layout.wrap : styles.counts}>
+          <Text variant="section" color={followers === null ? 'quiet' : 'text'}>
+            {count}
+          </Text>
+          {followers !== null && (
+            <Text
+              variant="small"
+              weight="medium"
+              color={TONES[toneOf(changePercent)].color}
+            >
+              {change}
+            </Text>
+          )}
+        </View>
       </View>
     </Pressable>
   );

@@ -4,6 +4,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import {
   followerTrend,
   formatChangePercent,
@@ -27,6 +28,7 @@ export function AudienceCard({
 }: {
   figures: Figures;
 }) {
+  const isStacked = useIsCramped();
   const today = dayOf(state.now, state.timeZone);
   const [chosenId, setChosenId] = useState<string>();
   const [pickedDate, setPickedDate] = useState<string>();
@@ -39,8 +41,11 @@ export function AudienceCard({
 
   return (
     <Card style={styles.card}>
-      <View testID="totals" style={[layout.row, styles.totals]}>
-        <View style={layout.fill}>
+      <View
+        testID="totals"
+        style={isStacked ? layout.stack : [layout.row, styles.totals]}
+      >
+        <View style={!isStacked && layout.fill}>
           <Text variant="caption" color="quiet" numberOfLines={1}>
             {chosen ? `Followers of ${chosen.connection.handle}` : 'Followers'}
           </Text>
@@ -62,7 +67,7 @@ export function AudienceCard({
             )}
           </View>
         </View>
-        <View style={styles.posts}>
+        <View style={!isStacked && styles.posts}>
           <Text variant="caption" color="quiet">
             Posts
           </Text>

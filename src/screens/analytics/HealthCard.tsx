@@ -14,14 +14,12 @@ function Part({ label, score, weight, basis, advice }: HealthPart) {
   return (
     <View testID={`part-${label}`} style={styles.part}>
       <View style={layout.row}>
-        <Text variant="section" weight="medium">
-          {label}
-        </Text>
-        <Text
-          variant="small"
-          color="quiet"
-          style={layout.fill}
-        >{`${weight}% of score`}</Text>
+        <View style={[layout.wrap, layout.fill]}>
+          <Text variant="section" weight="medium">
+            {label}
+          </Text>
+          <Text variant="small" color="quiet">{`${weight}% of score`}</Text>
+        </View>
         <Text variant="section">{score}</Text>
       </View>
       <ScoreBar score={score} />
@@ -57,8 +55,8 @@ export function HealthCard({
 }) {
   return (
     <Card>
-      <View style={layout.row}>
-        <Text role="heading" variant="section" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text role="heading" variant="section" style={layout.grow}>
           Creator Health
         </Text>
         <Text variant="caption" color="quiet">

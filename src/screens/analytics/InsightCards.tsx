@@ -66,7 +66,7 @@ export function InsightCards() {
         </Text>
       )}
       {write.problem && <Banner tone="error" message={write.problem.message} />}
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         <Button
           kind="quiet"
           size="small"
@@ -79,7 +79,7 @@ export function InsightCards() {
             <Text
               variant="caption"
               color="quiet"
-              style={layout.fill}
+              style={layout.grow}
             >{`Written ${ageOf(writtenAt, now, timeZone)}`}</Text>
             <ReportButton
               text={cards

@@ -2,9 +2,11 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { WrapCell } from '../../components/TextScale';
 import { replyFigures } from '../../domain/figures/inbox';
 import { formatCount } from '../../domain/text';
 import type { Figures } from '../../hooks/useFigures';
+import { layout } from '../../theme/measures';
 import { formatDuration } from '../../utils/formatTime';
 
 function Figure({
@@ -17,15 +19,17 @@ function Figure({
   basis: string;
 }) {
   return (
-    <Card accessible testID={title} style={styles.figure}>
-      <Text variant="section">{title}</Text>
-      <Text variant="display" color={value ? 'heading' : 'quiet'}>
-        {value || '–'}
-      </Text>
-      <Text variant="small" color="quiet">
-        {basis}
-      </Text>
-    </Card>
+    <WrapCell width={125}>
+      <Card accessible testID={title} style={styles.figure}>
+        <Text variant="section">{title}</Text>
+        <Text variant="display" color={value ? 'heading' : 'quiet'}>
+          {value || '–'}
+        </Text>
+        <Text variant="small" color="quiet">
+          {basis}
+        </Text>
+      </Card>
+    </WrapCell>
   );
 }
 
@@ -36,7 +40,7 @@ export function RepliesCard({ figures }: { figures: Figures }) {
     [items, now],
   );
   return (
-    <View style={styles.pair}>
+    <View style={layout.tiles}>
       <Figure
         title="Reply rate"
         value={ratePercent !== null && `${Math.round(ratePercent)}%`}
@@ -59,7 +63,4 @@ export function RepliesCard({ figures }: { figures: Figures }) {
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 12 },
-  figure: { flex: 1, gap: 2 },
-});
+const styles = StyleSheet.create({ figure: { flexGrow: 1, gap: 2 } });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { useTextScale } from '../../components/TextScale';
 import {
   axisMarks,
   GROWTH_DAYS,
@@ -10,7 +11,7 @@ import {
 import { formatCount } from '../../domain/text';
 import { addDaysTo, daysBetween } from '../../domain/time';
 import { usePalette } from '../../hooks/useStyles';
-import { FONTS } from '../../theme/typography';
+import { FONTS, PINNED_TEXT_SCALE } from '../../theme/typography';
 import { formatDay } from '../../utils/formatTime';
 
 const HEIGHT = 136;
@@ -55,12 +56,15 @@ function describe(points: TrendPoint[]): string {
 /** Takes two points or more. Touch it, or slide along it, to pick a day. */
 export function TrendChart({ points, today, picked, onPick }: Props) {
   const palette = usePalette();
+  // Text in a drawing does not follow the phone's setting by itself.
+  const textScale = Math.min(useTextScale(), PINNED_TEXT_SCALE);
   const [width, setWidth] = useState(0);
   const firstDay = addDaysTo(today, -GROWTH_DAYS);
   const marks = axisMarks(points.map(({ followers }) => followers));
   const labels = markLabels(marks);
   const [low, high] = [Math.min(...marks), Math.max(...marks)];
-  const plotWidth = width - 10 - DIGIT_WIDTH * (labels.at(-1)?.length ?? 0);
+  const plotWidth =
+    width - 10 - DIGIT_WIDTH * textScale * (labels.at(-1)?.length ?? 0);
   const xOf = (date: string) =>
     (plotWidth * daysBetween(firstDay, date)) / GROWTH_DAYS;
   const yOf = (followers: number) =>
@@ -70,7 +74,11 @@ export function TrendChart({ points, today, picked, onPick }: Props) {
     .map(({ date, followers }) => `${xOf(date)} ${yOf(followers)}`)
     .join('L')}`;
   const marked = picked ?? points.at(-1);
-  const type = { fontFamily: FONTS.regular, fontSize: 11, fill: palette.quiet };
+  const type = {
+    fontFamily: FONTS.regular,
+    fontSize: 11 * textScale,
+    fill: palette.quiet,
+  };
 
   function pick({ x }: { x: number }) {
     const distances = xs.map(other => Math.abs(other - x));

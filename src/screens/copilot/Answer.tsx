@@ -12,11 +12,12 @@ import { IconButton } from '../../components/IconButton';
 import { Markdown } from '../../components/Markdown';
 import { NumberDisc } from '../../components/NumberDisc';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { CATEGORY_NAMES } from '../../domain/knowledge/entryForm';
 import type { ChatMessage, Citation } from '../../domain/records/copilot';
-import { useRecord } from '../../hooks/useRecords';
+import { useLoadState, useRecord } from '../../hooks/useRecords';
 import { layout } from '../../theme/measures';
 
 function SourceRow({
@@ -28,6 +29,8 @@ function SourceRow({
 }) {
   const navigation = useNavigation();
   const entry = useRecord('knowledge', id);
+  const isLoaded = useLoadState('knowledge') === 'ready';
+  const isCramped = useIsCramped();
   return (
     <Touchable
       label={`Source: ${title}`}
@@ -38,9 +41,11 @@ function SourceRow({
       <Text variant="section" style={layout.fill}>
         {title}
       </Text>
-      <Text variant="small" color="quiet">
-        {entry ? CATEGORY_NAMES[entry.category] : 'Deleted'}
-      </Text>
+      {isLoaded && !isCramped && (
+        <Text variant="small" color="quiet">
+          {entry ? CATEGORY_NAMES[entry.category] : 'Deleted'}
+        </Text>
+      )}
       <Icon name="chevron-forward" size={16} color="quiet" />
     </Touchable>
   );

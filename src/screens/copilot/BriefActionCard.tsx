@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { NumberDisc } from '../../components/NumberDisc';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import type { BriefAction } from '../../domain/records/copilot';
 import { layout } from '../../theme/measures';
 import type { useAddToMission } from '../home/useAddToMission';
@@ -18,11 +19,15 @@ export function BriefActionCard({
   number: number;
   mission: ReturnType<typeof useAddToMission>;
 }) {
+  const isStacked = useIsCramped();
   const recordId = `brief-${id}`;
   return (
-    <Card testID="brief-action" style={styles.card}>
+    <Card
+      testID="brief-action"
+      style={[styles.card, !isStacked && styles.beside]}
+    >
       <NumberDisc number={number} size={26} />
-      <View style={[layout.fill, layout.tightStack]}>
+      <View style={[styles.words, !isStacked && layout.fill]}>
         <Text variant="row">{title}</Text>
         <Text color="supporting">{reason}</Text>
         <View style={layout.wrap}>
@@ -57,5 +62,7 @@ export function BriefActionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: 8 },
+  card: { alignItems: 'flex-start', paddingBottom: 8 },
+  beside: { flexDirection: 'row' },
+  words: { alignSelf: 'stretch', gap: 4 },
 });

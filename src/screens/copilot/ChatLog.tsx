@@ -1,6 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+} from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Bubble } from '../../components/Bubble';
 import { RowGroup } from '../../components/Card';
 import { AiByline } from '../../components/copilot/Sources';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,8 +17,7 @@ import { useStore } from '../../context/RuntimeContext';
 import { useUserData } from '../../context/UserContext';
 import { answeringIn, upToLastQuestion } from '../../data/copilot/chats';
 import type { ChatMessage } from '../../domain/records/copilot';
-import { themedStyles } from '../../hooks/useStyles';
-import { GUTTER, RADIUS } from '../../theme/measures';
+import { GUTTER } from '../../theme/measures';
 import { Answer } from './Answer';
 
 const FIRST_QUESTIONS = [
@@ -64,7 +69,6 @@ function useFollowing(questionCount: number) {
 }
 
 export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
-  const styles = useStyles();
   const answering = useStore(answeringIn(useUserData(), chatId));
   const following = useFollowing(
     messages.filter(message => message.role === 'user').length,
@@ -76,6 +80,7 @@ export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
   return (
     <ScrollView
       {...following}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.log}
@@ -101,11 +106,7 @@ export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
       )}
       {shown.map((message, place) =>
         message.role === 'user' ? (
-          <View key={place} style={styles.question}>
-            <Text variant="input" color="onBubble" selectable>
-              {message.text}
-            </Text>
-          </View>
+          <Bubble key={place} text={message.text} />
         ) : (
           <Answer
             key={place}
@@ -140,15 +141,7 @@ export function ChatLog({ chatId, messages, onAsk, onAnswerAgain }: Props) {
   );
 }
 
-const useStyles = themedStyles(palette => ({
+const styles = StyleSheet.create({
   log: { gap: 16, paddingVertical: 8, paddingHorizontal: GUTTER },
-  question: {
-    alignSelf: 'flex-end',
-    maxWidth: '85%',
-    paddingVertical: 12,
-    paddingHorizontal: 14,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.bubble,
-  },
   writing: { gap: 6 },
-}));
+});

@@ -1,49 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import * as v from 'valibot';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipStrip } from '../../components/ChipStrip';
+import { ComposerFrame } from '../../components/ComposerFrame';
+import { FieldError } from '../../components/FieldError';
 import { GrowingInput } from '../../components/GrowingInput';
 import { IconButton } from '../../components/IconButton';
 import { LapseNotice } from '../../components/LapseNotice';
-import { Text } from '../../components/Text';
+import { Pinned, useIsCramped } from '../../components/TextScale';
 import { useIsOnline, useStore } from '../../context/RuntimeContext';
 import { useCopy } from '../../context/WorkspaceContext';
 import { NEEDS_CONNECTION } from '../../data/copilot/askCopilot';
 import { answeringIn } from '../../data/copilot/chats';
 import { localValue } from '../../data/LocalValues';
 import { MAX_QUESTION_LENGTH } from '../../domain/records/copilot';
+import { plural } from '../../domain/text';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { themedStyles } from '../../hooks/useStyles';
-import { GUTTER, layout, RADIUS } from '../../theme/measures';
-import { SHADOWS } from '../../theme/shadows';
+import { GUTTER, layout } from '../../theme/measures';
 
-export function QuestionBox({
-  chatId,
-  onAsk,
-}: {
-  chatId: string;
-  onAsk(question: string, onSaved: () => void): void;
-}) {
-  const styles = useStyles();
+/** The other things that Copilot does, under anything that is stopping it. */
+function Shortcuts() {
   const navigation = useNavigation();
-  const { user, workspaceId } = useCopy();
-  const answering = useStore(answeringIn(user, chatId));
-  const [typed, setTyped] = useLocalValue(
-    localValue(`${workspaceId}/question`, v.string(), ''),
-  );
   const isOnline = useIsOnline();
-  const aboveTabs = useBottomSpace();
-  const paddingBottom = useKeyboardState(keyboard => keyboard.isVisible)
-    ? 8
-    : aboveTabs;
-  const isTooLong = typed.length > MAX_QUESTION_LENGTH;
-
   return (
-    <View style={[styles.dock, { paddingBottom }]}>
+    <Pinned>
       {isOnline ? (
         <LapseNotice />
       ) : (
@@ -68,15 +52,45 @@ export function QuestionBox({
           onPress={() => navigation.navigate('TopQuestions')}
         />
       </ChipStrip>
+    </Pinned>
+  );
+}
+
+export function QuestionBox({
+  chatId,
+  onAsk,
+}: {
+  chatId: string;
+  onAsk(question: string, onSaved: () => void): void;
+}) {
+  const { user, workspaceId } = useCopy();
+  const answering = useStore(answeringIn(user, chatId));
+  const [typed, setTyped] = useLocalValue(
+    localValue(`${workspaceId}/question`, v.string(), ''),
+  );
+  const isOnline = useIsOnline();
+  const aboveTabs = useBottomSpace();
+  // With the keyboard up, a small phone has room for the question and little else.
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
+  const paddingBottom = isTyping ? 8 : aboveTabs;
+  const isCramped = useIsCramped();
+  const isTooLong = typed.length > MAX_QUESTION_LENGTH;
+
+  return (
+    <View style={[styles.dock, { paddingBottom }]}>
+      {!isTyping && <Shortcuts />}
       {isTooLong && (
-        <Text role="alert" variant="caption" color="error">
-          A question can have up to 8,000 characters.
-        </Text>
+        <FieldError
+          message={`A question can have up to ${plural(
+            MAX_QUESTION_LENGTH,
+            'character',
+          )}.`}
+        />
       )}
-      <View style={styles.capsule}>
+      <ComposerFrame style={styles.capsule}>
         <GrowingInput
           label="Your question"
-          placeholder="Ask about your content"
+          placeholder={isCramped ? 'Ask Copilot' : 'Ask about your content'}
           value={typed}
           onChangeText={setTyped}
           minHeight={44}
@@ -101,24 +115,18 @@ export function QuestionBox({
             onPress={() => onAsk(typed.trim(), () => setTyped(''))}
           />
         )}
-      </View>
+      </ComposerFrame>
     </View>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  dock: { gap: 6, paddingHorizontal: GUTTER },
+const styles = StyleSheet.create({
+  dock: { gap: 6, paddingTop: 6, paddingHorizontal: GUTTER },
   shortcuts: { marginHorizontal: -GUTTER },
   capsule: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: 4,
     padding: 4,
     paddingStart: 18,
-    borderRadius: RADIUS.composer,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.card,
-    boxShadow: SHADOWS.floating,
   },
-}));
+});

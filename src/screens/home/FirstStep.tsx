@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConnectButton } from '../../components/ConnectButton';
 import { Text } from '../../components/Text';
-import { useWorkspace } from '../../context/WorkspaceContext';
 import { openLink } from '../../navigation/openLink';
 import { layout } from '../../theme/measures';
 
@@ -13,21 +13,14 @@ export function FirstStep() {
         Connect an account or add your first idea.
       </Text>
       <View style={[layout.wrap, styles.choices]}>
-        {useWorkspace().isOwner && (
-          <Button
-            size="capsule"
-            label="Connect an account"
-            onPress={() => openLink('connections')}
-            style={styles.choice}
-          />
-        )}
+        <ConnectButton style={layout.grow} />
         <Button
           size="capsule"
           kind="quiet"
           icon="add"
           label="Add an idea"
           onPress={() => openLink('editor')}
-          style={styles.choice}
+          style={layout.grow}
         />
       </View>
     </Card>
@@ -37,5 +30,4 @@ export function FirstStep() {
 const styles = StyleSheet.create({
   prompt: { maxWidth: 260 },
   choices: { rowGap: 8 },
-  choice: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ScoreBar } from '../../components/ScoreBar';
 import { Text } from '../../components/Text';
+import { WrapCell } from '../../components/TextScale';
 import type { Figures } from '../../hooks/useFigures';
 import { layout } from '../../theme/measures';
 import { Gauge } from './Gauge';
@@ -19,9 +20,9 @@ export function HealthTile({ figures }: { figures: Figures }) {
       link="analytics"
       summary={hasScore ? `${creatorHealth} of 100. ${breakdown}` : 'No score'}
     >
-      <View style={styles.body}>
+      <View style={[layout.wrap, styles.body]}>
         <Gauge score={creatorHealth} />
-        <View style={[layout.fill, layout.stack]}>
+        <WrapCell width={88} style={layout.stack}>
           {parts.map(({ label, score }) => (
             <View key={label} style={layout.tightStack}>
               <View style={layout.row}>
@@ -39,7 +40,7 @@ export function HealthTile({ figures }: { figures: Figures }) {
               <ScoreBar score={hasScore ? score : 0} />
             </View>
           ))}
-        </View>
+        </WrapCell>
       </View>
     </Tile>
   );
@@ -47,9 +48,9 @@ export function HealthTile({ figures }: { figures: Figures }) {
 
 const styles = StyleSheet.create({
   body: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 24,
+    justifyContent: 'center',
+    columnGap: 24,
+    rowGap: 12,
     paddingTop: 4,
     paddingHorizontal: 2,
   },

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
+import { WrapCell } from '../../components/TextScale';
 import { showFailure } from '../../components/Toast';
 import { useIsOnline } from '../../context/RuntimeContext';
 import { useCopy } from '../../context/WorkspaceContext';
@@ -55,8 +56,8 @@ export function MissionCard({ figures }: { figures: Figures }) {
 
   return (
     <Card style={styles.card}>
-      <View style={[layout.row, styles.heading]}>
-        <View style={layout.fill}>
+      <View style={[layout.wrap, styles.heading]}>
+        <WrapCell width={110}>
           <Text role="heading" variant="section">
             Today’s mission
           </Text>
@@ -65,7 +66,7 @@ export function MissionCard({ figures }: { figures: Figures }) {
               {emptyNote}
             </Text>
           )}
-        </View>
+        </WrapCell>
         {actions.length === 0 ? (
           <Icon name="flag-outline" size={22} color="quiet" />
         ) : (

@@ -66,7 +66,6 @@ export function MissionRow({
           <Text
             weight="medium"
             color={done ? 'quiet' : 'text'}
-            numberOfLines={3}
             style={done && styles.done}
           >
             {text}

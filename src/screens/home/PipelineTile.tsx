@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { byStage } from '../../domain/pipeline';
 import { STAGE_LABELS, STAGES } from '../../domain/records/contentItem';
 import { formatCount, plural } from '../../domain/text';
@@ -12,6 +13,7 @@ import { TileHeading } from './Tile';
 
 export function PipelineTile({ figures }: { figures: Figures }) {
   const styles = useStyles();
+  const perRow = useIsCramped() ? 2 : STAGES.length;
   const stages = byStage(figures.state.content);
   return (
     <Card style={styles.card}>
@@ -34,7 +36,8 @@ export function PipelineTile({ figures }: { figures: Figures }) {
               onPress={() => openLink(`pipeline/${stage}`)}
               style={({ pressed }) => [
                 styles.stage,
-                index > 0 && styles.divided,
+                perRow === 2 && styles.half,
+                index % perRow > 0 && styles.divided,
                 pressed && layout.pressed,
               ]}
             >
@@ -57,5 +60,6 @@ const useStyles = themedStyles(palette => ({
   heading: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   stages: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginTop: -4 },
   stage: { flexGrow: 1, minWidth: '20%', minHeight: TOUCH_TARGET },
+  half: { minWidth: '50%' },
   divided: { paddingStart: 12, borderStartWidth: 1, borderColor: palette.rule },
 }));

@@ -30,9 +30,9 @@ export function Tile({
       role="button"
       aria-label={`${title}: ${summary}`}
       onPress={() => openLink(link)}
-      style={({ pressed }) => [styles.grown, pressed && layout.pressed]}
+      style={({ pressed }) => [layout.grow, pressed && layout.pressed]}
     >
-      <Card style={[styles.grown, styles.card]}>
+      <Card style={[layout.grow, styles.card]}>
         <TileHeading title={title} />
         {children}
       </Card>
@@ -62,7 +62,6 @@ export function EmptyTile({
 }
 
 const styles = StyleSheet.create({
-  grown: { flexGrow: 1 },
   card: { gap: 6, justifyContent: 'space-between' },
   empty: { gap: 4, marginTop: 14 },
 });

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
+import { ConnectButton } from '../../components/ConnectButton';
 import { EmptyState } from '../../components/EmptyState';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { useWorkspace } from '../../context/WorkspaceContext';
-import { NO_FILTER } from '../../domain/inboxFilter';
+import { isNarrowed, NO_FILTER } from '../../domain/inboxFilter';
 import { useInboxFilter } from '../../hooks/useInbox';
 import { useLoadState, useRecords } from '../../hooks/useRecords';
 
 export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
-  const navigation = useNavigation();
   const { isOwner } = useWorkspace();
   const [filter, setFilter] = useInboxFilter();
   const loadStates = [useLoadState('items'), useLoadState('connections')];
@@ -29,13 +28,7 @@ export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
             : 'Messages arrive here once the workspace’s owner connects an account.'
         }
       >
-        {isOwner && (
-          <Button
-            size="capsule"
-            label="Connect an account"
-            onPress={() => navigation.navigate('Connections')}
-          />
-        )}
+        <ConnectButton />
       </EmptyState>
     );
   }
@@ -48,30 +41,39 @@ export function EmptyInbox({ isSearching }: { isSearching: boolean }) {
       />
     );
   }
+  const showEverything = (filter.view !== 'all' || isNarrowed(filter)) && (
+    <Button
+      kind="outline"
+      size="capsule"
+      label={isSearching ? 'Search everything' : 'Show everything'}
+      onPress={() => setFilter(NO_FILTER)}
+    />
+  );
   if (isSearching) {
     return (
       <EmptyState
         icon="search-outline"
         title="Nothing matches this search"
-        message="Try fewer words, or look under All."
-      />
+        message={
+          showEverything ? 'Your filters may be hiding it.' : 'Try fewer words.'
+        }
+      >
+        {showEverything}
+      </EmptyState>
     );
   }
   return (
     <EmptyState
       icon="checkmark-done-outline"
       title={
-        filter.view === 'all'
+        isNarrowed(filter)
           ? 'Nothing matches these filters'
+          : filter.view === 'done'
+          ? 'Nothing is marked Done'
           : 'You’re all caught up'
       }
     >
-      <Button
-        kind="outline"
-        size="capsule"
-        label="Show everything"
-        onPress={() => setFilter(NO_FILTER)}
-      />
+      {showEverything}
     </EmptyState>
   );
 }

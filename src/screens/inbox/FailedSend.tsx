@@ -1,62 +1,47 @@
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { showProblem } from '../../components/Toast';
-import { useStore } from '../../context/RuntimeContext';
-import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
-import { retryReply } from '../../data/actions/replies';
+import { WrapCell } from '../../components/TextScale';
+import { useRetry } from '../../components/useRetry';
+import type { InboxItem } from '../../domain/records/inboxItem';
+import type { Reply } from '../../domain/records/reply';
 import { useRecords } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useStyles';
-import { useTask } from '../../hooks/useTask';
 import { layout, RADIUS } from '../../theme/measures';
 
-/** Under a row whose reply failed: why, and Retry. */
-export function FailedSend({
-  itemId,
-  onReview,
-}: {
-  itemId: string;
-  onReview(): void;
-}) {
+type Props = { item: InboxItem; onReview(): void };
+
+function Strip({ reply, item, onReview }: Props & { reply: Reply }) {
   const styles = useStyles();
-  const copy = useCopy();
-  const { isOwner } = useWorkspace();
-  const reply = useRecords('replies').find(
-    ({ inboxItemId, state }) => inboxItemId === itemId && state === 'failed',
-  );
-  const problem =
-    useStore(copy.user.outbox.actions).find(action => action.id === reply?.id)
-      ?.problem ?? reply?.problem;
-  const retry = useTask(
-    async () => reply && retryReply(copy, reply),
-    showProblem,
-  );
-  const canRetry = isOwner && problem?.code !== 'confirmAgain';
+  const { problem, retry } = useRetry(reply, item);
   return (
-    problem && (
-      <View style={[layout.row, styles.strip]}>
+    <View style={[layout.wrap, styles.strip]}>
+      <WrapCell width={100} style={styles.reason}>
         <Text
           variant="caption"
           weight="semibold"
           color="error"
           numberOfLines={2}
-          style={layout.fill}
         >
-          {problem.message}
+          {problem?.message}
         </Text>
-        {canRetry ? (
-          <Button
-            size="small"
-            icon="refresh"
-            label="Retry"
-            onPress={retry.run}
-          />
-        ) : (
-          <Button size="small" label="Review" onPress={onReview} />
-        )}
-      </View>
-    )
+      </WrapCell>
+      {retry ? (
+        <Button size="small" icon="refresh" label="Retry" onPress={retry} />
+      ) : (
+        <Button size="small" label="Review" onPress={onReview} />
+      )}
+    </View>
   );
+}
+
+/** Under a row whose reply failed: why, and Retry. */
+export function FailedSend(props: Props) {
+  const reply = useRecords('replies').find(
+    ({ inboxItemId, state }) =>
+      inboxItemId === props.item.id && state === 'failed',
+  );
+  return reply && <Strip {...props} reply={reply} />;
 }
 
 const useStyles = themedStyles(palette => ({
@@ -66,7 +51,8 @@ const useStyles = themedStyles(palette => ({
     marginBottom: 12,
     paddingStart: 14,
     paddingEnd: 6,
-    borderRadius: RADIUS.composer,
+    borderRadius: RADIUS.card,
     backgroundColor: palette.errorFill,
   },
+  reason: { paddingVertical: 6 },
 }));

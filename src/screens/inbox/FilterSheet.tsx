@@ -7,6 +7,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import {
   countChoices,
+  isNarrowed,
   NO_FILTER,
   TYPE_LABELS,
   type Facet,
@@ -109,6 +110,15 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
     return { label: item?.subject?.title, platformKey: item?.platformKey };
   }
 
+  if (items.length === 0 && !isNarrowed(filter)) {
+    return (
+      <Sheet
+        title="Filters"
+        subtitle="Once messages arrive, you can narrow them by platform, type, account, and video or post."
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet title="Filters" onClose={onClose}>
       <Choices
@@ -137,7 +147,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         facet="subject"
         describe={describeSubject}
       />
-      <View style={layout.row}>
+      <View style={layout.tiles}>
         <Button
           kind="outline"
           label="Clear"
@@ -147,7 +157,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         <Button
           label={`Show ${plural(matching, 'message')}`}
           onPress={onClose}
-          style={layout.fill}
+          style={layout.grow}
         />
       </View>
     </Sheet>

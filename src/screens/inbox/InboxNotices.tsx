@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { LapseNotice } from '../../components/LapseNotice';
+import { Pinned } from '../../components/TextScale';
 import { useIsOnline, useStore } from '../../context/RuntimeContext';
 import { useUserData } from '../../context/UserContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -98,7 +99,13 @@ function useMostPressingNotice() {
 
 export function InboxNotices() {
   const notice = useMostPressingNotice();
-  return notice && <View style={styles.notice}>{notice}</View>;
+  return (
+    notice && (
+      <View style={styles.notice}>
+        <Pinned>{notice}</Pinned>
+      </View>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,11 @@
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { CheckRing } from '../../components/CheckRing';
 import { Icon, type IconName } from '../../components/Icon';
 import { ItemBadges } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
 import { ownWords } from '../../domain/priority';
 import type { InboxItem } from '../../domain/records/inboxItem';
@@ -69,6 +71,7 @@ export const InboxRow = memo(function Row({
   onTouch,
 }: Props) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const place = placeOf(item);
   const preview = previewOf(item);
   const isSelecting = isSelected !== undefined;
@@ -95,11 +98,7 @@ export const InboxRow = memo(function Row({
         )}
         {isSelecting ? (
           <View style={styles.tick}>
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={30}
-              color={isSelected ? 'action' : 'quiet'}
-            />
+            <CheckRing isChecked={isSelected} />
           </View>
         ) : (
           <Avatar
@@ -119,7 +118,7 @@ export const InboxRow = memo(function Row({
               numberOfLines={1}
               style={layout.fill}
             >
-              {TYPE_LABELS[item.type]}
+              {!isCramped && TYPE_LABELS[item.type]}
             </Text>
             <Text variant="small" color="quiet">
               {age}
@@ -127,7 +126,7 @@ export const InboxRow = memo(function Row({
           </View>
           <Text
             color="supporting"
-            numberOfLines={2}
+            numberOfLines={isCramped ? 3 : 2}
             style={directionOf(preview)}
           >
             {preview}
@@ -138,7 +137,10 @@ export const InboxRow = memo(function Row({
               variant="caption"
               color="quiet"
               numberOfLines={1}
-              style={[layout.fill, place && styles.place]}
+              style={[
+                layout.fill,
+                place && (isCramped ? styles.widePlace : styles.place),
+              ]}
             >
               {place?.label}
             </Text>
@@ -148,9 +150,7 @@ export const InboxRow = memo(function Row({
           </View>
         </View>
       </Pressable>
-      {item.state === 'failed' && (
-        <FailedSend itemId={item.id} onReview={open} />
-      )}
+      {item.state === 'failed' && <FailedSend item={item} onReview={open} />}
     </View>
   );
 });
@@ -187,6 +187,7 @@ const useStyles = themedStyles(palette => ({
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   // Badges drop to the next line before they squeeze it away.
   place: { minWidth: 48 },
+  widePlace: { minWidth: 96 },
   badges: { flexShrink: 1, flexWrap: 'wrap' },
   footer: { flexWrap: 'wrap', marginTop: 2 },
 }));

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { ScoreBar } from '../../components/ScoreBar';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { Pinned, useIsCramped } from '../../components/TextScale';
 import type { HealthPart } from '../../domain/figures/workspace';
 import { useFigures } from '../../hooks/useFigures';
 import { openLink } from '../../navigation/openLink';
@@ -52,13 +53,14 @@ function HealthSheet({
 
 function Health() {
   const part = useFigures()?.parts.inbox;
+  const isCramped = useIsCramped();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <Button
         kind="plain"
         size="small"
-        label={`Inbox Health ${part?.score ?? '–'}`}
+        label={`${isCramped ? 'Health' : 'Inbox Health'} ${part?.score ?? '–'}`}
         onPress={() => setOpen(true)}
       />
       {isOpen && part && (
@@ -73,16 +75,19 @@ export const InboxTools = memo(function Tools({
 }: {
   onSelect(): void;
 }) {
+  const isCramped = useIsCramped();
   return (
     <View style={[layout.wrap, styles.tools]}>
-      <Health />
-      <Button
-        kind="plain"
-        size="small"
-        label="Top questions"
-        onPress={() => openLink('questions')}
-      />
-      <Button kind="plain" size="small" label="Select" onPress={onSelect} />
+      <Pinned>
+        <Health />
+        <Button
+          kind="plain"
+          size="small"
+          label={isCramped ? 'Questions' : 'Top questions'}
+          onPress={() => openLink('questions')}
+        />
+        <Button kind="plain" size="small" label="Select" onPress={onSelect} />
+      </Pinned>
     </View>
   );
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Pinned } from '../../components/TextScale';
 import { useCopy } from '../../context/WorkspaceContext';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import { formatCount } from '../../domain/text';
@@ -28,34 +29,36 @@ export function SelectionBar({ listed, selected, onChange }: Props) {
 
   return (
     <View style={[layout.wrap, styles.bar]}>
-      <IconButton
-        kind="plain"
-        size={44}
-        icon="close"
-        label="Stop selecting"
-        onPress={() => onChange(undefined)}
-      />
-      <Button
-        kind="plain"
-        size="small"
-        label={
-          hasAll ? 'Select none' : `Select all ${formatCount(listed.length)}`
-        }
-        onPress={() =>
-          onChange(new Set(hasAll ? [] : listed.map(item => item.id)))
-        }
-      />
-      <Button
-        size="small"
-        label={
-          done
-            ? `Mark ${formatCount(count)} Done`
-            : `Reopen ${formatCount(count)}`
-        }
-        disabled={count === 0}
-        onPress={apply}
-        style={styles.apply}
-      />
+      <Pinned>
+        <IconButton
+          kind="plain"
+          size={44}
+          icon="close"
+          label="Stop selecting"
+          onPress={() => onChange(undefined)}
+        />
+        <Button
+          kind="plain"
+          size="small"
+          label={
+            hasAll ? 'Select none' : `Select all ${formatCount(listed.length)}`
+          }
+          onPress={() =>
+            onChange(new Set(hasAll ? [] : listed.map(item => item.id)))
+          }
+        />
+        <Button
+          size="small"
+          label={
+            done
+              ? `Mark ${formatCount(count)} Done`
+              : `Reopen ${formatCount(count)}`
+          }
+          disabled={count === 0}
+          onPress={apply}
+          style={styles.apply}
+        />
+      </Pinned>
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { HeaderNote } from '../../components/Header';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
+import { useLoadState, useRecords } from '../../hooks/useRecords';
 import { layout } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
 
@@ -27,9 +27,11 @@ export function SyncLine({
   );
   const isNarrow = useIsNarrow();
   const age = lastSyncAt > 0 && ageOf(lastSyncAt, now, timeZone);
+  const unsynced =
+    useLoadState('connections') === 'ready' ? 'Not synced' : 'Loading…';
   const synced = age
     ? `${isOnline ? 'Synced' : 'Last synced'} ${age}`
-    : 'Not synced';
+    : unsynced;
   const status = isRefreshing ? 'Syncing…' : synced;
 
   return (
@@ -40,14 +42,7 @@ export function SyncLine({
       style={styles.target}
       shape={layout.tightRow}
     >
-      <Text
-        variant="caption"
-        color="quiet"
-        numberOfLines={1}
-        style={layout.shrink}
-      >
-        {isNarrow && age && !isRefreshing ? age : status}
-      </Text>
+      <HeaderNote>{isNarrow && age && !isRefreshing ? age : status}</HeaderNote>
       <Icon name="refresh" size={13} color="quiet" />
     </Touchable>
   );

@@ -1,7 +1,7 @@
-import { showProblem, showToast } from '../../components/Toast';
+import type { ToastPosition } from 'react-native-toast-message';
+import { showFailure, showToast } from '../../components/Toast';
 import { setDone } from '../../data/actions/inbox';
 import type { WorkspaceCopy } from '../../data/copy/WorkspaceCopy';
-import { problemOf } from '../../domain/errors';
 import { isUnanswered, type InboxItem } from '../../domain/records/inboxItem';
 import { plural } from '../../domain/text';
 
@@ -17,19 +17,20 @@ export function markDone(
   copy: WorkspaceCopy,
   items: readonly InboxItem[],
   done = true,
+  toastPosition?: ToastPosition,
 ): void {
   const ids = items.filter(item => canBecome(done, item)).map(item => item.id);
-  const report = (error: unknown) => showProblem(problemOf(error));
   const undo = {
     label: 'Undo',
-    onPress: () => setDone(copy, ids, !done).catch(report),
+    onPress: () => setDone(copy, ids, !done),
   };
   setDone(copy, ids, done).then(
     () =>
       showToast(
         `${plural(ids.length, 'message')} ${done ? 'marked Done' : 'reopened'}`,
         undo,
+        toastPosition,
       ),
-    report,
+    showFailure,
   );
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { CATEGORY_NAMES } from '../../domain/knowledge/entryForm';
 import type {
   KnowledgeCategory,
@@ -28,6 +29,7 @@ export const EntryRow = memo(function Row({
   isLast: boolean;
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const navigation = useNavigation();
   return (
     <Pressable
@@ -47,8 +49,12 @@ export const EntryRow = memo(function Row({
         <Icon name={ICONS[entry.category]} size={18} />
       </View>
       <View style={[layout.fill, layout.tightStack]}>
-        <View style={[layout.row, styles.heading]}>
-          <Text variant="row" numberOfLines={2} style={layout.fill}>
+        <View style={!isCramped && [layout.row, styles.heading]}>
+          <Text
+            variant="row"
+            numberOfLines={2}
+            style={!isCramped && layout.fill}
+          >
             {entry.title}
           </Text>
           <Text variant="small" color="quiet">

@@ -9,7 +9,7 @@ import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { saveVoiceNotes } from '../../data/actions/knowledge';
 import { localValue } from '../../data/LocalValues';
 import { MAX_VOICE_NOTES_LENGTH } from '../../domain/knowledge/entryForm';
-import { excerpt } from '../../domain/text';
+import { excerpt, plural } from '../../domain/text';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useTask } from '../../hooks/useTask';
 import { useVoiceNotes } from '../../hooks/useVoiceNotes';
@@ -34,7 +34,7 @@ function VoiceNotesForm({ onSaved }: { onSaved(): void }) {
     <>
       <Field
         label="How you sound"
-        placeholder="Warm, short and specific. First names. Never oversell."
+        placeholder="Warm, short and specific. Never oversell."
         multiline
         readOnly={!isOwner}
         value={notes}
@@ -44,7 +44,9 @@ function VoiceNotesForm({ onSaved }: { onSaved(): void }) {
           isOwner ? undefined : 'Only the workspace’s owner can change this.'
         }
         error={
-          isTooLong ? 'The limit is 2,000 characters.' : save.problem?.message
+          isTooLong
+            ? `The limit is ${plural(MAX_VOICE_NOTES_LENGTH, 'character')}.`
+            : save.problem?.message
         }
       />
       {isOwner && (

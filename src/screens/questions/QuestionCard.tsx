@@ -4,8 +4,9 @@ import { AddIdeaButton } from '../../components/AddIdeaButton';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { PlatformMark } from '../../components/PlatformMark';
+import { PlatformMarks } from '../../components/PlatformMarks';
 import { Text } from '../../components/Text';
+import { Pinned } from '../../components/TextScale';
 import { useCopy } from '../../context/WorkspaceContext';
 import { awaitsReply } from '../../domain/inboxFilter';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
@@ -53,18 +54,18 @@ export function QuestionCard({
     <Card testID="question-group" style={styles.card}>
       <View style={styles.heading}>
         <View style={styles.count}>
-          <Text variant="title" color="heading">
-            {formatCount(items.length)}
-          </Text>
-          <Text variant="small" color="quiet">
-            asked
-          </Text>
+          <Pinned>
+            <Text variant="title" color="heading">
+              {formatCount(items.length)}
+            </Text>
+            <Text variant="small" color="quiet">
+              asked
+            </Text>
+          </Pinned>
         </View>
         <View style={[layout.fill, layout.tightStack]}>
-          <Text variant="row" numberOfLines={3}>
-            {title}
-          </Text>
-          <View style={layout.row}>
+          <Text variant="row">{title}</Text>
+          <View style={layout.wrap}>
             {waiting.length > 0 ? (
               <Badge
                 tone="warning"
@@ -73,9 +74,9 @@ export function QuestionCard({
             ) : (
               <Badge tone="positive" label="None waiting" />
             )}
-            {[...new Set(items.map(item => item.platformKey))].map(key => (
-              <PlatformMark key={key} platformKey={key} size={14} />
-            ))}
+            <PlatformMarks
+              platformKeys={[...new Set(items.map(item => item.platformKey))]}
+            />
           </View>
         </View>
       </View>
@@ -96,7 +97,7 @@ export function QuestionCard({
           size="small"
           kind={waiting.length > 0 ? 'main' : 'quiet'}
           label={waiting.length > 0 ? 'Answer' : 'View'}
-          style={styles.action}
+          style={layout.grow}
           onPress={() =>
             navigation.navigate('Thread', {
               itemId: (waiting[0] ?? items[0])?.id ?? id,
@@ -110,7 +111,7 @@ export function QuestionCard({
           icon={faq && 'checkmark'}
           label={faq ? 'In FAQs' : 'Save as FAQ'}
           onPress={saveAsFaq}
-          style={styles.action}
+          style={layout.grow}
         />
         <AddIdeaButton
           id={id}
@@ -118,7 +119,7 @@ export function QuestionCard({
           notes={`Your audience asked:\n${wordings.join('\n')}`}
           label="Add as idea"
           kind="quiet"
-          style={styles.action}
+          style={layout.grow}
         />
       </View>
     </Card>
@@ -142,5 +143,4 @@ const useStyles = themedStyles(palette => ({
     borderStartWidth: 2,
     borderColor: palette.outline,
   },
-  action: { flexGrow: 1 },
 }));

@@ -1,42 +1,28 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppMark } from '../../components/AppMark';
-import { Banner } from '../../components/Banner';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import type { Problem } from '../../domain/errors';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { layout } from '../../theme/measures';
-
-export const EMAIL_INPUT = {
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-} satisfies TextInputProps;
 
 type Props = PropsWithChildren<{
   title: string;
   subtitle: string;
-  problem?: Problem;
   footer: ReactNode;
 }>;
 
-export function AuthPage({
-  title,
-  subtitle,
-  problem,
-  footer,
-  children,
-}: Props) {
+export function AuthPage({ title, subtitle, footer, children }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <Screen>
       <ScreenBody style={styles.page}>
-        <View style={styles.welcome}>
-          <AppMark size={76} />
+        <View style={[styles.welcome, !isNarrow && styles.roomy]}>
+          <AppMark size={isNarrow ? 48 : 76} />
           <Text
             role="heading"
-            variant="display"
+            variant={isNarrow ? 'title' : 'display'}
             color="heading"
             style={[layout.centeredText, styles.title]}
           >
@@ -46,7 +32,6 @@ export function AuthPage({
             {subtitle}
           </Text>
         </View>
-        {problem && <Banner tone="error" message={problem.message} />}
         {children}
         <View style={styles.footer}>
           {footer}
@@ -70,8 +55,8 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: 'auto',
     paddingTop: 24,
-    paddingBottom: 20,
   },
+  roomy: { paddingBottom: 20 },
   title: { marginTop: 12 },
   footer: { marginTop: 'auto', paddingTop: 12 },
 });

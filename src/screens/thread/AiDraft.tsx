@@ -21,8 +21,9 @@ export function DraftLabel({
 }) {
   return (
     <View style={[layout.tightRow, TUCKED]}>
-      <Badge tone="accent" icon="sparkles" label="AI draft, not sent" />
-      <View style={layout.fill} />
+      <View style={[layout.fill, layout.row]}>
+        <Badge tone="accent" icon="sparkles" label="AI draft, not sent" />
+      </View>
       <ReportButton text={draft.body} />
       <Button kind="plain" size="small" label="Discard" onPress={onDiscard} />
     </View>
@@ -66,9 +67,7 @@ export function DraftBeside({
   return (
     <Card style={layout.tightStack}>
       <DraftLabel draft={draft} onDiscard={onDiscard} />
-      <Text selectable numberOfLines={6}>
-        {draft.body}
-      </Text>
+      <Text selectable>{draft.body}</Text>
       {draft.ai && <SourceChips grounding={draft.ai} />}
       <Button
         kind="quiet"

@@ -1,15 +1,17 @@
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUser } from '../../context/UserContext';
 import type { Connection } from '../../domain/records/connection';
 import type { InboxItem, Message } from '../../domain/records/inboxItem';
 import { useRecords } from '../../hooks/useRecords';
-import { GUTTER } from '../../theme/measures';
+import { GUTTER, layout } from '../../theme/measures';
 import { EarlierExchanges } from './EarlierExchanges';
 import { ItemCard } from './ItemCard';
 import { NearbyMessage } from './NearbyMessage';
 import { ReplyBubble } from './ReplyBubble';
 import { SubjectCard } from './SubjectCard';
 import { TeammateNotice } from './TeammateNotice';
+import { useKeptInView } from './useKeptInView';
 import { useSurroundings } from './useSurroundings';
 
 export function Conversation({
@@ -19,6 +21,7 @@ export function Conversation({
   item: InboxItem;
   connection: Connection;
 }) {
+  const userId = useUser().id;
   const allReplies = useRecords('replies');
   const replies = useMemo(
     () =>
@@ -36,6 +39,10 @@ export function Conversation({
   const others = useSurroundings(item, connection).filter(
     message => !shownElsewhere.includes(message.externalId),
   );
+  const unsettled = replies.find(
+    ({ state, authorUserId }) => state !== 'sent' && authorUserId === userId,
+  );
+  const inView = useKeptInView(unsettled?.id);
   const draw = (message: Message) => (
     <NearbyMessage
       key={message.externalId}
@@ -46,14 +53,22 @@ export function Conversation({
 
   return (
     <ScrollView
+      {...inView.scroller}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={styles.conversation}
     >
-      {item.subject && <SubjectCard subject={item.subject} />}
-      <EarlierExchanges item={item} />
-      {others.filter(message => message.createdAt <= item.createdAt).map(draw)}
-      <ItemCard item={item} />
+      <View onLayout={inView.onLayoutThroughItem} style={layout.stack}>
+        {item.subject && <SubjectCard subject={item.subject} />}
+        <EarlierExchanges item={item} />
+        {others
+          .filter(message => message.createdAt <= item.createdAt)
+          .map(draw)}
+        <View onLayout={inView.onItemLayout}>
+          <ItemCard item={item} />
+        </View>
+      </View>
       {others.filter(message => message.createdAt > item.createdAt).map(draw)}
       <TeammateNotice item={item} />
       {replies.map(reply => (

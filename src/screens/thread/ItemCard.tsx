@@ -3,6 +3,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ItemBadges } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
 import type { InboxItem } from '../../domain/records/inboxItem';
@@ -15,15 +16,18 @@ import { MessageContent } from './MessageContent';
 export function ItemCard({ item }: { item: InboxItem }) {
   const age = ageOf(item.createdAt, useNow(), useWorkspace().timeZone);
   const sponsorKeywords = useSponsorKeywords();
+  const isCramped = useIsCramped();
   const { authorName, authorHandle } = item;
   return (
     <Card testID="thread-item">
       <View style={styles.author}>
-        <Avatar
-          name={authorName}
-          picture={item.authorAvatar}
-          platformKey={item.platformKey}
-        />
+        {!isCramped && (
+          <Avatar
+            name={authorName}
+            picture={item.authorAvatar}
+            platformKey={item.platformKey}
+          />
+        )}
         <View style={layout.fill}>
           <Text variant="row" numberOfLines={2}>
             {authorName}
@@ -40,11 +44,13 @@ export function ItemCard({ item }: { item: InboxItem }) {
       ) : (
         <MessageContent message={item} isMain />
       )}
-      <View style={layout.wrap}>
-        <Text variant="caption" color="quiet" style={styles.when}>{`${
+      <View style={[layout.wrap, styles.lines]}>
+        <Text variant="caption" color="quiet" style={layout.grow}>{`${
           TYPE_LABELS[item.type]
         } · ${age}`}</Text>
-        <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+        <View style={[layout.wrap, layout.shrink, styles.lines]}>
+          <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+        </View>
       </View>
     </Card>
   );
@@ -52,5 +58,5 @@ export function ItemCard({ item }: { item: InboxItem }) {
 
 const styles = StyleSheet.create({
   author: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  when: { flexGrow: 1 },
+  lines: { rowGap: 4 },
 });

@@ -1,13 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ComposerFrame } from '../../components/ComposerFrame';
 import { ConfirmReplySheet } from '../../components/ConfirmReplySheet';
 import { SourceChips } from '../../components/copilot/Sources';
+import { FieldError } from '../../components/FieldError';
 import { GrowingInput } from '../../components/GrowingInput';
 import { LengthCount } from '../../components/SendFacts';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { showProblem } from '../../components/Toast';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { submitReply } from '../../data/actions/approvals';
@@ -16,16 +19,14 @@ import { lengthRuleOf, measure } from '../../domain/length';
 import type { Connection } from '../../domain/records/connection';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import { composeReply } from '../../domain/replyText';
-import { useBottomInset } from '../../hooks/useBottomSpace';
 import { usePlanGate } from '../../hooks/usePlan';
 import { usePlatform } from '../../hooks/usePlatforms';
 import { useRecords } from '../../hooks/useRecords';
-import { themedStyles } from '../../hooks/useStyles';
 import { useTask } from '../../hooks/useTask';
-import { GUTTER, layout, RADIUS } from '../../theme/measures';
-import { SHADOWS } from '../../theme/shadows';
+import { layout } from '../../theme/measures';
 import { newId } from '../../utils/newId';
 import { DraftBeside, DraftCheck, DraftLabel } from './AiDraft';
+import { Dock } from './Dock';
 import { obstacleTo } from './obstacle';
 import { ReplyTools } from './ReplyTools';
 import { TeammateNotice } from './TeammateNotice';
@@ -40,13 +41,12 @@ export function ReplyBox({
   connection: Connection;
   onSent(text: string): void;
 }) {
-  const styles = useStyles();
   const copy = useCopy();
   const { isOwner } = useWorkspace();
   const replies = useRecords('replies');
   const platform = usePlatform(item.platformKey);
   const withPlan = usePlanGate();
-  const bottomInset = useBottomInset();
+  const isCramped = useIsCramped();
   // With the keyboard up, a small phone has room for the text and Send and little else.
   const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   const reply = useReplyText(item);
@@ -80,15 +80,7 @@ export function ReplyBox({
     );
 
   return (
-    <View
-      style={[
-        styles.dock,
-        { paddingBottom: isTyping ? GUTTER / 2 : bottomInset },
-      ]}
-    >
-      {reply.write.problem && (
-        <Banner tone="error" message={reply.write.problem.message} />
-      )}
+    <Dock isTyping={isTyping}>
       {obstacle ? (
         <Banner icon="lock-closed-outline" message={obstacle} />
       ) : (
@@ -102,13 +94,13 @@ export function ReplyBox({
         />
       )}
       {(!obstacle || !!text) && (
-        <View style={styles.box}>
+        <ComposerFrame style={styles.box}>
           {draftInBox && (
             <DraftLabel draft={draftInBox} onDiscard={reply.discard} />
           )}
           <GrowingInput
             label="Your reply"
-            placeholder={`Reply to ${item.authorName}`}
+            placeholder={isCramped ? 'Reply' : `Reply to ${item.authorName}`}
             value={text}
             onChangeText={reply.setText}
             minHeight={48}
@@ -121,24 +113,19 @@ export function ReplyBox({
           {!isTyping && (
             <DraftCheck claims={draftInBox?.ai?.unsupported} text={text} />
           )}
-          {measured.problem && (
-            <Text role="alert" variant="caption" color="error">
-              {measured.problem}
-            </Text>
-          )}
+          <FieldError message={reply.write.problem?.message} />
+          <FieldError message={measured.problem} />
           {replacesSubmission && (
             <Text variant="caption" color="quiet">
               This replaces the reply you submitted.
             </Text>
           )}
-          <View style={layout.row}>
-            <View style={layout.fill}>
-              <LengthCount measured={measured} />
-            </View>
+          <View style={layout.wrap}>
+            <LengthCount measured={measured} />
             <Button
               size="capsule"
               label={isOwner ? 'Send' : 'Submit for approval'}
-              style={layout.shrink}
+              style={styles.send}
               iconAfter="arrow-up"
               disabled={!text.trim() || !!measured.problem || !!obstacle}
               onPress={() =>
@@ -148,7 +135,7 @@ export function ReplyBox({
               }
             />
           </View>
-        </View>
+        </ComposerFrame>
       )}
       {confirming && (
         <ConfirmReplySheet
@@ -165,20 +152,12 @@ export function ReplyBox({
           />
         </ConfirmReplySheet>
       )}
-    </View>
+    </Dock>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  dock: { gap: 8, paddingHorizontal: GUTTER },
-  box: {
-    gap: 4,
-    padding: 14,
-    borderRadius: RADIUS.composer,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.card,
-    boxShadow: SHADOWS.floating,
-  },
+const styles = StyleSheet.create({
+  box: { padding: 14 },
   input: { paddingTop: 2, paddingBottom: 2, paddingHorizontal: 2 },
-}));
+  send: { marginStart: 'auto' },
+});

@@ -15,37 +15,55 @@ import {
 } from '../../domain/savedReplies';
 import { excerpt } from '../../domain/text';
 import { useRecords } from '../../hooks/useRecords';
+import { searchEntries } from '../knowledge/searchEntries';
 
-const MAX_LISTED = 5;
+const PAGE = 5;
 
 type Props = { item: InboxItem; onChoose(entry: KnowledgeEntry): void };
 
-function BestMatches({ item, onChoose }: Props) {
-  const saved = savedRepliesIn(useRecords('knowledge'));
+function BestMatches({
+  saved,
+  item,
+  onChoose,
+}: Props & { saved: KnowledgeEntry[] }) {
   const [search, setSearch] = useState('');
+  const [shownCount, setShownCount] = useState(PAGE);
+  const found = searchEntries(
+    rankKnowledge(saved, search || item.text),
+    search,
+  );
   return (
     <>
-      {saved.length > MAX_LISTED && (
+      {saved.length > PAGE && (
         <Field
           label="Search saved replies"
           value={search}
           onChangeText={setSearch}
           autoCorrect={false}
+          hint={
+            found.length === 0 ? 'No saved reply has those words.' : undefined
+          }
         />
       )}
       <RowGroup>
-        {rankKnowledge(saved, search || item.text)
-          .slice(0, MAX_LISTED)
-          .map(entry => (
-            <Row
-              key={entry.id}
-              title={entry.title}
-              detail={excerpt(fillSavedReply(entry.body, item), 110)}
-              trailing={null}
-              onPress={() => onChoose(entry)}
-            />
-          ))}
+        {found.slice(0, shownCount).map(entry => (
+          <Row
+            key={entry.id}
+            title={entry.title}
+            detail={excerpt(fillSavedReply(entry.body, item), 110)}
+            trailing={null}
+            onPress={() => onChoose(entry)}
+          />
+        ))}
       </RowGroup>
+      {found.length > shownCount && (
+        <Button
+          kind="plain"
+          size="small"
+          label="Show more"
+          onPress={() => setShownCount(shownCount * 3)}
+        />
+      )}
     </>
   );
 }
@@ -57,6 +75,7 @@ export function SavedRepliesSheet({
   onClose,
 }: Props & { typed: string; onClose(): void }) {
   const navigation = useNavigation();
+  const saved = savedRepliesIn(useRecords('knowledge'));
   function saveNew() {
     onClose();
     navigation.navigate('KnowledgeEntry', { start: faqFrom(item, typed) });
@@ -64,10 +83,15 @@ export function SavedRepliesSheet({
   return (
     <Sheet
       title="Saved replies"
-      subtitle="Your FAQs, the best match first."
+      subtitle={
+        saved.length > 0
+          ? 'Your FAQs, the best match first.'
+          : 'None yet. Save an answer that you often give, and it is offered when someone asks.'
+      }
       onClose={onClose}
     >
       <BestMatches
+        saved={saved}
         item={item}
         onChoose={entry => {
           onClose();

@@ -1,8 +1,11 @@
 import { Image } from 'expo-image';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
+import { showFailure } from '../../components/Toast';
 import type { Subject } from '../../domain/records/inboxItem';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
@@ -13,10 +16,18 @@ export function SubjectCard({
   subject: Subject;
 }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.card}>
-      {image && (
-        <Image source={image} accessibilityLabel="" style={styles.image} />
+      {image && !isCramped && (
+        <View style={styles.picture}>
+          <Icon name="image-outline" color="quiet" />
+          <Image
+            source={image}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       )}
       <View style={layout.fill}>
         <Text variant="caption" color="quiet">{`On your ${kind}`}</Text>
@@ -28,7 +39,7 @@ export function SubjectCard({
           size={32}
           icon="open-outline"
           label={`Open the ${kind}`}
-          onPress={() => Linking.openURL(url)}
+          onPress={() => Linking.openURL(url).catch(showFailure)}
         />
       )}
     </Card>
@@ -43,7 +54,10 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: 10,
     paddingEnd: 4,
   },
-  image: {
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
     width: 84,
     height: 50,
     borderRadius: RADIUS.field,

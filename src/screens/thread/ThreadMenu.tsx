@@ -5,6 +5,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toast';
 import { useCopy, useWorkspace } from '../../context/WorkspaceContext';
 import { moderate } from '../../data/actions/inbox';
 import { hasTeam } from '../../domain/approvals';
@@ -34,6 +35,8 @@ export function ThreadMenu({
     platform.supportsModeration &&
     !item.deletedAtSource &&
     !item.moderated;
+  // At the bottom, Undo would cover the reply box.
+  const setDone = (done: boolean) => markDone(copy, [item], done, 'top');
   const ask = (moderation: Moderation) => () =>
     withPlan('send', () => setSheet(moderation));
 
@@ -54,14 +57,14 @@ export function ThreadMenu({
               detail: 'No reply needed',
               icon: 'checkmark-circle-outline',
               onPress() {
-                markDone(copy, [item]);
+                setDone(true);
                 onSettled();
               },
             },
             canBecome(false, item) && {
               title: 'Reopen',
               icon: 'arrow-undo-outline',
-              onPress: () => markDone(copy, [item], false),
+              onPress: () => setDone(false),
             },
             hasTeam(workspace) && {
               title: item.assigneeId ? 'Reassign' : 'Assign',
@@ -72,7 +75,7 @@ export function ThreadMenu({
               title: `Open in ${platform.name}`,
               detail: url.split('/')[2],
               icon: 'open-outline',
-              onPress: () => Linking.openURL(url),
+              onPress: () => Linking.openURL(url).catch(showFailure),
             },
             canModerate && {
               title: 'Hide comment',
