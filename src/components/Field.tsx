@@ -9,7 +9,7 @@ import {
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
-import { TYPE } from '../theme/typography';
+import { MAX_TEXT_SCALE, TYPE } from '../theme/typography';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { InSheetContext } from './Sheet';
@@ -33,7 +33,7 @@ export function Input({ label, style, ...props }: InputProps) {
     <Native
       aria-label={label}
       placeholderTextColor={usePalette().quiet}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
       style={[styles.input, props.multiline && styles.multiline, style]}
     />

@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { themedStyles } from '../hooks/useStyles';
 import { layout } from '../theme/measures';
 import type { ColorName } from '../theme/palette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsCramped, WrapCell } from './TextScale';
 
-const LEAST_WIDTH = { title: 80, detail: 130 };
+const LEAST_WIDTH = { title: 80, detail: 135 };
 
 type Props = PropsWithChildren<{
   title: string;
@@ -22,19 +23,9 @@ type Props = PropsWithChildren<{
   onPress?(): void;
 }>;
 
-function BesideAction({
-  action,
-  leastWidth,
-  children,
-}: PropsWithChildren<{ action: ReactNode; leastWidth: number }>) {
-  const flexBasis = leastWidth * Math.min(2, useWindowDimensions().fontScale);
-  const styles = useStyles();
-  return (
-    <View style={[layout.fill, layout.wrap, styles.wrapped]}>
-      <View style={[styles.words, { flexBasis }]}>{children}</View>
-      {action}
-    </View>
-  );
+/** Decoration, so it gives way to large text. */
+function RowIcon(props: { name: IconName; color: ColorName }) {
+  return !useIsCramped() && <Icon {...props} />;
 }
 
 /** `children` go under the detail. */
@@ -67,14 +58,14 @@ export function Row({
   );
   const content = (
     <>
-      {icon ? <Icon name={icon} color={color} /> : leading}
+      {icon ? <RowIcon name={icon} color={color} /> : leading}
       {action ? (
-        <BesideAction
-          action={action}
-          leastWidth={LEAST_WIDTH[detail ? 'detail' : 'title']}
-        >
-          {words}
-        </BesideAction>
+        <View style={[layout.fill, layout.wrap, styles.wrapped]}>
+          <WrapCell width={LEAST_WIDTH[detail ? 'detail' : 'title']}>
+            {words}
+          </WrapCell>
+          {action}
+        </View>
       ) : (
         <View style={layout.fill}>{words}</View>
       )}
@@ -109,6 +100,5 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: 14,
   },
   wrapped: { rowGap: 2 },
-  words: { flexGrow: 1, flexShrink: 1 },
   pressed: { backgroundColor: palette.fill },
 }));

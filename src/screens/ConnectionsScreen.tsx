@@ -5,6 +5,7 @@ import { Header } from '../components/Header';
 import { Icon } from '../components/Icon';
 import { LapseNotice } from '../components/LapseNotice';
 import { FinePrintLinks } from '../components/LegalLinks';
+import { PinnedBanner } from '../components/PinnedBanner';
 import { Screen, ScreenBody } from '../components/Screen';
 import { SkeletonRows } from '../components/SkeletonRows';
 import { Text } from '../components/Text';
@@ -14,7 +15,7 @@ import type { PlatformDef } from '../domain/records/platform';
 import { plural } from '../domain/text';
 import { usePlatformRefresh, usePlatforms } from '../hooks/usePlatforms';
 import { useLoadState, useRecords } from '../hooks/useRecords';
-import { GUTTER, layout } from '../theme/measures';
+import { layout } from '../theme/measures';
 import { ConnectionRow } from './connections/ConnectionRow';
 import { ConsentSheet } from './connections/ConsentSheet';
 import { HandleSheet } from './connections/HandleSheet';
@@ -58,13 +59,10 @@ export function ConnectionsScreen() {
         subtitle={plural(platforms.length, 'platform')}
       />
       {flow.problem && (
-        // Above the list, which may be scrolled far down.
-        <View style={styles.problem}>
-          <Banner
-            tone={flow.problem.code === 'cancelled' ? 'neutral' : 'error'}
-            message={flow.problem.message}
-          />
-        </View>
+        <PinnedBanner
+          tone={flow.problem.code === 'cancelled' ? 'neutral' : 'error'}
+          message={flow.problem.message}
+        />
       )}
       <ScreenBody>
         <LapseNotice />
@@ -133,6 +131,5 @@ export function ConnectionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  problem: { paddingHorizontal: GUTTER, paddingBottom: 8 },
   promise: { justifyContent: 'center' },
 });

@@ -12,7 +12,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { TabHeader } from '../components/Header';
 import { IconButton } from '../components/IconButton';
-import { Screen } from '../components/Screen';
+import { Screen, ScreenBody } from '../components/Screen';
 import { SearchBar } from '../components/SearchBar';
 import { Segments } from '../components/Segments';
 import { SkeletonRows } from '../components/SkeletonRows';
@@ -129,23 +129,32 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
         <Board {...shared} isFiltered={items !== content} wanted={params} />
       );
     }
-    return hasPosts ? (
-      <EmptyState icon="search-outline" title="No posts match">
-        <Button
-          size="capsule"
-          kind="outline"
-          label="Show all posts"
-          onPress={showEverything}
-        />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon="albums-outline"
-        title="Nothing planned yet"
-        message="Note an idea, then move it through Draft and Scheduled to Published."
-      >
-        <Button size="capsule" icon="add" label="Add an idea" onPress={add} />
-      </EmptyState>
+    return (
+      <ScreenBody style={[styles.empty, { paddingBottom: shared.bottomSpace }]}>
+        {hasPosts ? (
+          <EmptyState icon="search-outline" title="No posts match">
+            <Button
+              size="capsule"
+              kind="outline"
+              label="Show all posts"
+              onPress={showEverything}
+            />
+          </EmptyState>
+        ) : (
+          <EmptyState
+            icon="albums-outline"
+            title="Nothing planned yet"
+            message="Note an idea, then move it through Draft and Scheduled to Published."
+          >
+            <Button
+              size="capsule"
+              icon="add"
+              label="Add an idea"
+              onPress={add}
+            />
+          </EmptyState>
+        )}
+      </ScreenBody>
     );
   }
 
@@ -222,5 +231,6 @@ export function PipelineScreen({ route: { params } }: TabProps<'Pipeline'>) {
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingHorizontal: 0 },
   tools: { position: 'absolute', end: GUTTER },
 });

@@ -54,7 +54,8 @@ export function TimeZoneScreen({ navigation }: ScreenProps<'TimeZone'>) {
         detail={[name && clockTime(now, name), region]
           .filter(Boolean)
           .join(' · ')}
-        trailing={names[0] === timeZone ? <Badge label="Current" /> : null}
+        action={names[0] === timeZone && <Badge label="Current" />}
+        trailing={null}
         onPress={() => choose.run(name)}
       />
     );

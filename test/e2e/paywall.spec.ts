@@ -27,6 +27,8 @@ test('acceptance 3: Starter with three accounts meets the Paywall on Connect, an
   await expect(app.text('$42.98 today')).toBeVisible();
   await app.inspect('paywall');
   await page.setViewportSize({ width: 320, height: 700 });
+  await app.button('Restore').click();
+  await expect(app.text('no purchases to restore')).toBeInViewport();
   await app.inspect('paywall-narrow');
   await app.button('Close').click();
   await expect(app.text('3 of 3 accounts used')).toBeVisible();

@@ -2,6 +2,7 @@ import { emulatedBackend } from '../../dev/actors';
 import { seedPlanning } from '../../dev/demo/planning';
 import { DAY_MS } from '../../src/domain/time';
 import { expect, signUp, test } from './fixtures';
+import { enlargeText } from './largeText';
 import { cardIn, moveByControl, openPipeline, seedContent } from './planning';
 
 const reminders = app => app.page.evaluate('notificationTray.reminders');
@@ -243,4 +244,38 @@ test('the next 40 posts have reminders, which open their post and end at sign-ou
     .button(/^Sign out/)
     .click();
   await expect.poll(() => reminders(app)).toEqual([]);
+});
+
+test('planning fits a small phone with the largest text, and a tablet’s calendar names its posts', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await seedContent(creator, [
+    { title: 'Desk tour', platforms: ['youtube'] },
+    { title: 'Mic test', stage: 'draft', scheduledAt: Date.now() },
+  ]);
+  await enlargeText(page, 2);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openPipeline(app, creator);
+  await expect(app.choice('Published 0')).toBeInViewport({ ratio: 1 });
+  await app.button('Move stage of Desk tour').click();
+  await app.inspect('move-stage-large');
+  await app.sheet('Move stage').button('Scheduled').click();
+  await app.inspect('schedule-large');
+  await app.sheet('Pick a time').button('Close').click();
+  await cardIn(app, 'idea', 'Desk tour').click();
+  await app.inspect('editor-large');
+  await app.button(/^Post now/).click();
+  await app.inspect('review-large');
+  await app.button('Back').click();
+  await app.button('Close').click();
+
+  await app.choice('Calendar').click();
+  await app.choice(/, 1 post$/).click();
+  await expect(page.getByTestId('day-entry')).toBeInViewport();
+  await app.inspect('calendar-large');
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await expect(app.choice(/, 1 post$/)).toContainText('Mic test');
 });

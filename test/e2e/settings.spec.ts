@@ -1,5 +1,6 @@
 import { emulatedBackend } from '../../dev/actors';
 import { expect, test } from './fixtures';
+import { enlargeText } from './largeText';
 
 test('name, time zone and appearance change at once offline, reach the server later and survive a restart', async ({
   app,
@@ -49,4 +50,22 @@ test('name, time zone and appearance change at once offline, reach the server la
   await app.button('Settings').click();
   await expect(app.choice('Dark')).toBeChecked();
   await expect(app.button('Time zone, Asia/Tokyo')).toBeVisible();
+});
+
+test('settings, connections and the Paywall fit a small phone with the largest text', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await creator.addAccount('patreon');
+  await enlargeText(page, 2);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.signIn(creator);
+  await app.button('Settings').click();
+  await app.inspect('settings-large');
+  await app.button(/^Connections/).click();
+  await app.inspect('connections-large');
+  await app.button('Back').click();
+  await app.button(/^Subscription/).click();
+  await app.inspect('paywall-large');
 });

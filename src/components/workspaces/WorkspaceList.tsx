@@ -17,6 +17,7 @@ import { Badge, type BadgeProps } from '../Badge';
 import { RowGroup } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useIsCramped } from '../TextScale';
 import { WorkspaceMark } from './WorkspaceMark';
 
 function counted(
@@ -37,6 +38,7 @@ function WorkspaceRow({
   const styles = useStyles();
   const { local, userId } = useUserData();
   const now = useNow();
+  const isCramped = useIsCramped();
   const isOpen = useWorkspace().id === workspace.id;
   const [counts] = useLocalValue(countsOf(workspace.id));
   const badges: BadgeProps[] = [
@@ -64,7 +66,7 @@ function WorkspaceRow({
         isOpen ? onStay() : local.set(ACTIVE_WORKSPACE, workspace.id)
       }
     >
-      <WorkspaceMark workspace={workspace} />
+      {!isCramped && <WorkspaceMark workspace={workspace} />}
       <View style={[layout.fill, styles.lines]}>
         <Text variant="row">{workspace.name}</Text>
         <View style={[layout.wrap, styles.badges]}>

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { STATE_BADGES } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
+import { WrapCell } from '../../components/TextScale';
 import { useUserData } from '../../context/UserContext';
 import type { Action } from '../../data/outbox/action';
 import type { QueuedDraft } from '../../domain/contract/approvals';
@@ -58,16 +59,18 @@ export function DraftCard({ draft, workspace, failed, onDecide }: Props) {
     <Card testID="approval">
       <DraftContext draft={draft} workspace={workspace} />
       <View style={styles.draft}>
-        <View style={layout.tightRow}>
+        <View style={layout.wrap}>
           <Icon name="return-down-forward" size={14} color="quiet" />
-          <Text variant="caption" color="supporting" style={layout.fill}>
-            <Text variant="caption" weight="semibold">
-              {isOwner ? writerName : 'You'}
+          <WrapCell width={100}>
+            <Text variant="caption" color="supporting">
+              <Text variant="caption" weight="semibold">
+                {isOwner ? writerName : 'You'}
+              </Text>
+              {isOwner && body !== reply.body
+                ? ' drafted, you edited'
+                : ' drafted'}
             </Text>
-            {isOwner && body !== reply.body
-              ? ' drafted, you edited'
-              : ' drafted'}
-          </Text>
+          </WrapCell>
           <Text variant="caption" color="supporting">
             {age}
           </Text>

@@ -8,14 +8,15 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../components/TextScale';
 import { Touchable } from '../../components/Touchable';
 import { WorkspaceMark } from '../../components/workspaces/WorkspaceMark';
 import type { Workspace } from '../../domain/records/account';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { useWorkspaces } from '../../hooks/useWorkspaces';
 import { GUTTER, HEADER_CIRCLE, layout, RADIUS } from '../../theme/measures';
 import { SHADOWS } from '../../theme/shadows';
+import { PINNED_TEXT_SCALE } from '../../theme/typography';
 
 const MARK_SIZE = 28;
 
@@ -44,7 +45,7 @@ export function QueueHeader({ countIn, chosen, onChoose }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const workspaces = useWorkspaces();
-  const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
   const [isChoosing, setChoosing] = useState(false);
 
   return (
@@ -66,10 +67,10 @@ export function QueueHeader({ countIn, chosen, onChoose }: Props) {
           <Text
             variant="row"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}
             style={layout.shrink}
           >
-            {isNarrow && !chosen ? 'All' : nameOf(chosen)}
+            {isCramped && !chosen ? 'All' : nameOf(chosen)}
           </Text>
           <Icon name="chevron-down" size={16} color="quiet" />
         </Touchable>
@@ -82,7 +83,7 @@ export function QueueHeader({ countIn, chosen, onChoose }: Props) {
             {[undefined, ...workspaces].map(workspace => (
               <Row
                 key={workspace?.id ?? 'all'}
-                leading={<Mark workspace={workspace} />}
+                leading={!isCramped && <Mark workspace={workspace} />}
                 title={nameOf(workspace)}
                 detail={`${countIn(workspace) ?? 0} waiting`}
                 trailing={<CheckRing isChecked={workspace === chosen} />}

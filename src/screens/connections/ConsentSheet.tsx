@@ -9,6 +9,7 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { themedStyles } from '../../hooks/useStyles';
 import { useTask } from '../../hooks/useTask';
 import { GUTTER, layout } from '../../theme/measures';
+import { PINNED_TEXT_SCALE } from '../../theme/typography';
 import { parseAddress } from '../../utils/parseAddress';
 
 type Props = {
@@ -59,7 +60,7 @@ export function ConsentSheet({ url, renewUrl, onReturn }: Props) {
               <Text
                 variant="section"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
                 ellipsizeMode="head"
                 style={layout.shrink}
               >

@@ -101,13 +101,14 @@ export function PlanFields({
               Move it to Scheduled to get a reminder.
             </Text>
           )}
-        <View style={[layout.row, styles.notesHeading]}>
+        <View style={[layout.wrap, styles.notesHeading]}>
           <Icon name="reader-outline" size={19} />
-          <Text variant="section" style={layout.fill}>
+          <Text variant="section" style={layout.grow}>
+            {' '}
             Notes
           </Text>
           <Text variant="caption" color="quiet">
-            Not posted
+            Never posted
           </Text>
         </View>
         <GrowingInput

@@ -16,8 +16,10 @@ import { postTextOf } from '../../domain/postText';
 import { usePlatforms } from '../../hooks/usePlatforms';
 import { useRecords } from '../../hooks/useRecords';
 import { themedStyles } from '../../hooks/useStyles';
-import { layout, RADIUS } from '../../theme/measures';
+import { layout } from '../../theme/measures';
 import { PlatformSheet } from '../pipeline/PlatformSheet';
+
+const OFFER_HEIGHT = 54;
 
 /** The target platforms, each with the length of the text as it would count it. */
 export function PlatformCounts({ control }: { control: Control<ContentForm> }) {
@@ -128,9 +130,9 @@ const useStyles = themedStyles(palette => ({
   offer: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 54,
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.capsule,
+    minHeight: OFFER_HEIGHT,
+    padding: 6,
+    borderRadius: OFFER_HEIGHT / 2,
     borderWidth: 1,
     borderColor: palette.outline,
   },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
@@ -12,7 +12,8 @@ import type { Shop } from './useShop';
 
 type Props = { tier: PaidTier; plan: Entitlement; shop: Shop };
 
-function Till({ tier, plan, shop }: Props) {
+/** The buy button with exactly what it will charge, or why there is none. */
+export function Checkout({ tier, plan, shop }: Props) {
   const isOnline = useIsOnline();
   const now = useNow();
   const prices = shop.pricesOf(tier);
@@ -41,7 +42,7 @@ function Till({ tier, plan, shop }: Props) {
   }
   const { due, action, finePrint } = termsOf(plan, tier, prices, now);
   return (
-    <>
+    <View style={layout.stack}>
       <Button
         label={action}
         disabled={due.length === 0 || shop.activity === 'restoring'}
@@ -51,20 +52,6 @@ function Till({ tier, plan, shop }: Props) {
       <Text variant="small" color="quiet" style={layout.centeredText}>
         {finePrint}
       </Text>
-    </>
-  );
-}
-
-/** The buy button with exactly what it will charge, or why there is none. */
-export function Checkout(props: Props) {
-  const { problem, notice } = props.shop;
-  return (
-    <View style={styles.checkout}>
-      {problem && <Banner tone="error" message={problem.message} />}
-      {notice && <Banner icon="information-circle-outline" message={notice} />}
-      <Till {...props} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ checkout: { gap: 10 } });

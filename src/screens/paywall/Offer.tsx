@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { LegalLinks } from '../../components/LegalLinks';
+import { PinnedBanner } from '../../components/PinnedBanner';
 import { ScreenBody } from '../../components/Screen';
+import { Pinned } from '../../components/TextScale';
 import { isAtLeast, type PaywallReason } from '../../domain/plans';
 import { manageUrlOf, PAID_TIERS, type PaidTier } from '../../domain/products';
 import type { Entitlement } from '../../domain/records/account';
@@ -39,16 +41,24 @@ export function Offer({ reason, onSatisfied, onClose }: Props) {
       <View style={[layout.row, styles.bar]}>
         <IconButton label="Close" icon="close" onPress={onClose} />
         {shop.isOpen && (
-          <Button
-            kind="outline"
-            size="capsule"
-            label="Restore"
-            isBusy={shop.activity === 'restoring'}
-            disabled={shop.activity === 'buying'}
-            onPress={shop.restore}
-          />
+          <Pinned>
+            <Button
+              kind="outline"
+              size="capsule"
+              label="Restore"
+              isBusy={shop.activity === 'restoring'}
+              disabled={shop.activity === 'buying'}
+              onPress={shop.restore}
+            />
+          </Pinned>
         )}
       </View>
+      {shop.problem && (
+        <PinnedBanner tone="error" message={shop.problem.message} />
+      )}
+      {shop.notice && (
+        <PinnedBanner icon="information-circle-outline" message={shop.notice} />
+      )}
       <ScreenBody style={styles.body}>
         <Pitch reason={reason} plan={plan} />
         <View role="radiogroup" aria-label="Tier" style={styles.tiers}>
@@ -75,8 +85,7 @@ export function Offer({ reason, onSatisfied, onClose }: Props) {
 const styles = StyleSheet.create({
   bar: {
     justifyContent: 'space-between',
-    paddingTop: 8,
-    paddingBottom: 4,
+    paddingVertical: 8,
     paddingHorizontal: GUTTER,
   },
   body: { paddingTop: 0, gap: 16 },

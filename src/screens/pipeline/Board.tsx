@@ -9,6 +9,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useReducedMotion } from 'react-native-reanimated';
 import { Segments } from '../../components/Segments';
+import { MaxTextScaleContext } from '../../components/TextScale';
 import { useCopy } from '../../context/WorkspaceContext';
 import { byStage } from '../../domain/pipeline';
 import {
@@ -31,6 +32,9 @@ import {
   useCardDrag,
 } from './useCardDrag';
 import type { ContentActions } from './useContentActions';
+
+/** The stage switch repeats the column headings, so it keeps to one line. */
+const SWITCH_TEXT_SCALE = 1.15;
 
 type Props = {
   items: readonly ContentItem[];
@@ -134,16 +138,18 @@ export function Board({
     <View style={[layout.fill, { paddingBottom: bottomSpace }]}>
       {isPaged && (
         <View style={styles.stages}>
-          <Segments
-            label="Stage"
-            options={STAGES.map(value => ({
-              value,
-              label: STAGE_LABELS[value],
-              count: stages[value].length,
-            }))}
-            value={shownStage}
-            onChange={show}
-          />
+          <MaxTextScaleContext value={SWITCH_TEXT_SCALE}>
+            <Segments
+              label="Stage"
+              options={STAGES.map(value => ({
+                value,
+                label: STAGE_LABELS[value],
+                count: stages[value].length,
+              }))}
+              value={shownStage}
+              onChange={show}
+            />
+          </MaxTextScaleContext>
         </View>
       )}
       <GestureDetector gesture={drag.gesture} touchAction="pan-y">

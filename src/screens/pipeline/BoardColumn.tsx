@@ -3,6 +3,7 @@ import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { Pinned } from '../../components/TextScale';
 import {
   STAGE_LABELS,
   type ContentItem,
@@ -94,12 +95,14 @@ export const BoardColumn = memo(function Column({
           />
         )
       ) : (
-        <View style={styles.empty}>
-          <Icon name={STAGE_ICONS[stage]} size={28} color="quiet" />
-          <Text variant="caption" color="quiet" style={layout.centeredText}>
-            {isFiltered ? 'No matches in this stage.' : HINTS[stage].empty}
-          </Text>
-        </View>
+        <Pinned>
+          <View style={styles.empty}>
+            <Icon name={STAGE_ICONS[stage]} size={28} color="quiet" />
+            <Text variant="caption" color="quiet" style={layout.centeredText}>
+              {isFiltered ? 'No matches in this stage.' : HINTS[stage].empty}
+            </Text>
+          </View>
+        </Pinned>
       )}
       {isTarget && (
         <View style={[StyleSheet.absoluteFill, styles.target]}>

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { RowGroup } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { MaxTextScaleContext } from '../../components/TextScale';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useWorkspace } from '../../context/WorkspaceContext';
 import {
@@ -32,6 +33,8 @@ type Props = {
   bottomSpace: number;
 };
 
+/** Seven columns leave text little room to grow. */
+const GRID_TEXT_SCALE = 1.3;
 const FIRST_ROW_HEIGHT = 80;
 const idOf = (entry: CalendarEntry) => entry.item.id;
 
@@ -95,17 +98,23 @@ export function Calendar({
       }}
       ListHeaderComponent={
         <>
-          <MonthGrid
-            weeks={weeks}
-            entries={entries}
-            selected={day}
-            today={today}
-            now={now}
-            onSelect={onSelect}
-            onDayPress={revealPosts}
-          />
-          <View style={[layout.row, styles.day]}>
-            <Text role="heading" variant="section" style={layout.fill}>
+          <MaxTextScaleContext value={GRID_TEXT_SCALE}>
+            <MonthGrid
+              weeks={weeks}
+              entries={entries}
+              selected={day}
+              today={today}
+              now={now}
+              onSelect={onSelect}
+              onDayPress={revealPosts}
+            />
+          </MaxTextScaleContext>
+          <View style={[layout.wrap, styles.day]}>
+            <Text
+              role="heading"
+              variant="section"
+              style={[layout.grow, layout.shrink]}
+            >
               {formatDay(day, 'long')}
             </Text>
             <Text variant="caption" color="quiet">

@@ -28,8 +28,6 @@ const DOT_COLORS: Record<Standing, ColorName> = {
   published: 'positive',
 };
 const LEGEND = ['published', 'scheduled', 'overdue', 'draft'] as const;
-/** Seven columns leave text little room to grow. */
-const MAX_SCALE = 1.3;
 const TITLE_LINES = 2;
 
 type Props = {
@@ -57,18 +55,13 @@ function Titles({ entries, now }: { entries: CalendarEntry[]; now: number }) {
       {named.map(({ item }) => (
         <View key={item.id} style={layout.tightRow}>
           <Dot color={DOT_COLORS[standingOf(item, now)]} />
-          <Text
-            variant="small"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_SCALE}
-            style={layout.shrink}
-          >
+          <Text variant="small" numberOfLines={1} style={layout.shrink}>
             {item.title}
           </Text>
         </View>
       ))}
       {named !== entries && (
-        <Text variant="small" color="quiet" maxFontSizeMultiplier={MAX_SCALE}>
+        <Text variant="small" color="quiet">
           {`${formatCount(entries.length - named.length)} more`}
         </Text>
       )}
@@ -123,7 +116,6 @@ export function MonthGrid({
               <Text
                 weight={day === today ? 'bold' : 'medium'}
                 color={day === selected ? 'onAction' : ink}
-                maxFontSizeMultiplier={MAX_SCALE}
               >
                 {Number(day.slice(8))}
               </Text>
@@ -152,7 +144,6 @@ export function MonthGrid({
           role="heading"
           variant="header"
           color="heading"
-          maxFontSizeMultiplier={MAX_SCALE}
           style={layout.fill}
         >
           {formatDay(month, 'month')}
@@ -186,7 +177,6 @@ export function MonthGrid({
             variant="small"
             weight="semibold"
             color="quiet"
-            maxFontSizeMultiplier={MAX_SCALE}
             style={[layout.fill, layout.centeredText]}
           >
             {formatDay(day, 'initial')}

@@ -27,7 +27,7 @@ export function TeamSection() {
       ? { onPress: open }
       : {
           onPress: () => withOwnPlan('elite', open),
-          trailing: <Badge label="Elite" />,
+          action: <Badge label="Elite" />,
         };
   }
 

@@ -15,7 +15,7 @@ export function BrandKitRow() {
       icon="color-palette-outline"
       title="Brand kit"
       detail="Name, logo, colors and voice"
-      trailing={isLocked ? <Badge label="Elite" /> : undefined}
+      action={isLocked && <Badge label="Elite" />}
       onPress={isLocked ? () => withPlan('elite', open) : open}
     />
   );
