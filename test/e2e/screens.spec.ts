@@ -37,6 +37,10 @@ test('on a small phone every tab is accessible, and the last inbox view can be f
   await creator.addAccount('bluesky', [{ text: 'Which lens is that?' }]);
   await page.setViewportSize(SMALL_PHONE);
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/');
+  await expect(app.button('New here? Create an account')).toBeInViewport({
+    ratio: 1,
+  });
   await app.signIn(creator);
   await app.inspect('home-narrow');
 

@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { PlatformMarks } from '../../components/PlatformMarks';
 import { Text } from '../../components/Text';
-import { Pinned } from '../../components/TextScale';
 import { useCopy } from '../../context/WorkspaceContext';
 import { awaitsReply } from '../../domain/inboxFilter';
 import { MAX_TITLE_LENGTH } from '../../domain/limits';
@@ -54,14 +53,12 @@ export function QuestionCard({
     <Card testID="question-group" style={styles.card}>
       <View style={styles.heading}>
         <View style={styles.count}>
-          <Pinned>
-            <Text variant="title" color="heading">
-              {formatCount(items.length)}
-            </Text>
-            <Text variant="small" color="quiet">
-              asked
-            </Text>
-          </Pinned>
+          <Text maxFontSizeMultiplier={1.3} variant="title" color="heading">
+            {formatCount(items.length)}
+          </Text>
+          <Text maxFontSizeMultiplier={1.3} variant="small" color="quiet">
+            asked
+          </Text>
         </View>
         <View style={[layout.fill, layout.tightStack]}>
           <Text variant="row">{title}</Text>

@@ -19,15 +19,17 @@ export function AuthPage({ title, subtitle, footer, children }: Props) {
     <Screen>
       <ScreenBody style={styles.page}>
         <View style={[styles.welcome, !isNarrow && styles.roomy]}>
-          <AppMark size={isNarrow ? 48 : 76} />
-          <Text
-            role="heading"
-            variant={isNarrow ? 'title' : 'display'}
-            color="heading"
-            style={[layout.centeredText, styles.title]}
-          >
-            {title}
-          </Text>
+          <View style={isNarrow ? [layout.wrap, styles.beside] : styles.above}>
+            <AppMark size={isNarrow ? 36 : 76} />
+            <Text
+              role="heading"
+              variant={isNarrow ? 'title' : 'display'}
+              color="heading"
+              style={layout.centeredText}
+            >
+              {title}
+            </Text>
+          </View>
           <Text color="quiet" style={layout.centeredText}>
             {subtitle}
           </Text>
@@ -54,9 +56,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     marginTop: 'auto',
-    paddingTop: 24,
+    paddingTop: 16,
   },
-  roomy: { paddingBottom: 20 },
-  title: { marginTop: 12 },
-  footer: { marginTop: 'auto', paddingTop: 12 },
+  roomy: { paddingTop: 24, paddingBottom: 20 },
+  above: { alignItems: 'center', gap: 18 },
+  beside: { justifyContent: 'center', rowGap: 6 },
+  footer: { marginTop: 'auto' },
 });
