@@ -1,13 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 import { QueuedDraftSchema } from '../domain/contract/approvals';
+import { MAX_LISTED_DRAFTS } from '../domain/limits';
 import { WORKSPACES } from './account';
 import { decisionIdOf, isDecision } from './actions/approvals';
 import { localValue, type LocalValue } from './LocalValues';
 import type { UserData } from './UserData';
 
-/** The most that the server lists for one workspace. */
-const MAX_LISTED = 200;
 const QueueSchema = v.nullable(v.array(QueuedDraftSchema));
 
 /** As last heard, so that Approvals never waits. Null until then. */
@@ -40,7 +39,7 @@ export async function refreshQueue(data: UserData): Promise<void> {
     store(
       FULL_QUEUES,
       queues
-        .filter(({ queue }) => queue.length >= MAX_LISTED)
+        .filter(({ queue }) => queue.length >= MAX_LISTED_DRAFTS)
         .map(({ id }) => id),
     ),
   ]);

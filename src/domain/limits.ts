@@ -7,6 +7,8 @@ export const BACKFILL_MS = 30 * DAY_MS;
 export const TOMBSTONE_LIFE_MS = 30 * DAY_MS;
 export const CONFIRMATION_LIFE_MS = DAY_MS;
 export const MAX_BULK_ITEMS = 500;
+/** In one workspace's approvals queue. */
+export const MAX_LISTED_DRAFTS = 200;
 export const MAX_TITLE_LENGTH = 200;
 
 /** The pause before each retry: one try and three retries. */

@@ -237,3 +237,35 @@ test('an account that a downgrade left over the limit cannot send', async ({
     0, 0, 1, 0,
   ]);
 });
+
+test('past the listing limit the count is exact, the oldest are listed, and voided posts hide none', async ({
+  team,
+  world,
+}) => {
+  const { lead, member, workspaceId } = team;
+  const replies = lead.collection('replies', workspaceId);
+  const { replyId } = await team.submitReply('Clips are free');
+  const submitted = (await replies.doc(replyId).get()).data();
+  const batch = world.db.batch();
+  for (let age = 1; age <= 210; age++) {
+    batch.set(replies.doc(`live${age}`), {
+      ...submitted,
+      createdAt: submitted.createdAt - age,
+    });
+    batch.set(replies.doc(`dead${age}`), {
+      ...submitted,
+      contentId: 'deleted',
+      createdAt: 1,
+    });
+  }
+  await batch.commit();
+
+  for (const person of [lead, member]) {
+    expect((await queueFor(person)).map(({ reply }) => reply.id)).toEqual(
+      Array.from({ length: 200 }, (_, place) => `live${210 - place}`),
+    );
+  }
+  expect((await lead.api('sync.summary', {})).workspaces).toContainEqual(
+    expect.objectContaining({ workspaceId, pendingApproval: 211 }),
+  );
+});

@@ -2,6 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { FORMER_MEMBER, isOutdated } from '../../../src/domain/approvals';
 import type { QueuedDraft } from '../../../src/domain/contract/approvals';
+import { MAX_LISTED_DRAFTS } from '../../../src/domain/limits';
 import type {
   CollectionName,
   RecordOf,
@@ -17,8 +18,6 @@ import {
   recordsOf,
 } from '../store/documents';
 import { joinedWorkspaces } from '../workspaces/queries';
-
-const MAX_LISTED = 200;
 
 /** Reads the records that these replies point to, and gives a way to look each one up. */
 async function readRelated<Name extends CollectionName>(
@@ -42,8 +41,11 @@ async function readRelated<Name extends CollectionName>(
   return (reply: Reply) => byId.get(reply[field] ?? '');
 }
 
+/** Reads them all: voided ones stay stored, and could fill any limit. */
 async function readCurrent(server: Server, workspaceId: string, query: Query) {
-  const found = recordsOf<Reply>((await query.limit(MAX_LISTED).get()).docs);
+  const found = recordsOf<Reply>((await query.get()).docs).sort(
+    (a, b) => a.createdAt - b.createdAt,
+  );
   const contentOf = await readRelated(
     server,
     workspaceId,
@@ -133,5 +135,5 @@ export async function listDrafts(
       ),
     { concurrency: 10 },
   );
-  return { drafts: drafts.flat() };
+  return { drafts: drafts.flatMap(queue => queue.slice(0, MAX_LISTED_DRAFTS)) };
 }
