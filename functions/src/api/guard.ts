@@ -1,3 +1,4 @@
+import type { Request } from 'express';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import * as v from 'valibot';
 import { inWorkspace, type Route } from '../../../src/domain/contract/route';
@@ -72,13 +73,18 @@ async function enterWorkspace(
 }
 
 /** The one check of identity, membership, role, plan and input, in that order, as the route declares them. */
-export async function guard(
+export async function guard<Name extends string>(
   server: Server,
-  route: Route,
-  authorization: string | undefined,
-  body: unknown,
+  routes: Record<Name, Route>,
+  request: Request,
 ) {
-  const user = await identify(server, authorization);
+  const { method, path, body } = request;
+  const name = path.slice(1) as Name;
+  if (method !== 'POST' || !Object.hasOwn(routes, name)) {
+    throw new AppError('notFound', 'There is no such route.');
+  }
+  const route = routes[name];
+  const user = await identify(server, request.get('authorization'));
   const workspace =
     route.access === 'user'
       ? undefined
@@ -88,5 +94,8 @@ export async function guard(
           user.uid,
           parseInput(PlaceSchema, body).workspaceId,
         );
-  return { user, input: parseInput(route.input, body), workspace };
+  return {
+    name,
+    call: { user, input: parseInput(route.input, body), workspace },
+  };
 }

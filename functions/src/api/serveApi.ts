@@ -1,6 +1,6 @@
 import type { Request, Response } from 'express';
 import { error as logError } from 'firebase-functions/logger';
-import { ROUTES, type RouteName } from '../../../src/domain/contract';
+import { ROUTES } from '../../../src/domain/contract';
 import {
   AppError,
   ERROR_STATUS,
@@ -29,16 +29,7 @@ export async function serveApi(
   response: Response,
 ): Promise<void> {
   try {
-    const name = request.path.slice(1) as RouteName;
-    if (request.method !== 'POST' || !Object.hasOwn(ROUTES, name)) {
-      throw new AppError('notFound', 'There is no such route.');
-    }
-    const call = await guard(
-      server,
-      ROUTES[name],
-      request.get('authorization'),
-      request.body,
-    );
+    const { name, call } = await guard(server, ROUTES, request);
     response.json((await HANDLERS[name](server, call as never)) ?? {});
   } catch (error) {
     const problem = publicProblem(server, error);

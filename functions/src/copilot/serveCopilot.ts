@@ -115,16 +115,7 @@ export async function serveCopilot(
   const writeLine = (line: object) =>
     response.write(`${JSON.stringify(line)}\n`);
   try {
-    const name = request.path.slice(1) as StreamedName;
-    if (request.method !== 'POST' || !Object.hasOwn(STREAMED_ROUTES, name)) {
-      throw new AppError('notFound', 'There is no such route.');
-    }
-    const call = await guard(
-      server,
-      STREAMED_ROUTES[name],
-      request.get('authorization'),
-      request.body,
-    );
+    const { name, call } = await guard(server, STREAMED_ROUTES, request);
     const result = await HANDLERS[name](server, call as never, {
       signal: left.signal,
       onProgress: words => writeLine({ words }),

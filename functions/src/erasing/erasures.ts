@@ -3,6 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 import { MINUTE_MS } from '../../../src/domain/time';
 import type { Server } from '../server';
 import { hashId } from '../store/documents';
+import { queueDue } from '../store/queueDue';
 
 /** Longer than any function can run. */
 export const SETTLING_MS = 6 * MINUTE_MS;
@@ -64,12 +65,9 @@ export async function beginErasure(
     .catch(error => logError('An erasure is left to the sweep', error));
 }
 
-export async function queueDueErasures(server: Server): Promise<void> {
-  const { docs } = await erasures(server)
-    .where('dueAt', '<=', server.clock.now())
-    .select()
-    .get();
-  await Promise.all(
-    docs.map(({ id }) => server.enqueue({ kind: 'erase', erasureId: id })),
-  );
+export function queueDueErasures(server: Server): Promise<void> {
+  return queueDue(server, erasures(server), erasureId => ({
+    kind: 'erase',
+    erasureId,
+  }));
 }

@@ -1,15 +1,10 @@
 import { AppError } from '../../../src/domain/errors';
-import type { InboxItem } from '../../../src/domain/records/inboxItem';
 import type { Call } from '../api/handler';
 import { PlatformError } from '../platforms/errors';
 import type { Server } from '../server';
-import {
-  collectionRef,
-  readAll,
-  requireRecord,
-  stamped,
-} from '../store/documents';
+import { collectionRef, readAll, stamped } from '../store/documents';
 import { askPlatform } from './askPlatform';
+import { readItem } from './items';
 
 export async function setDone(
   server: Server,
@@ -40,7 +35,7 @@ export async function assign(
     throw new AppError('refused', 'They are not a member of this workspace.');
   }
   const ref = collectionRef(server, workspace.id, 'items').doc(itemId);
-  requireRecord(await ref.get(), 'message');
+  await readItem(server, workspace.id, itemId);
   await ref.update(stamped({ assigneeId }));
 }
 
@@ -49,7 +44,7 @@ export async function moderate(
   { input: { workspaceId, itemId, moderation } }: Call<'inbox.moderate'>,
 ): Promise<void> {
   const ref = collectionRef(server, workspaceId, 'items').doc(itemId);
-  const item = requireRecord<InboxItem>(await ref.get(), 'message');
+  const item = await readItem(server, workspaceId, itemId);
   if (item.moderated === moderation) {
     return;
   }
