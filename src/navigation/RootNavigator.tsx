@@ -1,7 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppearance } from '../context/AppearanceContext';
 import { useRuntime, useStore } from '../context/RuntimeContext';
 import { UserProvider } from '../context/UserContext';
@@ -15,14 +19,12 @@ import { useWaitingLink } from './openInWorkspace';
 import { navigationRef } from './openLink';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
+import { useFirstPlace } from './useFirstPlace';
 
 const Stack = createNativeStackNavigator<StackParams>();
 const DOCUMENT_TITLE = { enabled: false };
 
-function ScreenStack({
-  children,
-  onReady,
-}: PropsWithChildren<{ onReady?(): void }>) {
+function ScreenStack({ children, ...container }: NavigationContainerProps) {
   const { palette, scheme } = useAppearance();
   const theme = useMemo(
     () => ({
@@ -36,7 +38,7 @@ function ScreenStack({
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      onReady={onReady}
+      {...container}
       documentTitle={DOCUMENT_TITLE}
     >
       <BottomSheetModalProvider>
@@ -51,11 +53,11 @@ function ScreenStack({
   );
 }
 
-function WorkspaceScreens() {
+function WorkspaceScreens(place: ReturnType<typeof useFirstPlace>) {
   const [isReady, setReady] = useState(false);
   useWaitingLink(isReady);
   return (
-    <ScreenStack onReady={() => setReady(true)}>
+    <ScreenStack {...place} onReady={() => setReady(true)}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {Object.entries(SCREENS).map(([name, screen]) => (
         <Stack.Screen
@@ -70,7 +72,7 @@ function WorkspaceScreens() {
 
 /** The key rebuilds every screen and sheet, so that none keeps anything of another workspace. */
 function OpenWorkspace() {
-  return <WorkspaceScreens key={useWorkspace().id} />;
+  return <WorkspaceScreens key={useWorkspace().id} {...useFirstPlace()} />;
 }
 
 export function RootNavigator() {

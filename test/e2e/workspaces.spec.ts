@@ -260,3 +260,26 @@ test('a workspace first opened offline claims no counts, and shows an idea noted
   await context.setOffline(false);
   await expect(app.text('1 account, no limit')).toBeVisible();
 });
+
+test('a screen opened before a first sign-in has found its workspace stays open', async ({
+  app,
+  page,
+}) => {
+  const lead = await signUp({ tier: 'elite' });
+  const workspaceId = await createTeam(lead, [], { name: 'Halden Audio' });
+  await lead.api('workspaces.choose', { workspaceId });
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route('**/Listen/**', route =>
+    released.then(() => route.continue()),
+  );
+
+  await app.signIn(lead);
+  await app.button('Settings').click();
+  await app.button(/^Export my data/).waitFor();
+  release();
+  await expect(app.text('Halden Audio').first()).toBeVisible();
+  await expect(app.button(/^Export my data/)).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.tab('Home')).toBeVisible();
+});
