@@ -30,3 +30,8 @@ export function holdUserData(runtime: Runtime, user: SignedInUser) {
     },
   };
 }
+
+/** Closes it whoever holds it. Once this resolves, its copy writes nothing more. */
+export async function closeUserData(runtime: Runtime): Promise<void> {
+  await sharedIn.get(runtime)?.data.close();
+}

@@ -15,6 +15,7 @@ import type { AppSetup } from '../device';
 import { Store, type Readable } from '../utils/store';
 import { refreshInBackground } from './background/refresh';
 import { keepSessionThroughAuthOutages } from './session/authOutages';
+import { clearOnSessionEnd } from './session/clearOnSessionEnd';
 import { Session } from './session/Session';
 
 /** What lives as long as the process, with or without a screen. */
@@ -56,10 +57,6 @@ export function createRuntime(
   );
   device.watchConnectivity(online.set);
   const session = new Session(auth, device);
-  // However a session ends, its alerts and reminders must not be left for the next user.
-  session.user.subscribe(
-    () => session.user.get() ?? device.notifications.clear(),
-  );
   const runtime = {
     settings,
     device,
@@ -68,6 +65,7 @@ export function createRuntime(
     online,
     api: createApi(settings.functionsUrl, session.getToken),
   };
+  clearOnSessionEnd(runtime);
   device.background.define(() => refreshInBackground(runtime));
   return runtime;
 }

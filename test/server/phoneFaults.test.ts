@@ -257,3 +257,25 @@ test('alerts skip the first sync, come grouped and once, and keep private words 
     },
   ]);
 });
+
+test('a session ended from elsewhere takes the stored messages, and the waiting reply is sent after signing in again', async ({
+  world,
+  creator,
+  account,
+  phone,
+  openPhone,
+}) => {
+  const stored = () => [...phone.storage.entries.values()].join();
+  phone.setOnline(false);
+  await reply(phone);
+  expect(stored()).toContain('Why?');
+
+  await world.server.auth.updateUser(creator.id, { disabled: true });
+  await expect(phone.runtime.session.getToken(true)).rejects.toThrow();
+  await expect.poll(stored, SOON).not.toContain('Why?');
+
+  await world.server.auth.updateUser(creator.id, { disabled: false });
+  await drained(await openPhone(creator, { storage: phone.storage }));
+  await world.runTasks();
+  expect(world.standIns.mastodon.posted(account.handle)).toHaveLength(1);
+});

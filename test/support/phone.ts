@@ -5,6 +5,7 @@ import { devAppSettings } from '../../dev/appSettings';
 import { currentPorts } from '../../dev/stack/environment';
 import { createRuntime } from '../../src/data/runtime';
 import { holdUserData } from '../../src/data/holdUserData';
+import { deviceKey } from '../../src/data/storage';
 import { memoryStorage } from './memoryStorage';
 import { uniqueName } from './names';
 
@@ -18,6 +19,8 @@ export async function startPhone(
     workspaceId = creator.workspaceId,
   } = {},
 ) {
+  // This phone's Firebase forgets the login at a restart, which would read as an ended session.
+  storage.entries.delete(deviceKey('user'));
   const settings = devAppSettings(currentPorts(), APP_RETURN_URL);
   let setOnline;
   let runInBackground;
