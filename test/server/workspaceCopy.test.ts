@@ -238,9 +238,9 @@ test('a write that commits late behind a burst arrives without a restart', async
     world,
     creator,
     'knowledge',
-    Array(150).fill(ENTRY),
+    Array(1_000).fill(ENTRY),
   );
-  await holds(150);
+  await holds(1_000);
 
   const knowledge = creator.collection('knowledge');
   const early = (await knowledge.doc(id).get()).data();
@@ -249,7 +249,7 @@ test('a write that commits late behind a burst arrives without a restart', async
     updatedAt: Timestamp.fromMillis(early.updatedAt.toMillis() - 1_000),
   });
   await seedOwned(world, creator, 'knowledge', [ENTRY]);
-  await holds(151);
+  await holds(1_001);
 
   const reread = () =>
     timers.mock.calls.findLast(
@@ -257,5 +257,5 @@ test('a write that commits late behind a burst arrives without a restart', async
     )?.[0];
   await expect.poll(reread, SOON).toBeDefined();
   reread()();
-  await holds(152);
+  await holds(1_002);
 });

@@ -26,8 +26,6 @@ import type { Replica } from './Replica';
 export const WATERMARK_MARGIN_MS = MINUTE_MS;
 const FIRST_PAGE = 50;
 const LATER_PAGE = 1000;
-/** Firestore holds a listener's whole result and may send it all again, so one this long is replaced. */
-const LONG_RESULT = 100;
 
 export type Source = {
   db: Firestore;
@@ -44,6 +42,19 @@ function recordsQuery(
   return traitsOf(name).personal
     ? query(all, where('ownerId', '==', userId))
     : all;
+}
+
+const timeOf = (doc: QueryDocumentSnapshot): number =>
+  doc.get('updatedAt').toMillis();
+
+/**
+ * Firestore holds a listener's whole result and may send it all again, so a long one is left behind.
+ * Recent changes then have to be reread, which only a full page of them is worth.
+ */
+function endOfLongResult({ size, docs }: QuerySnapshot) {
+  const last = docs.at(-1);
+  const isRecent = last && timeOf(last) > Date.now() - WATERMARK_MARGIN_MS;
+  return size >= (isRecent ? LATER_PAGE : FIRST_PAGE) ? last : undefined;
 }
 
 /** Brings one replica up to date and keeps it so, for as long as one connection lasts. */
@@ -97,7 +108,7 @@ export class Follower {
   }
 
   private moveBeyond(last: QueryDocumentSnapshot, changed: Query): Query {
-    this.edges.push(last.get('updatedAt').toMillis());
+    this.edges.push(timeOf(last));
     return query(changed, startAfter(last));
   }
 
@@ -187,10 +198,10 @@ export class Follower {
     this.source.receive(this.replica, [], [...this.unconfirmedIds]);
     this.unconfirmedIds.clear();
     this.latestUpdate = present.reduce(
-      (latest, doc) => Math.max(latest, doc.get('updatedAt').toMillis()),
+      (latest, doc) => Math.max(latest, timeOf(doc)),
       this.latestUpdate,
     );
-    const last = snapshot.size >= LONG_RESULT && snapshot.docs.at(-1);
+    const last = endOfLongResult(snapshot);
     this.isCaughtUp = !last;
     this.replica.collection.loadState.set('ready');
     if (last) {
