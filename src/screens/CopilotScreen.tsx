@@ -8,7 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { showProblem, showToast } from '../components/Toast';
 import { useCopy } from '../context/WorkspaceContext';
-import { addQuestion, answerLastQuestion } from '../data/copilot/chats';
+import { answerLastQuestion, askQuestion } from '../data/copilot/chats';
 import { localValue } from '../data/LocalValues';
 import { MAX_CHAT_MESSAGES } from '../domain/records/copilot';
 import { plural } from '../domain/text';
@@ -38,12 +38,12 @@ export function CopilotScreen() {
 
   const submit = useTask(async (question: string, onSaved?: () => void) => {
     const isFull = !!chat && chat.messages.length + 2 > MAX_CHAT_MESSAGES;
-    const askedIn = await addQuestion(
+    const askedIn = await askQuestion(
       copy,
       isFull ? undefined : chat,
       question,
+      currentFacts(),
     );
-    void answerLastQuestion(copy, askedIn, currentFacts());
     if (isFull) {
       showToast('That chat was full, so this starts a new one.');
     }

@@ -8,7 +8,7 @@ import { updateDocument } from '../../src/data/actions/documents';
 import { setDone } from '../../src/data/actions/inbox';
 import { saveMission } from '../../src/data/actions/missions';
 import { sendReply, typedReply } from '../../src/data/actions/replies';
-import { addQuestion, answerLastQuestion } from '../../src/data/copilot/chats';
+import { askQuestion } from '../../src/data/copilot/chats';
 import { NO_FACTS, signUpForCopilot } from '../support/copilot';
 import { INBOX_PLATFORMS } from '../support/names';
 import { startPhone } from '../support/phone';
@@ -51,11 +51,7 @@ async function liveADay(world) {
   await saveMission(copy, '2027-01-07', [
     { id: 'film', text: 'Film it', link: 'pipeline', done: false },
   ]);
-  await answerLastQuestion(
-    copy,
-    await addQuestion(copy, undefined, 'Which lens?'),
-    NO_FACTS,
-  );
+  await askQuestion(copy, undefined, 'Which lens?', NO_FACTS);
   await pause(5_000);
 
   phone.setOnline(false);

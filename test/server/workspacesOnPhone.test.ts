@@ -2,7 +2,8 @@ import { expect } from 'vitest';
 import { createTeam } from '../../dev/teams';
 import { ACTIVE_WORKSPACE, PROFILE, WORKSPACES } from '../../src/data/account';
 import { typedReply } from '../../src/data/actions/replies';
-import { addQuestion } from '../../src/data/copilot/chats';
+import { askQuestion } from '../../src/data/copilot/chats';
+import { NO_FACTS } from '../support/copilot';
 import { SOON, test } from './fixtures';
 
 test('a member removed while offline has that workspace cleared from the phone at next contact, and keeps their own', async ({
@@ -28,7 +29,7 @@ test('a member removed while offline has that workspace cleared from the phone a
     'Confidential typing',
   );
   await phone.data.local.set(typedReply(member.id, item), 'My own typing');
-  await addQuestion(phone.copy, undefined, 'Confidential question');
+  await askQuestion(phone.copy, undefined, 'Confidential question', NO_FACTS);
   await phone.stop();
   expect(new Set(stored().match(/Confidential \w+/g)).size).toBe(3);
 

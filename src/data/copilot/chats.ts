@@ -4,6 +4,7 @@ import { problemOf, type Problem } from '../../domain/errors';
 import { perObject } from '../../domain/memoize';
 import type { Chat, ChatMessage } from '../../domain/records/copilot';
 import { excerpt } from '../../domain/text';
+import { newId } from '../../utils/newId';
 import { Store } from '../../utils/store';
 import { createDocument, updateDocument } from '../actions/documents';
 import type { WorkspaceCopy } from '../copy/WorkspaceCopy';
@@ -29,43 +30,24 @@ export function answeringIn(user: UserData, chatId: string): Store<Answering> {
   return store;
 }
 
-/** Saves the question first, so no failure can lose it. Gives the chat's id. */
-export async function addQuestion(
-  copy: WorkspaceCopy,
-  chat: Chat | undefined,
-  text: string,
-): Promise<string> {
-  const question: ChatMessage = { role: 'user', text, citations: [] };
-  if (!chat) {
-    return createDocument(copy, 'chats', {
-      title: excerpt(text, TITLE_CHARACTERS),
-      messages: [question],
-    });
-  }
-  await updateDocument(copy, 'chats', chat, {
-    messages: [...chat.messages, question],
-  });
-  return chat.id;
-}
-
 export function upToLastQuestion(messages: ChatMessage[]): ChatMessage[] {
   return messages.at(-1)?.role === 'assistant'
     ? messages.slice(0, -1)
     : messages;
 }
 
-/** Answers a chat's last question. An earlier answer to it is replaced only once there is a new one. */
-export async function answerLastQuestion(
+/** The request leaves while the question is being `saved`, before anything is redrawn. */
+async function answer(
   copy: WorkspaceCopy,
   chatId: string,
+  asked: ChatMessage[],
   facts: Facts,
+  saved?: Promise<unknown>,
 ): Promise<void> {
   const chats = copy.collection('chats');
-  const chat = chats.get(chatId);
   const answering = answeringIn(copy.user, chatId);
-  const asked = upToLastQuestion(chat?.messages ?? []);
   const question = asked.at(-1);
-  if (!chat || !question || answering.get().state === 'writing') {
+  if (!question || answering.get().state === 'writing') {
     return;
   }
 
@@ -88,8 +70,7 @@ export async function answerLastQuestion(
   }
 
   try {
-    onWords('');
-    const answer = await askCopilot(
+    const asking = askCopilot(
       copy.user,
       'chat',
       {
@@ -104,13 +85,53 @@ export async function answerLastQuestion(
         ? { text: withoutMarkers(written), citations: [], wasStopped: true }
         : Promise.reject(error),
     );
-    if (answer.text && chats.get(chatId)) {
+    const saving = Promise.resolve(saved).then(() => {
+      onWords('');
+      return chats.get(chatId);
+    });
+    saving.catch(() => request.abort());
+    await Promise.allSettled([saving, asking]);
+    const [chat, reply] = [await saving, await asking];
+    if (reply.text && chat && chats.get(chatId)) {
       await updateDocument(copy, 'chats', chat, {
-        messages: [...asked, { ...answer, role: 'assistant' }],
+        messages: [...asked, { ...reply, role: 'assistant' }],
       });
     }
     answering.set({ state: 'idle' });
   } catch (error) {
     answering.set({ state: 'failed', problem: problemOf(error) });
   }
+}
+
+/** Gives the chat's id once the question is saved, so that no failure can lose it. The answer follows. */
+export async function askQuestion(
+  copy: WorkspaceCopy,
+  chat: Chat | undefined,
+  text: string,
+  facts: Facts,
+): Promise<string> {
+  const chatId = chat?.id ?? newId();
+  const question: ChatMessage = { role: 'user', text, citations: [] };
+  const messages = [...(chat?.messages ?? []), question];
+  const saved = chat
+    ? updateDocument(copy, 'chats', chat, { messages })
+    : createDocument(
+        copy,
+        'chats',
+        { title: excerpt(text, TITLE_CHARACTERS), messages },
+        chatId,
+      );
+  void answer(copy, chatId, messages, facts, saved);
+  await saved;
+  return chatId;
+}
+
+/** An earlier answer to it is replaced only once there is a new one. */
+export function answerLastQuestion(
+  copy: WorkspaceCopy,
+  chatId: string,
+  facts: Facts,
+): Promise<void> {
+  const messages = copy.collection('chats').get(chatId)?.messages ?? [];
+  return answer(copy, chatId, upToLastQuestion(messages), facts);
 }
