@@ -1,7 +1,7 @@
 import {
   Ionicons,
   type IoniconsIconName,
-} from '@react-native-vector-icons/ionicons';
+} from '@react-native-vector-icons/ionicons/static';
 import { usePalette } from '../hooks/useStyles';
 import type { ColorName } from '../theme/palette';
 

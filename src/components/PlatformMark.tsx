@@ -1,4 +1,4 @@
-import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6';
+import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static';
 import brandGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_brand.json';
 import { usePlatform } from '../hooks/usePlatforms';
 import { usePalette } from '../hooks/useStyles';
