@@ -1,16 +1,24 @@
 import { memo, useCallback, useState } from 'react';
+import { Text } from 'react-native';
 import Display, {
   MarkdownIt,
   type RenderRules,
 } from 'react-native-markdown-display';
 import { themedStyles } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
-import { FONTS, TYPE } from '../theme/typography';
+import { FONTS, MAX_TEXT_SCALE, TYPE } from '../theme/typography';
 import { LinkSheet } from './LinkSheet';
 
 const PARSER = MarkdownIt({ breaks: true });
-// An image would be fetched without a tap, and its address could carry private text away.
-const RULES: RenderRules = { image: () => null };
+const RULES: RenderRules = {
+  // An image would be fetched without a tap, and its address could carry private text away.
+  image: () => null,
+  textgroup: ({ key }, words) => (
+    <Text key={key} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      {words}
+    </Text>
+  ),
+};
 
 export const Markdown = memo(function RichText({
   children,
