@@ -8,7 +8,7 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { showProblem } from '../../components/Toast';
@@ -22,7 +22,7 @@ import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { useNow } from '../../hooks/useNow';
 import { useSponsorKeywords } from '../../hooks/useSponsorKeywords';
 import { useTask } from '../../hooks/useTask';
-import { layout } from '../../theme/measures';
+import { GUTTER, layout, RADIUS, READING_WIDTH } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
 import { BacklogOffer } from './BacklogOffer';
 import { EmptyInbox } from './EmptyInbox';
@@ -61,6 +61,7 @@ export function InboxList({
   const now = useNow();
   const sponsorKeywords = useSponsorKeywords();
   const paddingBottom = useBottomSpace();
+  const isWide = useWindowDimensions().width > READING_WIDTH;
   const list = useRef<FlashListRef<InboxItem>>(null);
   const { shown, heldCount, release, noteScroll, noteTouch } = useSteadyList(
     items,
@@ -114,7 +115,7 @@ export function InboxList({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         collapsable={false}
-        style={layout.fill}
+        style={[layout.fill, isWide && styles.asCard]}
         onTouchStart={() => noteTouch(true)}
         onTouchEnd={() => noteTouch(false)}
         onTouchCancel={() => noteTouch(false)}
@@ -152,5 +153,10 @@ export function InboxList({
 }
 
 const styles = StyleSheet.create({
+  asCard: {
+    marginHorizontal: GUTTER,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+  },
   arrivals: { position: 'absolute', top: 4, alignSelf: 'center' },
 });
