@@ -8,10 +8,10 @@ import {
   dayOf,
   HOUR_MS,
   instantOf,
+  WEEK_MS,
   weekdayOf,
 } from '../time';
 
-export const WEEK_MS = 7 * DAY_MS;
 const STALE_AFTER_MS = 48 * HOUR_MS;
 const MONTH_MS = 30 * DAY_MS;
 export const HOURS_PER_BLOCK = 3;

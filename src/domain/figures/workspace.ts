@@ -11,10 +11,10 @@ import {
   type CreatorFigures,
 } from '../scores';
 import { formatCount, plural } from '../text';
-import { dayOf } from '../time';
+import { dayOf, WEEK_MS } from '../time';
 import { cadenceFigures } from './cadence';
 import { accountGrowth, formatChangePercent, growthFigures } from './growth';
-import { highItems, inboxFigures, staleHighItems, WEEK_MS } from './inbox';
+import { highItems, inboxFigures, staleHighItems } from './inbox';
 
 export type WorkspaceState = {
   now: number;

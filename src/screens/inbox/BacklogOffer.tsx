@@ -8,13 +8,12 @@ import { useCopy } from '../../context/WorkspaceContext';
 import { localValue } from '../../data/LocalValues';
 import { isUnanswered } from '../../domain/records/inboxItem';
 import { plural } from '../../domain/text';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS, WEEK_MS } from '../../domain/time';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useRecords } from '../../hooks/useRecords';
 import { GUTTER, layout } from '../../theme/measures';
 import { markDone } from './markDone';
 
-const WEEK_MS = 7 * DAY_MS;
 const NO_IDS: string[] = [];
 
 /** A first sync reaches back a month. For a few days, this offers to clear all but its last week. */
