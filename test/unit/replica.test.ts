@@ -94,3 +94,19 @@ test('however the outbox changes, the list is the server’s records with the wa
     { seed: 7 },
   );
 });
+
+test('the server’s echo of Done is stored without a redraw', () => {
+  const replica = new Replica('items', memoryStorage(), 'copy/');
+  const item = { id: 'i', createdAt: 1, updatedAt: 1, done: false };
+  replica.receive([item]);
+  replica.collection.overlay([{ ids: ['i'], patch: { done: true } }]);
+  const drawn = replica.collection.list();
+
+  replica.receive([{ ...item, updatedAt: 2, done: true }]);
+  replica.collection.overlay([]);
+  expect(replica.collection.list()).toBe(drawn);
+  expect(replica.collection.confirmed.get('i').updatedAt).toBe(2);
+
+  replica.receive([{ ...item, updatedAt: 3 }]);
+  expect(replica.collection.list()).toMatchObject([{ done: false }]);
+});

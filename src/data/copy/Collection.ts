@@ -39,6 +39,8 @@ export class Collection<Record extends Dated> {
   private sorted: readonly Record[] = [];
   private readonly listeners = new Set<(changes: Change<Record>[]) => void>();
 
+  constructor(private readonly hidesUpdateTime = false) {}
+
   /** A record keeps its identity until it changes. */
   get = (id: string): Record | undefined => this.shown.get(id);
 
@@ -85,7 +87,7 @@ export class Collection<Record extends Dated> {
         applyEffect<Record>,
         this.confirmed.get(id),
       );
-      if (!isEqual(before, after)) {
+      if (!this.looksSame(before, after)) {
         changes.push({ before, after });
         if (after) {
           this.shown.set(id, after);
@@ -101,6 +103,15 @@ export class Collection<Record extends Dated> {
           : [...this.shown.values()].sort(newestFirst);
       [...this.listeners].forEach(listener => listener(changes));
     }
+  }
+
+  private looksSame(before?: Record, after?: Record): boolean {
+    return isEqual(
+      this.hidesUpdateTime && before && after
+        ? { ...before, updatedAt: after.updatedAt }
+        : before,
+      after,
+    );
   }
 
   private moved(changes: Change<Record>[]): Record[] {

@@ -13,7 +13,7 @@ import { Shelf } from './Shelf';
 
 /** One collection's copy: its records, their place in storage, and how current they are. */
 export class Replica {
-  readonly collection = new Collection<Dated>();
+  readonly collection: Collection<Dated>;
   readonly schema: v.GenericSchema<unknown, Dated>;
   /** Every change up to this server time is held. Zero until the first full load. */
   watermark = 0;
@@ -25,7 +25,8 @@ export class Replica {
     private readonly storage: KeyValueStorage,
     prefix: string,
   ) {
-    const { schema, keep } = traitsOf(name);
+    const { schema, keep, hidesUpdateTime } = traitsOf(name);
+    this.collection = new Collection(hidesUpdateTime);
     this.schema = schema as v.GenericSchema<unknown, Dated>;
     this.shelf = new Shelf(storage, `${prefix}${name}/`, this.schema, keep);
   }

@@ -13,6 +13,8 @@ export type CollectionTraits = {
   schema: v.GenericSchema;
   /** The phone stores only this many of the newest. */
   keep?: number;
+  /** No screen shows `updatedAt`, so the server's echo of an action needs no redraw. */
+  hidesUpdateTime?: boolean;
   /** Only a document's owner may read it. */
   personal?: boolean;
   /** When two phones write one field, the first stands and no copy is saved. */
@@ -25,7 +27,7 @@ export type CollectionTraits = {
 export const COLLECTIONS = {
   members: { schema: MemberSchema },
   connections: { schema: ConnectionSchema },
-  items: { schema: InboxItemSchema, keep: 10_000 },
+  items: { schema: InboxItemSchema, keep: 10_000, hidesUpdateTime: true },
   replies: { schema: ReplySchema, keep: 10_000 },
   snapshots: { schema: MetricSnapshotSchema, keep: 5_000 },
   content: { schema: ContentItemSchema },
