@@ -1,4 +1,6 @@
-import { expect } from 'vitest';
+import { disableNetwork } from 'firebase/firestore';
+import { expect, vi } from 'vitest';
+import { unreachable } from '../../src/api/client';
 import {
   sendReply,
   takeBackReply,
@@ -278,4 +280,18 @@ test('a session ended from elsewhere takes the stored messages, and the waiting 
   await drained(await openPhone(creator, { storage: phone.storage }));
   await world.runTasks();
   expect(world.standIns.mastodon.posted(account.handle)).toHaveLength(1);
+});
+
+test('a reply accepted on a second try stays in view until the server’s version arrives', async ({
+  phone,
+}) => {
+  await disableNetwork(phone.runtime.db);
+  vi.spyOn(phone.runtime, 'api').mockRejectedValueOnce(unreachable());
+  await reply(phone);
+  await drained(phone);
+  expect(
+    phone.runtime.api.mock.calls.filter(([route]) => route === 'replies.send'),
+  ).toHaveLength(2);
+  expect(phone.list('replies')).toMatchObject([{ state: 'sending' }]);
+  expect(phone.list('items')[0].sending).toBe(true);
 });

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Collection, newestFirst } from '../../src/data/copy/Collection';
 import { Replica } from '../../src/data/copy/Replica';
+import { expectEffects } from '../../src/data/copy/showOutbox';
+import { created } from '../../src/data/outbox/action';
 import { memoryStorage } from '../support/memoryStorage';
 
 function entry(id, size, updatedAt = 1) {
@@ -109,4 +111,17 @@ test('the server’s echo of Done is stored without a redraw', () => {
 
   replica.receive([{ ...item, updatedAt: 3 }]);
   expect(replica.collection.list()).toMatchObject([{ done: false }]);
+});
+
+test('a reply voided while its call was under way is not kept as sending', () => {
+  const replies = new Replica('replies', memoryStorage(), 'copy/');
+  replies.collection.loadState.set('ready');
+  const succeed = expectEffects(
+    { receive: (replica, ...received) => replica.receive(...received) },
+    { replies },
+    ['voided', 'accepted'].map(id => created('replies', { id, createdAt: 1 })),
+  );
+  replies.receive([], ['voided']);
+  succeed();
+  expect(replies.collection.list()).toMatchObject([{ id: 'accepted' }]);
 });

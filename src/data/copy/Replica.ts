@@ -18,6 +18,7 @@ export class Replica {
   /** Every change up to this server time is held. Zero until the first full load. */
   watermark = 0;
   private readonly shelf: Shelf<Dated>;
+  private readonly tombstones = new Map<string, object>();
   private isSaved = true;
 
   constructor(
@@ -65,6 +66,7 @@ export class Replica {
         record.updatedAt >= (held?.updatedAt ?? 0) && !isEqual(record, held)
       );
     });
+    removedIds.forEach(id => this.tombstones.set(id, {}));
     const removed = removedIds.filter(id => confirmed.has(id));
     if (fresh.length + removed.length > 0) {
       this.shelf.markChanged([...fresh.map(record => record.id), ...removed]);
@@ -72,6 +74,10 @@ export class Replica {
       this.collection.confirm(fresh, removed);
     }
   }
+
+  /** Its identity changes whenever the server changes or deletes the record, held or not. */
+  versionOf = (id: string): object | undefined =>
+    this.collection.confirmed.get(id) ?? this.tombstones.get(id);
 
   advanceTo(watermark: number): void {
     if (watermark > this.watermark) {

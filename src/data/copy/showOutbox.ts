@@ -18,12 +18,12 @@ export function expectEffects(
   const keepers = effects.map(effect => {
     const replica = replicas[effect.collection];
     const { confirmed, loadState } = replica.collection;
-    const atStart = effect.ids.map(id => confirmed.get(id));
+    const atStart = effect.ids.map(replica.versionOf);
     return () => {
       const ids =
         loadState.get() === 'ready'
           ? effect.ids.filter(
-              (id, place) => confirmed.get(id) === atStart[place],
+              (id, place) => replica.versionOf(id) === atStart[place],
             )
           : [];
       source.receive(

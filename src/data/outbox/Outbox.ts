@@ -26,7 +26,7 @@ type Parts = {
   perform(action: Action): Promise<Diverted | undefined>;
 };
 
-/** Called as an action first leaves. What it returns is called if that try succeeds. */
+/** Called as an action first leaves. What it returns is called when that try, or a later one, succeeds. */
 type FirstTryListener = (action: Action) => () => void;
 
 /** What the user has done and the server does not have yet, in all of their workspaces. */
@@ -36,6 +36,7 @@ export class Outbox {
   private readonly inFlight = new Map<string, Action>();
   private readonly resting = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly firstTryListeners = new Set<FirstTryListener>();
+  private readonly onSuccess = new Map<string, (() => void)[]>();
   private readonly unwatchNetwork: () => void;
   private lastOrder = 0;
   private networkChanges = 0;
@@ -114,6 +115,7 @@ export class Outbox {
   }
 
   async remove(id: string): Promise<void> {
+    this.onSuccess.delete(id);
     this.actions.set(this.actions.get().filter(action => action.id !== id));
     await this.erase(id);
     this.drain();
@@ -187,9 +189,12 @@ export class Outbox {
       return this.update(action.id, { problem: lapsed });
     }
     const { networkChanges } = this;
-    const onSuccess = action.hasLeft
-      ? []
-      : [...this.firstTryListeners].map(listener => listener(action));
+    if (!action.hasLeft) {
+      this.onSuccess.set(
+        action.id,
+        [...this.firstTryListeners].map(listener => listener(action)),
+      );
+    }
     try {
       await this.update(action.id, { hasLeft: true });
       const diverted = await this.parts.perform(action);
@@ -197,7 +202,7 @@ export class Outbox {
         await this.redirectWrites(action, diverted.copyId);
       }
       if (!diverted) {
-        onSuccess.forEach(succeeded => succeeded());
+        this.onSuccess.get(action.id)?.forEach(succeeded => succeeded());
       }
     } catch (error) {
       const { waitMs, ...changes } = verdictOn(
