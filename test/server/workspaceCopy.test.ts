@@ -1,4 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { expect, vi } from 'vitest';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
 import {
@@ -119,6 +120,26 @@ test('a phone that was away drops the items of an account disconnected meanwhile
   expect([...after.storage.entries.values()].join()).not.toContain(
     'A private note',
   );
+});
+
+test('what is saved before the first load has finished stays in view', async ({
+  creator,
+  openPhone,
+}) => {
+  const phone = await openPhone(creator, { isOnline: false });
+  phone.setOnline(true);
+  // Holds the listeners back. Transactions still go through.
+  await disableNetwork(phone.runtime.db);
+  await createDocument(phone.copy, 'knowledge', ENTRY);
+  await drained(phone);
+  expect(phone.list('knowledge')).toMatchObject([ENTRY]);
+
+  await updateDocument(phone.copy, 'knowledge', phone.list('knowledge')[0], {
+    body: 'A steel one.',
+  });
+  await drained(phone);
+  expect(bodies(phone.list('knowledge'))).toEqual(['A steel one.']);
+  expect(phone.copy.collection('knowledge').loadState.get()).toBe('loading');
 });
 
 test('offline edits of different fields on two phones are merged', async ({

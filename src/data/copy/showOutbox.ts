@@ -17,15 +17,12 @@ export function expectEffects(
 ): () => void {
   const keepers = effects.map(effect => {
     const replica = replicas[effect.collection];
-    const { confirmed, loadState } = replica.collection;
+    const { confirmed } = replica.collection;
     const atStart = effect.ids.map(replica.versionOf);
     return () => {
-      const ids =
-        loadState.get() === 'ready'
-          ? effect.ids.filter(
-              (id, place) => replica.versionOf(id) === atStart[place],
-            )
-          : [];
+      const ids = effect.ids.filter(
+        (id, place) => replica.versionOf(id) === atStart[place],
+      );
       source.receive(
         replica,
         ids.flatMap(id => applyEffect(confirmed.get(id), effect) ?? []),
