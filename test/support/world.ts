@@ -15,7 +15,8 @@ import { servePage } from '../../functions/src/pages';
 import { runSweep, runTask } from '../../functions/src/tasks';
 import { openEmulatedFirestore } from './emulatedFirestore';
 import { createCreator } from './creators';
-import { startMeter } from './firestoreMeter';
+import { createMeter } from './firestoreMeter';
+import { startProxy } from './firestoreProxy';
 import { checkIndexesOf } from './indexCheck';
 import { uniqueName } from './names';
 
@@ -36,14 +37,19 @@ function skippingClock() {
  * The server's own code in this process, on the real Auth and Firestore emulators, with a
  * database, stand-ins, clock and task queue of its own. Tasks run when the test says so.
  * With `isMetered`, `meter.cost(work)` counts its Firestore use and that of its phones.
+ * With `isTimed`, the server reaches the emulator without the proxy.
  */
-export async function startWorld(overrides = {}, { isMetered = false } = {}) {
+export async function startWorld(
+  overrides = {},
+  { isMetered = false, isTimed = false } = {},
+) {
   const clock = skippingClock();
   const projectId = `demo-${uniqueName()}`;
   const app = initializeApp({ projectId }, projectId);
   checkIndexesOf(projectId);
-  const meter = isMetered ? await startMeter() : undefined;
-  const firestorePort = meter?.port ?? currentPorts().firestore;
+  const meter = isMetered ? createMeter() : undefined;
+  const emulatorPort = currentPorts().firestore;
+  const proxy = await startProxy(emulatorPort, meter?.onCall);
   const routes = express().use(express.json({ limit: '32mb' }));
   const listener = routes.listen(0, HOST);
   listener.keepAliveTimeout = 0;
@@ -62,7 +68,7 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
       signingKey: newSigningKey(),
       browserReturnUrl: `${functionsUrl}/connected`,
     }),
-    db: openEmulatedFirestore(app, firestorePort),
+    db: openEmulatedFirestore(app, isTimed ? emulatorPort : proxy.port),
     auth: getAuth(adminApp()),
     enqueue: async task => {
       queue.push(task);
@@ -97,7 +103,7 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
     functionsUrl,
     runTasks,
     meter,
-    firestorePort,
+    firestorePort: proxy.port,
     mailPort: standIns.mailPort,
     standInsUrl: standIns.url,
     /** Counts and spoils calls from phones to the API, under the account 'api'. */
@@ -118,10 +124,10 @@ export async function startWorld(overrides = {}, { isMetered = false } = {}) {
       standIns.close();
       listener.close().closeAllConnections();
       await deleteApp(app);
-      meter?.stop();
+      proxy.stop();
       await fetch(
         `${originOf(
-          currentPorts().firestore,
+          emulatorPort,
         )}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
         { method: 'DELETE' },
       );

@@ -1,0 +1,130 @@
+import { once } from 'node:events';
+import { connect, constants, createServer } from 'node:http2';
+import protos from '@google-cloud/firestore/build/protos/v1.json';
+import protobuf from 'protobufjs';
+import { HOST, originOf } from '../../dev/ports';
+
+const FRAME_HEADER_BYTES = 5;
+const WRITES = ['Commit', 'BatchWrite'];
+
+const root = protobuf.Root.fromJSON(protos);
+const { methods } = root.lookupService('google.firestore.v1.Firestore');
+const { NO_CHANGE, CURRENT, REMOVE } =
+  root.lookupEnum('TargetChangeType').values;
+
+/** A gRPC stream's chunks can split or join its messages. */
+export function eachMessage(stream, type, onMessage) {
+  let rest = Buffer.alloc(0);
+  stream.on('data', chunk => {
+    rest = Buffer.concat([rest, chunk]);
+    while (rest.length >= FRAME_HEADER_BYTES) {
+      const end = FRAME_HEADER_BYTES + rest.readUInt32BE(1);
+      if (rest.length < end) {
+        return;
+      }
+      const frame = rest.subarray(0, end);
+      onMessage(type.decode(frame.subarray(FRAME_HEADER_BYTES)), frame);
+      rest = rest.subarray(end);
+    }
+  });
+}
+
+/** Lets in any number of one kind at a time. Entering resolves to the function that leaves. */
+function oneKindAtATime() {
+  const waiting = [];
+  let [inside, count] = [undefined, 0];
+  return async function enter(kind) {
+    while (count > 0 && inside !== kind) {
+      await new Promise(wake => waiting.push(wake));
+    }
+    [inside, count] = [kind, count + 1];
+    return () => --count === 0 && waiting.splice(0).forEach(wake => wake());
+  };
+}
+
+/** Adding or removing a listener holds its turn until the emulator has answered in full. */
+function forwardListens({ method, stream, upstream }, enter) {
+  const turns = [];
+  let forwarded = Promise.resolve();
+  let previous;
+
+  eachMessage(stream, method.resolvedRequestType, (_, frame) => {
+    forwarded = forwarded.then(async () => {
+      const leave = await enter('listen');
+      if (upstream.destroyed) {
+        return leave();
+      }
+      turns.push(leave);
+      upstream.write(frame);
+    });
+  });
+  eachMessage(upstream, method.resolvedResponseType, ({ targetChange }) => {
+    const type = targetChange?.targetChangeType;
+    if (type === REMOVE || (type === NO_CHANGE && previous === CURRENT)) {
+      turns.shift()?.();
+    }
+    previous = type;
+  });
+  stream.on('end', () => forwarded.then(() => upstream.end()));
+  upstream.on('close', () => turns.splice(0).forEach(leave => leave()));
+}
+
+function relayAnswers({ stream, upstream }) {
+  let trailers = {};
+  upstream.on('trailers', received => (trailers = received));
+  upstream.on('response', headers => {
+    if (stream.destroyed) {
+      return;
+    }
+    if ('grpc-status' in headers) {
+      stream.respond(headers, { endStream: true });
+    } else {
+      stream.respond(headers, { waitForTrailers: true });
+      upstream.pipe(stream);
+    }
+  });
+  stream.on('wantTrailers', () => stream.sendTrailers(trailers));
+  stream.on('close', () => upstream.resume().close(constants.NGHTTP2_CANCEL));
+}
+
+/**
+ * Has writes and new listeners take turns at the Firestore emulator. When they overlap, it can
+ * garble the listener's stream or never tell it of the write.
+ */
+export async function startProxy(emulatorPort, onCall?) {
+  const emulator = connect(originOf(emulatorPort), { maxSessionMemory: 256 });
+  const sessions = new Set([emulator]);
+  const enter = oneKindAtATime();
+
+  const proxy = createServer({ maxSessionMemory: 256 })
+    .on('session', session => sessions.add(session))
+    .on('stream', async (stream, headers) => {
+      stream.on('error', () => {});
+      const method = methods[headers[':path'].split('/').at(-1)].resolve();
+      const leave = WRITES.includes(method.name)
+        ? await enter('write')
+        : () => {};
+      if (stream.destroyed) {
+        return leave();
+      }
+      const upstream = emulator.request(headers);
+      upstream.on('error', () => {}).on('close', leave);
+      const call = { method, headers, stream, upstream };
+      onCall?.(call);
+      relayAnswers(call);
+      if (method.name === 'Listen') {
+        forwardListens(call, enter);
+      } else {
+        stream.pipe(upstream);
+      }
+    });
+  await once(proxy.listen(0, HOST), 'listening');
+
+  return {
+    port: proxy.address().port,
+    stop() {
+      sessions.forEach(session => session.destroy());
+      proxy.close();
+    },
+  };
+}
