@@ -1,6 +1,8 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../context/AppearanceContext';
+import { usePalette } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
 import { AVATAR_TINTS } from '../theme/palette';
 import { PlatformMark } from './PlatformMark';
@@ -22,9 +24,21 @@ export function initialsOf(name: string): string {
     .toUpperCase();
 }
 
+const CornerMark = memo(function Mark({
+  platformKey,
+}: {
+  platformKey: string;
+}) {
+  const backgroundColor = usePalette().markGround;
+  return (
+    <View style={[styles.circle, styles.mark, { backgroundColor }]}>
+      <PlatformMark platformKey={platformKey} size={11} isOnWhite />
+    </View>
+  );
+});
+
 export function Avatar({ name, picture, platformKey, size = 42 }: Props) {
-  const { scheme, palette } = useAppearance();
-  const tints = AVATAR_TINTS[scheme];
+  const tints = AVATAR_TINTS[useAppearance().scheme];
   const [backgroundColor, color] =
     tints[
       Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0) %
@@ -50,17 +64,7 @@ export function Avatar({ name, picture, platformKey, size = 42 }: Props) {
           style={[StyleSheet.absoluteFill, styles.circle]}
         />
       )}
-      {platformKey && (
-        <View
-          style={[
-            styles.circle,
-            styles.mark,
-            { backgroundColor: palette.markGround },
-          ]}
-        >
-          <PlatformMark platformKey={platformKey} size={11} isOnWhite />
-        </View>
-      )}
+      {platformKey && <CornerMark platformKey={platformKey} />}
     </View>
   );
 }

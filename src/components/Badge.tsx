@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../hooks/useStyles';
 import { layout, RADIUS } from '../theme/measures';
@@ -13,7 +14,12 @@ export type BadgeProps = {
   isBare?: boolean;
 };
 
-export function Badge({ label, tone = 'neutral', icon, isBare }: BadgeProps) {
+export const Badge = memo(function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  isBare,
+}: BadgeProps) {
   const { color, fill } = TONES[tone];
   const palette = usePalette();
   return (
@@ -34,7 +40,7 @@ export function Badge({ label, tone = 'neutral', icon, isBare }: BadgeProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -2,13 +2,14 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { usePalette } from '../hooks/useStyles';
 import type { ColorName } from '../theme/palette';
 
 export type IconName = IoniconsIconName;
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Glyph({
   name,
   size = 20,
   color = 'text',
@@ -20,4 +21,4 @@ export function Icon({
   return (
     <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />
   );
-}
+});

@@ -43,24 +43,33 @@ function AssigneeBadge({ userId }: { userId: string }) {
   return <Badge icon="person" label={`For ${excerpt(firstName, 10)}`} />;
 }
 
-/** Why an item matters, who has it, then its state. */
-export function ItemBadges({
-  item,
-  sponsorKeywords,
-}: {
-  item: InboxItem;
-  sponsorKeywords: readonly string[];
-}) {
+export type ItemMarks = {
+  reasons?: HighReason[];
+  assigneeId?: string | null;
+  state?: BadgeProps;
+};
+
+/** Undefined for an item with no badge. */
+export function marksOf(
+  item: InboxItem,
+  sponsorKeywords: readonly string[],
+): ItemMarks | undefined {
+  const reasons = isUnanswered(item) ? highReasons(item, sponsorKeywords) : [];
+  const assigneeId = awaitsReply(item) ? item.assigneeId : undefined;
   const state = stateBadgeOf(item);
+  return reasons.length > 0 || assigneeId || state
+    ? { reasons, assigneeId, state }
+    : undefined;
+}
+
+/** Why an item matters, who has it, then its state. */
+export function ItemBadges({ reasons, assigneeId, state }: ItemMarks) {
   return (
     <>
-      {isUnanswered(item) &&
-        highReasons(item, sponsorKeywords).map(reason => (
-          <Badge key={reason} tone="warning" label={REASON_LABELS[reason]} />
-        ))}
-      {!!item.assigneeId && awaitsReply(item) && (
-        <AssigneeBadge userId={item.assigneeId} />
-      )}
+      {reasons?.map(reason => (
+        <Badge key={reason} tone="warning" label={REASON_LABELS[reason]} />
+      ))}
+      {!!assigneeId && <AssigneeBadge userId={assigneeId} />}
       {state && <Badge {...state} isBare />}
     </>
   );

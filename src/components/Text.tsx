@@ -1,6 +1,6 @@
-import { use } from 'react';
+import { memo, use } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { usePalette } from '../hooks/useStyles';
+import { themedStyles } from '../hooks/useStyles';
 import type { ColorName } from '../theme/palette';
 import {
   FONTS,
@@ -17,14 +17,14 @@ type Props = TextProps & {
   weight?: Weight;
 };
 
-export function Text({
+export const Text = memo(function ThemedText({
   variant = 'text',
   color = 'text',
   weight,
   style,
   ...props
 }: Props) {
-  const palette = usePalette();
+  const colors = useColors();
   const maxScale = Math.min(
     use(MaxTextScaleContext),
     LARGE_TYPE_SCALES[variant] ?? Infinity,
@@ -35,10 +35,16 @@ export function Text({
       {...props}
       style={[
         TYPE[variant],
-        { color: palette[color] },
+        colors[color],
         weight && { fontFamily: FONTS[weight] },
         style,
       ]}
     />
   );
-}
+});
+
+const useColors = themedStyles(palette =>
+  Object.fromEntries(
+    Object.entries(palette).map(([name, color]) => [name, { color }]),
+  ),
+);

@@ -2,8 +2,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { CheckRing } from '../../components/CheckRing';
-import { Icon, type IconName } from '../../components/Icon';
-import { ItemBadges } from '../../components/ItemBadges';
+import { marksOf } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
 import { useIsCramped } from '../../components/TextScale';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
@@ -13,6 +12,7 @@ import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
 import { directionOf } from '../../utils/textDirection';
 import { FailedSend } from './FailedSend';
+import { originOf, RowFooter } from './RowFooter';
 
 type Props = {
   item: InboxItem;
@@ -24,24 +24,6 @@ type Props = {
   onSelect(itemId: string): void;
   onTouch(item: InboxItem): void;
 };
-
-function placeOf({
-  audience,
-  subject,
-}: InboxItem): { icon: IconName; label: string } | undefined {
-  if (audience === 'private') {
-    return { icon: 'lock-closed-outline', label: 'Private' };
-  }
-  return (
-    subject && {
-      icon:
-        subject.kind === 'video'
-          ? 'play-circle-outline'
-          : 'document-text-outline',
-      label: subject.title,
-    }
-  );
-}
 
 export function previewOf({
   deletedAtSource,
@@ -61,6 +43,10 @@ export function previewOf({
   );
 }
 
+const UnreadDot = memo(function Dot() {
+  return <View role="img" aria-label="New" style={useStyles().unread} />;
+});
+
 export const InboxRow = memo(function Row({
   item,
   age,
@@ -72,7 +58,6 @@ export const InboxRow = memo(function Row({
 }: Props) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const place = placeOf(item);
   const preview = previewOf(item);
   const isSelecting = isSelected !== undefined;
   const [open, select, touch] = [
@@ -93,9 +78,7 @@ export const InboxRow = memo(function Row({
           (pressed || isSelected) && styles.pressed,
         ]}
       >
-        {item.state === 'new' && !item.done && (
-          <View role="img" aria-label="New" style={styles.unread} />
-        )}
+        {item.state === 'new' && !item.done && <UnreadDot />}
         {isSelecting ? (
           <View style={styles.tick}>
             <CheckRing isChecked={isSelected} />
@@ -131,23 +114,11 @@ export const InboxRow = memo(function Row({
           >
             {preview}
           </Text>
-          <View style={[layout.tightRow, styles.footer]}>
-            {place && <Icon name={place.icon} size={15} color="quiet" />}
-            <Text
-              variant="caption"
-              color="quiet"
-              numberOfLines={1}
-              style={[
-                layout.fill,
-                place && (isCramped ? styles.widePlace : styles.place),
-              ]}
-            >
-              {place?.label}
-            </Text>
-            <View style={[layout.tightRow, styles.badges]}>
-              <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
-            </View>
-          </View>
+          <RowFooter
+            origin={originOf(item)}
+            marks={marksOf(item, sponsorKeywords)}
+            isCramped={isCramped}
+          />
         </View>
       </Pressable>
       {item.state === 'failed' && <FailedSend item={item} onReview={open} />}
@@ -185,9 +156,4 @@ const useStyles = themedStyles(palette => ({
   },
   content: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  // Badges drop to the next line before they squeeze it away.
-  place: { minWidth: 48 },
-  widePlace: { minWidth: 96 },
-  badges: { flexShrink: 1, flexWrap: 'wrap' },
-  footer: { flexWrap: 'wrap', marginTop: 2 },
 }));

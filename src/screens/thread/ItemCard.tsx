@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { ItemBadges } from '../../components/ItemBadges';
+import { ItemBadges, marksOf } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
 import { useIsCramped } from '../../components/TextScale';
 import { useWorkspace } from '../../context/WorkspaceContext';
@@ -49,7 +49,7 @@ export function ItemCard({ item }: { item: InboxItem }) {
           TYPE_LABELS[item.type]
         } · ${age}`}</Text>
         <View style={[layout.wrap, layout.shrink, styles.lines]}>
-          <ItemBadges item={item} sponsorKeywords={sponsorKeywords} />
+          <ItemBadges {...marksOf(item, sponsorKeywords)} />
         </View>
       </View>
     </Card>
