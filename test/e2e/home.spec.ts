@@ -1,7 +1,7 @@
 import { emulatedBackend, paidPlan } from '../../dev/actors';
-import { writeEntitlement } from '../../functions/src/billing/entitlements';
 import { stamped } from '../../functions/src/store/documents';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
+import { writeEntitlement } from '../support/entitlements';
 import { uniqueHandle } from '../support/names';
 import { expect, signUp, standIns, test } from './fixtures';
 import { seedContent } from './planning';

@@ -1,6 +1,6 @@
 import { emulatedBackend, paidPlan } from '../../dev/actors';
-import { writeEntitlement } from '../../functions/src/billing/entitlements';
 import { addClientWorkspace } from '../support/clientWorkspace';
+import { writeEntitlement } from '../support/entitlements';
 import { uniqueName } from '../support/names';
 import { shopAt } from '../support/shopper';
 import { answerConsent } from './consent';

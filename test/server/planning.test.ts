@@ -1,6 +1,5 @@
 import { expect } from 'vitest';
 import { paidPlan } from '../../dev/actors';
-import { writeEntitlement } from '../../functions/src/billing/entitlements';
 import { addIdea, saveContent } from '../../src/data/actions/content';
 import { saveMission } from '../../src/data/actions/missions';
 import { formOf } from '../../src/domain/contentForm';
@@ -12,6 +11,7 @@ import {
   nextMidnight,
 } from '../../src/domain/time';
 import { newId } from '../../src/utils/newId';
+import { writeEntitlement } from '../support/entitlements';
 import { SOON, test } from './fixtures';
 
 const postFrom = ({ workspaceId }, { connectionId }, fields = {}) => ({

@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
 import { answerConsent, APP_RETURN_URL, paidPlan } from '../../dev/actors';
-import { writeEntitlement } from '../../functions/src/billing/entitlements';
 import { ROUTES } from '../../src/domain/contract';
 import { HOUR_MS } from '../../src/domain/time';
 import { addClientWorkspace } from '../support/clientWorkspace';
+import { writeEntitlement } from '../support/entitlements';
 import { uniqueName } from '../support/names';
 import { shopAt } from '../support/shopper';
 import { test } from './fixtures';

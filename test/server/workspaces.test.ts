@@ -2,10 +2,10 @@ import { expect } from 'vitest';
 import { paidPlan } from '../../dev/actors';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
 import { createTeam } from '../../dev/teams';
-import { writeEntitlement } from '../../functions/src/billing/entitlements';
 import { saveDraft } from '../../functions/src/copilot/storedDrafts';
 import { SETTLING_MS } from '../../functions/src/erasing/erasures';
 import { documentsNaming } from '../support/everyDocument';
+import { writeEntitlement } from '../support/entitlements';
 import { test } from './fixtures';
 
 const logoOf = bytes =>

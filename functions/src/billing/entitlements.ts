@@ -13,7 +13,8 @@ export function entitlementRef({ db }: Pick<Server, 'db'>, userId: string) {
   return db.collection('entitlements').doc(userId);
 }
 
-async function putEntitlement(
+/** Also copies it to the profile and to owned workspaces, where members and the guard read it. */
+export async function putEntitlement(
   { db }: Pick<Server, 'db'>,
   transaction: Transaction,
   userId: string,
@@ -26,17 +27,6 @@ async function putEntitlement(
     transaction.update(profile.ref, { tier: plan.tier });
   }
   owned.forEach(workspace => transaction.update(workspace.ref, { plan }));
-}
-
-/** Also copies it to the profile and to owned workspaces, where members and the guard read it. */
-export function writeEntitlement(
-  server: Pick<Server, 'db'>,
-  userId: string,
-  plan: Entitlement,
-): Promise<void> {
-  return server.db.runTransaction(transaction =>
-    putEntitlement(server, transaction, userId, plan),
-  );
 }
 
 /** Anyone can make sandbox purchases for free, so they count only for the stores' reviewers. */
