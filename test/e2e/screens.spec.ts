@@ -2,6 +2,8 @@ import { emulatedBackend } from '../../dev/actors';
 import { DEMO_KNOWLEDGE } from '../../dev/demo/knowledge';
 import { seedOwned } from '../../dev/demo/ownedDocuments';
 import { createTeam } from '../../dev/teams';
+import { stamped } from '../../functions/src/store/documents';
+import { STORAGE_FULL } from '../../src/data/storage';
 import { signUpForCopilot } from '../support/copilot';
 import { expect, signUp, standIns, test } from './fixtures';
 import { enlargeText } from './largeText';
@@ -180,4 +182,45 @@ test('offline, what has never loaded says so', async ({
   await app.inspect('home-loading');
   await context.setOffline(true);
   await expect(app.text('Not on this phone yet')).toBeVisible();
+});
+
+test('the inbox shows only its most pressing notice', async ({
+  app,
+  page,
+  creator,
+}) => {
+  const { connectionId } = await creator.addAccount('youtube', [
+    { text: 'Which lens is that?' },
+  ]);
+  const report = trouble =>
+    creator
+      .collection('connections')
+      .doc(connectionId)
+      .update(stamped(trouble));
+  await page.setViewportSize(SMALL_PHONE);
+  await app.openInbox(creator);
+  await expect
+    .poll(() => creator.stored('connections'))
+    .toMatchObject([{ lastSyncAt: expect.any(Number) }]);
+
+  await report({
+    problem: 'YouTube’s daily quota is used up.',
+    resumesAt: Date.now() + 3_600_000,
+  });
+  await expect(app.text(/used up\. Syncing resumes at/)).toBeVisible();
+  await app.inspect('inbox-rate-limited');
+
+  await report({ status: 'revoked' });
+  await expect(app.button('Reconnect')).toBeVisible();
+  await expect(app.text(/used up/)).toBeHidden();
+  await app.inspect('inbox-reconnect');
+
+  await page.evaluate(
+    'IDBObjectStore.prototype.put = () => { throw new Error("Full"); }; undefined',
+  );
+  await report({ status: 'expired' });
+  await expect(app.text(STORAGE_FULL)).toBeVisible();
+  await expect(app.button('Reconnect')).toBeHidden();
+  await expect(app.row('Which lens is that?')).toBeInViewport();
+  await app.inspect('inbox-storage-full');
 });
