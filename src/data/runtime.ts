@@ -10,6 +10,11 @@ import {
   setLogLevel,
   type Firestore,
 } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator as connectLiteEmulator,
+  getFirestore as getLiteFirestore,
+  type Firestore as LiteFirestore,
+} from 'firebase/firestore/lite';
 import { createApi, type Api } from '../api/client';
 import type { AppSetup } from '../device';
 import { Store, type Readable } from '../utils/store';
@@ -21,6 +26,8 @@ import { Session } from './session/Session';
 /** What lives as long as the process, with or without a screen. */
 export type Runtime = AppSetup & {
   db: Firestore;
+  /** The same database through the lite client, for reading in bulk. */
+  pagesDb: LiteFirestore;
   api: Api;
   session: Session;
   online: Readable<boolean>;
@@ -43,12 +50,14 @@ export function createRuntime(
       garbageCollector: memoryEagerGarbageCollector(),
     }),
   });
+  const pagesDb = getLiteFirestore(app);
   if (settings.emulators) {
     const { host, authPort, firestorePort } = settings.emulators;
     connectAuthEmulator(auth, `http://${host}:${authPort}`, {
       disableWarnings: true,
     });
     connectFirestoreEmulator(db, host, firestorePort);
+    connectLiteEmulator(pagesDb, host, firestorePort);
   }
   const online = new Store(true);
   // Left to itself, Firestore can wait a minute before it notices that the network is back.
@@ -61,6 +70,7 @@ export function createRuntime(
     settings,
     device,
     db,
+    pagesDb,
     session,
     online,
     api: createApi(settings.functionsUrl, session.getToken),

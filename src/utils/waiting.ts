@@ -6,6 +6,17 @@ export function pause(ms: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, ms));
 }
 
+/** Rejects if `work` takes longer. */
+export function within<Result>(
+  ms: number,
+  work: Promise<Result>,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('Timed out.')), ms);
+    void work.then(resolve, reject).then(() => clearTimeout(timer));
+  });
+}
+
 /** One second, doubling to half a minute. */
 export function backoffMs(failures: number): number {
   return Math.min(LONGEST_BACKOFF_MS, 1000 * 2 ** failures);

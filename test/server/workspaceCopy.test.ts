@@ -42,6 +42,15 @@ async function twoOfflinePhones(creator, openPhone) {
   }));
 }
 
+/** Adds a document whose time is a second before that of one already there. */
+async function commitLate(collection, earlierId) {
+  const earlier = (await collection.doc(earlierId).get()).data();
+  await collection.doc('late').set({
+    ...earlier,
+    updatedAt: Timestamp.fromMillis(earlier.updatedAt.toMillis() - 1_000),
+  });
+}
+
 async function reconnectInTurn(phones) {
   for (const phone of phones) {
     phone.setOnline(true);
@@ -238,6 +247,31 @@ test('a phone that missed a burst reads it in pages and misses nothing', async (
   await expect.poll(() => arrivals, SOON).toEqual([1_000, 250]);
 });
 
+test('a new phone’s listener takes over from its pages without a gap', async ({
+  world,
+  creator,
+  openPhone,
+}) => {
+  const ids = await seedOwned(
+    world,
+    creator,
+    'knowledge',
+    Array(120).fill(ENTRY),
+  );
+  const knowledge = creator.collection('knowledge');
+  const batch = world.db.batch();
+  const updatedAt = Timestamp.fromMillis(Date.now() - 5 * WATERMARK_MARGIN_MS);
+  ids.slice(20).forEach(id => batch.update(knowledge.doc(id), { updatedAt }));
+  await batch.commit();
+
+  const phone = await openPhone(creator);
+  await expect.poll(() => phone.copy.isCaughtUp(), SOON).toBe(true);
+  expect(phone.list('knowledge')).toHaveLength(120);
+
+  await commitLate(knowledge, ids[0]);
+  await expect.poll(() => phone.list('knowledge'), SOON).toHaveLength(121);
+});
+
 test('a write that commits late behind a burst arrives without a restart', async ({
   world,
   creator,
@@ -263,12 +297,7 @@ test('a write that commits late behind a burst arrives without a restart', async
   );
   await holds(1_000);
 
-  const knowledge = creator.collection('knowledge');
-  const early = (await knowledge.doc(id).get()).data();
-  await knowledge.doc('late').set({
-    ...early,
-    updatedAt: Timestamp.fromMillis(early.updatedAt.toMillis() - 1_000),
-  });
+  await commitLate(creator.collection('knowledge'), id);
   await seedOwned(world, creator, 'knowledge', [ENTRY]);
   await holds(1_001);
 

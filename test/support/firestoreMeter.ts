@@ -1,3 +1,5 @@
+import { PassThrough } from 'node:stream';
+import { json } from 'node:stream/consumers';
 import { setTimeout as pause } from 'node:timers/promises';
 import { eachMessage } from './firestoreProxy';
 
@@ -7,6 +9,11 @@ const nothing = () => ({
   server: { reads: 0, writes: 0, deletes: 0 },
   client: { reads: 0, writes: 0, deletes: 0 },
 });
+
+function readsToCount({ aggregateFields }) {
+  const [{ integerValue }] = Object.values(aggregateFields);
+  return Math.max(1, Math.ceil(Number(integerValue) / 1000));
+}
 
 /** Counts one call as Firestore bills it. */
 function bill({ method, stream, upstream }, tally) {
@@ -37,13 +44,7 @@ function bill({ method, stream, upstream }, tally) {
         tally().reads += Number(!delivered.has(version));
         delivered.add(version);
       } else if (result?.aggregateFields) {
-        tally().reads += Math.max(
-          1,
-          Math.ceil(
-            Number(Object.values(result.aggregateFields)[0].integerValue) /
-              1000,
-          ),
-        );
+        tally().reads += readsToCount(result);
       } else if (writeResults?.length) {
         unanswered
           .shift()
@@ -65,6 +66,12 @@ export function createMeter() {
         ? 'server'
         : 'client';
       bill(call, () => counts[caller]);
+    },
+    async onRestAnswer(answer) {
+      const parts = [await json(answer.pipe(new PassThrough()))].flat();
+      counts.client.reads += parts[0].result
+        ? readsToCount(parts[0].result)
+        : Math.max(1, parts.filter(part => part.document).length);
     },
     /** Reads, writes and deletes while `work` runs, for `server` and `client`. Measure one thing at a time. */
     async cost(work) {

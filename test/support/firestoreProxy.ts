@@ -1,10 +1,13 @@
 import { once } from 'node:events';
+import http from 'node:http';
 import { connect, constants, createServer } from 'node:http2';
+import net from 'node:net';
 import protos from '@google-cloud/firestore/build/protos/v1.json';
 import protobuf from 'protobufjs';
 import { HOST, originOf } from '../../dev/ports';
 
 const FRAME_HEADER_BYTES = 5;
+const HTTP2_PREFACE = 'PRI ';
 const WRITES = ['Commit', 'BatchWrite'];
 
 const root = protobuf.Root.fromJSON(protos);
@@ -87,18 +90,35 @@ function relayAnswers({ stream, upstream }) {
   stream.on('close', () => upstream.resume().close(constants.NGHTTP2_CANCEL));
 }
 
+/** The lite client speaks REST on the same port, and only reads. */
+function relayRest(port, meter) {
+  return http.createServer((request, response) => {
+    const { method, url: path, headers } = request;
+    const upstream = http.request(
+      { host: HOST, port, method, path, headers, agent: false },
+      answer => {
+        if (answer.statusCode === 200) {
+          meter?.onRestAnswer(answer);
+        }
+        answer.pipe(response.writeHead(answer.statusCode, answer.headers));
+      },
+    );
+    request.pipe(upstream.on('error', () => response.destroy()));
+  });
+}
+
 /**
  * Has writes and new listeners take turns at the Firestore emulator. When they overlap, it can
  * garble the listener's stream or never tell it of the write.
  */
-export async function startProxy(emulatorPort, onCall?) {
+export async function startProxy(emulatorPort, meter?) {
   const emulator = connect(originOf(emulatorPort), { maxSessionMemory: 256 });
-  const sessions = new Set([emulator]);
+  const connections = new Set([emulator]);
   const enter = oneKindAtATime();
 
-  const proxy = createServer({ maxSessionMemory: 256 })
-    .on('session', session => sessions.add(session))
-    .on('stream', async (stream, headers) => {
+  const grpc = createServer({ maxSessionMemory: 256 }).on(
+    'stream',
+    async (stream, headers) => {
       stream.on('error', () => {});
       const method = methods[headers[':path'].split('/').at(-1)].resolve();
       const leave = WRITES.includes(method.name)
@@ -110,20 +130,33 @@ export async function startProxy(emulatorPort, onCall?) {
       const upstream = emulator.request(headers);
       upstream.on('error', () => {}).on('close', leave);
       const call = { method, headers, stream, upstream };
-      onCall?.(call);
+      meter?.onCall(call);
       relayAnswers(call);
       if (method.name === 'Listen') {
         forwardListens(call, enter);
       } else {
         stream.pipe(upstream);
       }
+    },
+  );
+  const rest = relayRest(emulatorPort, meter);
+  const proxy = net.createServer(socket => {
+    connections.add(socket.on('error', () => {}));
+    socket.once('readable', () => {
+      const opening = socket.read() ?? '';
+      socket.unshift(opening);
+      (String(opening).startsWith(HTTP2_PREFACE) ? grpc : rest).emit(
+        'connection',
+        socket,
+      );
     });
+  });
   await once(proxy.listen(0, HOST), 'listening');
 
   return {
     port: proxy.address().port,
     stop() {
-      sessions.forEach(session => session.destroy());
+      connections.forEach(connection => connection.destroy());
       proxy.close();
     },
   };

@@ -49,7 +49,7 @@ export async function startWorld(
   checkIndexesOf(projectId);
   const meter = isMetered ? createMeter() : undefined;
   const emulatorPort = currentPorts().firestore;
-  const proxy = await startProxy(emulatorPort, meter?.onCall);
+  const proxy = await startProxy(emulatorPort, meter);
   const routes = express().use(express.json({ limit: '32mb' }));
   const listener = routes.listen(0, HOST);
   listener.keepAliveTimeout = 0;

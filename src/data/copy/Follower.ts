@@ -1,34 +1,28 @@
 import {
   collection,
   documentId,
-  getCountFromServer,
-  getDocsFromServer,
-  limit,
   onSnapshot,
   orderBy,
   query,
   startAfter,
   Timestamp,
   where,
-  type Firestore,
   type Query,
-  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import { traitsOf } from '../../domain/records/collections';
 import { MINUTE_MS } from '../../domain/time';
+import type { Runtime } from '../runtime';
 import type { Run } from '../whileOnline';
 import type { Dated } from './Collection';
-import { readRecord } from './readRecord';
+import { FULL_PAGE, pagesOf, SHORT_PAGE, type PagedDocument } from './pages';
+import { readRecord, type Fetched } from './readRecord';
 import type { Replica } from './Replica';
 
 /** Timestamps are not commit order, so each listener starts this far back. */
 export const WATERMARK_MARGIN_MS = MINUTE_MS;
-const FIRST_PAGE = 50;
-const LATER_PAGE = 1000;
 
-export type Source = {
-  db: Firestore;
+export type Source = Pick<Runtime, 'db' | 'pagesDb'> & {
   userId: string;
   workspaceId: string;
   receive(replica: Replica, records: Dated[], removedIds: string[]): void;
@@ -44,8 +38,10 @@ function recordsQuery(
     : all;
 }
 
-const timeOf = (doc: QueryDocumentSnapshot): number =>
-  doc.get('updatedAt').toMillis();
+const timeOf = (doc: Fetched): number => doc.get('updatedAt').toMillis();
+
+const isRecent = (doc: Fetched) =>
+  timeOf(doc) > Date.now() - WATERMARK_MARGIN_MS;
 
 /**
  * Firestore holds a listener's whole result and may send it all again, so a long one is left behind.
@@ -53,8 +49,9 @@ const timeOf = (doc: QueryDocumentSnapshot): number =>
  */
 function endOfLongResult({ size, docs }: QuerySnapshot) {
   const last = docs.at(-1);
-  const isRecent = last && timeOf(last) > Date.now() - WATERMARK_MARGIN_MS;
-  return size >= (isRecent ? LATER_PAGE : FIRST_PAGE) ? last : undefined;
+  return last && size >= (isRecent(last) ? FULL_PAGE : SHORT_PAGE)
+    ? last
+    : undefined;
 }
 
 /** Brings one replica up to date and keeps it so, for as long as one connection lasts. */
@@ -80,7 +77,7 @@ export class Follower {
 
   /** `startedAt` resolves to the server's time when this connection began. */
   async start(startedAt: Promise<number | undefined>): Promise<void> {
-    const { keep } = traitsOf(this.replica.name);
+    const { keep, personal } = traitsOf(this.replica.name);
     let from = this.replica.watermark;
     if (from === 0 && keep && !(await this.fill(keep))) {
       from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
@@ -91,7 +88,11 @@ export class Follower {
       orderBy('updatedAt'),
       orderBy(documentId()),
     );
-    this.listen(keep && from > 0 ? await this.readBacklog(changed) : changed);
+    // Looking for a backlog costs a read, so a collection that changes little does it only in a full load.
+    const mayHaveBacklog = keep ? from > 0 : from === 0 && !personal;
+    this.listen(
+      mayHaveBacklog ? await this.readBacklog(from, changed) : changed,
+    );
   }
 
   stop = (): void => this.unsubscribe?.();
@@ -107,42 +108,40 @@ export class Follower {
     }
   }
 
-  private moveBeyond(last: QueryDocumentSnapshot, changed: Query): Query {
+  private moveBeyond(last: Fetched, changed: Query): Query {
     this.edges.push(timeOf(last));
-    return query(changed, startAfter(last));
+    const { seconds, nanoseconds } = last.get('updatedAt');
+    return query(
+      changed,
+      startAfter(new Timestamp(seconds, nanoseconds), last.id),
+    );
   }
 
   /** A listener delivers all or nothing, so a long backlog is read in pages. Gives the query for the rest. */
-  private async readBacklog(changed: Query): Promise<Query> {
+  private async readBacklog(from: number, changed: Query): Promise<Query> {
+    const pages = pagesOf(this.source, this.replica.name);
     let rest = changed;
-    while (this.run.isCurrent()) {
-      const page = query(rest, limit(LATER_PAGE));
-      if ((await getCountFromServer(page)).data().count < LATER_PAGE) {
-        break;
-      }
-      const { docs } = await getDocsFromServer(page);
-      const last = docs.at(-1);
-      if (!last || !this.run.isCurrent()) {
+    let last: PagedDocument | undefined;
+    for (let isFull = true; isFull; ) {
+      const docs = await pages.changedSince(from, last);
+      if (!this.run.isCurrent()) {
         break;
       }
       this.take(docs);
-      rest = this.moveBeyond(last, rest);
+      isFull = docs.length === FULL_PAGE;
+      last = docs.filter(doc => isFull || !isRecent(doc)).at(-1);
+      rest = last ? this.moveBeyond(last, rest) : rest;
     }
     return rest;
   }
 
   /** Draws the newest page first and fills in behind it. True if that one page was everything. */
   private async fill(keep: number): Promise<boolean> {
-    const newest = query(
-      recordsQuery(this.source, this.replica),
-      orderBy('createdAt', 'desc'),
-    );
-    let last: QueryDocumentSnapshot | undefined;
+    const pages = pagesOf(this.source, this.replica.name);
+    let last: PagedDocument | undefined;
     for (let count = 0; count < keep; ) {
-      const size = last ? Math.min(LATER_PAGE, keep - count) : FIRST_PAGE;
-      const { docs } = await getDocsFromServer(
-        query(newest, ...(last ? [startAfter(last)] : []), limit(size)),
-      );
+      const size = last ? Math.min(FULL_PAGE, keep - count) : SHORT_PAGE;
+      const docs = await pages.newest(size, last);
       if (!this.run.isCurrent()) {
         break;
       }
@@ -160,7 +159,7 @@ export class Follower {
     return false;
   }
 
-  private take(docs: QueryDocumentSnapshot[], removedIds: string[] = []): void {
+  private take(docs: Fetched[], removedIds: string[] = []): void {
     const records: Dated[] = [];
     for (const snapshot of docs) {
       const record = readRecord(this.replica.schema, snapshot);

@@ -94,6 +94,7 @@ export class WorkspaceCopy {
     const { user, workspaceId } = this;
     return {
       db: user.runtime.db,
+      pagesDb: user.runtime.pagesDb,
       userId: user.userId,
       workspaceId,
       receive: (...received) => this.receive(...received),

@@ -1,29 +1,19 @@
-import {
-  collection,
-  documentId,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  startAt,
-  type DocumentSnapshot,
-} from 'firebase/firestore';
 import { unreachable } from '../../api/client';
 import { perObject } from '../../domain/memoize';
 import { COLLECTIONS } from '../../domain/records/collections';
+import { pagesOf, type PagedDocument } from './pages';
 import { readRecord } from './readRecord';
 import type { WorkspaceCopy } from './WorkspaceCopy';
 
 const PAGE = 200;
 
 const progressOf = perObject(
-  (_: WorkspaceCopy): { last?: DocumentSnapshot; isAtEnd?: boolean } => ({}),
+  (_: WorkspaceCopy): { last?: PagedDocument; isAtEnd?: boolean } => ({}),
 );
 
 /** Shows the next page of items past the ones that the phone keeps. They last until the workspace closes. */
 export async function loadOlderItems(copy: WorkspaceCopy): Promise<void> {
-  const { db, online } = copy.user.runtime;
+  const { pagesDb, online } = copy.user.runtime;
   const { schema, keep } = COLLECTIONS.items;
   const items = copy.collection('items');
   const oldestKept = items.list()[keep - 1];
@@ -32,15 +22,12 @@ export async function loadOlderItems(copy: WorkspaceCopy): Promise<void> {
     return;
   }
 
-  const { docs } = await getDocsFromServer(
-    query(
-      collection(db, 'workspaces', copy.workspaceId, 'items'),
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      progress.last ? startAfter(progress.last) : startAt(oldestKept.createdAt),
-      limit(PAGE),
-    ),
-  ).catch(() => Promise.reject(unreachable()));
+  const docs = await pagesOf(
+    { pagesDb, workspaceId: copy.workspaceId },
+    'items',
+  )
+    .newest(PAGE, progress.last, oldestKept.createdAt)
+    .catch(() => Promise.reject(unreachable()));
   Object.assign(progress, { last: docs.at(-1), isAtEnd: docs.length < PAGE });
   items.confirm(
     docs

@@ -11,7 +11,7 @@ import { ReplySchema } from './reply';
 
 export type CollectionTraits = {
   schema: v.GenericSchema;
-  /** The phone stores only this many of the newest. */
+  /** The phone stores only this many of the newest, and reads them in pages. Not with `personal`. */
   keep?: number;
   /** No screen shows `updatedAt`, so the server's echo of an action needs no redraw. */
   hidesUpdateTime?: boolean;
