@@ -72,7 +72,7 @@ export function Sheet({
   const modal = useRef<BottomSheetModal>(null);
   const [lifetime] = useState({ hasMoved: false, isOver: false });
   const topInset = useSafeAreaInsets().top + GUTTER;
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const marginHorizontal = Math.max(0, (width - MAX_WIDTH) / 2);
   const paddingBottom = useBottomInset();
   useBackButton(true, onClose);
@@ -103,7 +103,6 @@ export function Sheet({
       animationConfigs={SLIDE}
       style={{ marginHorizontal }}
       topInset={topInset}
-      maxDynamicContentSize={height - topInset}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundComponent={Background}

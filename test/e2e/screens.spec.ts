@@ -31,6 +31,35 @@ test('a sheet that closes before it has begun to slide never appears', async ({
   await expect(sheet).not.toBeAttached();
 });
 
+test('an open sheet keeps its last button in reach when the window turns', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await creator.addAccount('youtube', [{ text: 'Which lens is that?' }]);
+  await app.openInbox(creator);
+  await app.row('Which lens is that?').waitFor();
+  await app.button('Filters').click();
+  const show = app.button('Show 1 message');
+  for (const [width, height] of [
+    [390, 844],
+    [844, 390],
+    [320, 568],
+    [844, 390],
+    [1180, 820],
+    [820, 1180],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(600);
+    await expect(async () => {
+      await page.mouse.move(width / 2, height - 40);
+      await page.mouse.wheel(0, 500);
+      await expect(show).toBeInViewport({ ratio: 1, timeout: 300 });
+      expect((await show.boundingBox()).y).toBeGreaterThan(height - 100);
+    }).toPass({ timeout: 10_000 });
+  }
+});
+
 test('on a small phone every tab is accessible, and the last inbox view can be found', async ({
   app,
   page,
