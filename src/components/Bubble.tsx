@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
 import { Text } from './Text';
 
 /** The user's own words in a conversation. */
-export function Bubble({
+export const Bubble = memo(function OwnWords({
   text,
   isUnsent,
 }: {
@@ -19,7 +20,7 @@ export function Bubble({
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   bubble: {

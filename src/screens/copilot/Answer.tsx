@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ReportButton } from '../../components/copilot/ReportButton';
@@ -51,7 +52,7 @@ function SourceRow({
   );
 }
 
-export function Answer({
+export const Answer = memo(function FinishedAnswer({
   message,
   onRegenerate,
 }: {
@@ -108,7 +109,7 @@ export function Answer({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   answer: { gap: 6 },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import * as v from 'valibot';
@@ -23,7 +24,7 @@ import { useLocalValue } from '../../hooks/useLocalValue';
 import { GUTTER, layout } from '../../theme/measures';
 
 /** The other things that Copilot does, under anything that is stopping it. */
-function Shortcuts() {
+const Shortcuts = memo(function OtherTasks() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (
@@ -54,7 +55,7 @@ function Shortcuts() {
       </ChipStrip>
     </Pinned>
   );
-}
+});
 
 export function QuestionBox({
   chatId,
