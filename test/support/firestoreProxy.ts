@@ -8,12 +8,13 @@ import { HOST, originOf } from '../../dev/ports';
 
 const FRAME_HEADER_BYTES = 5;
 const HTTP2_PREFACE = 'PRI ';
+/** Removing a listener that the rules have just ended gets no answer. */
+const LONGEST_TURN_MS = 3_000;
 const WRITES = ['Commit', 'BatchWrite'];
 
 const root = protobuf.Root.fromJSON(protos);
 const { methods } = root.lookupService('google.firestore.v1.Firestore');
-const { NO_CHANGE, CURRENT, REMOVE } =
-  root.lookupEnum('TargetChangeType').values;
+const { CURRENT, REMOVE } = root.lookupEnum('TargetChangeType').values;
 
 /** A gRPC stream's chunks can split or join its messages. */
 export function eachMessage(stream, type, onMessage) {
@@ -35,41 +36,53 @@ export function eachMessage(stream, type, onMessage) {
 /** Lets in any number of one kind at a time. Entering resolves to the function that leaves. */
 function oneKindAtATime() {
   const waiting = [];
-  let [inside, count] = [undefined, 0];
+  const timers = new Set();
+  let inside;
   return async function enter(kind) {
-    while (count > 0 && inside !== kind) {
+    while (timers.size > 0 && inside !== kind) {
       await new Promise(wake => waiting.push(wake));
     }
-    [inside, count] = [kind, count + 1];
-    return () => --count === 0 && waiting.splice(0).forEach(wake => wake());
+    function leave() {
+      if (timers.delete(timer) && timers.size === 0) {
+        waiting.splice(0).forEach(wake => wake());
+      }
+    }
+    const timer = setTimeout(leave, LONGEST_TURN_MS).unref();
+    timers.add(timer);
+    inside = kind;
+    return leave;
   };
 }
 
 /** Adding or removing a listener holds its turn until the emulator has answered in full. */
 function forwardListens({ method, stream, upstream }, enter) {
-  const turns = [];
+  const turns = {};
+  const end = key => turns[key]?.();
   let forwarded = Promise.resolve();
   let previous;
 
-  eachMessage(stream, method.resolvedRequestType, (_, frame) => {
+  eachMessage(stream, method.resolvedRequestType, (request, frame) => {
+    const key = request.addTarget
+      ? `add ${request.addTarget.targetId}`
+      : `remove ${request.removeTarget}`;
     forwarded = forwarded.then(async () => {
-      const leave = await enter('listen');
-      if (upstream.destroyed) {
-        return leave();
-      }
-      turns.push(leave);
-      upstream.write(frame);
+      turns[key] = await enter('listen');
+      return upstream.destroyed ? end(key) : upstream.write(frame);
     });
   });
   eachMessage(upstream, method.resolvedResponseType, ({ targetChange }) => {
-    const type = targetChange?.targetChangeType;
-    if (type === REMOVE || (type === NO_CHANGE && previous === CURRENT)) {
-      turns.shift()?.();
+    if (targetChange?.targetChangeType === REMOVE) {
+      end(`add ${targetChange.targetIds}`);
+      end(`remove ${targetChange.targetIds}`);
     }
-    previous = type;
+    // One more message follows the one that says a listener is current.
+    if (previous?.targetChangeType === CURRENT) {
+      end(`add ${previous.targetIds}`);
+    }
+    previous = targetChange;
   });
   stream.on('end', () => forwarded.then(() => upstream.end()));
-  upstream.on('close', () => turns.splice(0).forEach(leave => leave()));
+  upstream.on('close', () => Object.keys(turns).forEach(end));
 }
 
 function relayAnswers({ stream, upstream }) {
@@ -124,7 +137,7 @@ export async function startProxy(emulatorPort, meter?) {
       const leave = WRITES.includes(method.name)
         ? await enter('write')
         : () => {};
-      if (stream.destroyed) {
+      if (stream.destroyed || emulator.destroyed) {
         return leave();
       }
       const upstream = emulator.request(headers);
