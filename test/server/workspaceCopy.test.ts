@@ -22,6 +22,10 @@ const ENTRY = {
 
 const drained = phone =>
   expect.poll(() => phone.outbox.actions.get(), SOON).toEqual([]);
+const holds = (phone, count) =>
+  expect
+    .poll(() => phone.copy.isCaughtUp() && phone.list('knowledge').length, SOON)
+    .toBe(count);
 const bodies = records => records.map(record => record.body).sort();
 
 async function twoOfflinePhones(creator, openPhone) {
@@ -40,15 +44,6 @@ async function twoOfflinePhones(creator, openPhone) {
         fields,
       ),
   }));
-}
-
-/** Adds a document whose time is a second before that of one already there. */
-async function commitLate(collection, earlierId) {
-  const earlier = (await collection.doc(earlierId).get()).data();
-  await collection.doc('late').set({
-    ...earlier,
-    updatedAt: Timestamp.fromMillis(earlier.updatedAt.toMillis() - 1_000),
-  });
 }
 
 async function reconnectInTurn(phones) {
@@ -247,29 +242,23 @@ test('a phone that missed a burst reads it in pages and misses nothing', async (
   await expect.poll(() => arrivals, SOON).toEqual([1_000, 250]);
 });
 
-test('a new phone’s listener takes over from its pages without a gap', async ({
+test('a burst goes from the listener to pages and back without a gap', async ({
   world,
   creator,
   openPhone,
 }) => {
-  const ids = await seedOwned(
-    world,
-    creator,
-    'knowledge',
-    Array(120).fill(ENTRY),
-  );
-  const knowledge = creator.collection('knowledge');
-  const batch = world.db.batch();
-  const updatedAt = Timestamp.fromMillis(Date.now() - 5 * WATERMARK_MARGIN_MS);
-  ids.slice(20).forEach(id => batch.update(knowledge.doc(id), { updatedAt }));
-  await batch.commit();
-
+  const add = count =>
+    seedOwned(world, creator, 'knowledge', Array(count).fill(ENTRY));
+  await add(120);
   const phone = await openPhone(creator);
-  await expect.poll(() => phone.copy.isCaughtUp(), SOON).toBe(true);
-  expect(phone.list('knowledge')).toHaveLength(120);
+  await holds(phone, 120);
 
-  await commitLate(knowledge, ids[0]);
-  await expect.poll(() => phone.list('knowledge'), SOON).toHaveLength(121);
+  for (const count of [60, 60, 60, 7]) {
+    await add(count);
+  }
+  await holds(phone, 307);
+  await add(1);
+  await holds(phone, 308);
 });
 
 test('a write that commits late behind a burst arrives without a restart', async ({
@@ -279,14 +268,7 @@ test('a write that commits late behind a burst arrives without a restart', async
   onTestFinished,
 }) => {
   const phone = await openPhone(creator);
-  const holds = count =>
-    expect
-      .poll(
-        () => phone.copy.isCaughtUp() && phone.list('knowledge').length,
-        SOON,
-      )
-      .toBe(count);
-  await holds(0);
+  await holds(phone, 0);
   const timers = vi.spyOn(globalThis, 'setTimeout');
   onTestFinished(() => timers.mockRestore());
   const [id] = await seedOwned(
@@ -295,11 +277,16 @@ test('a write that commits late behind a burst arrives without a restart', async
     'knowledge',
     Array(1_000).fill(ENTRY),
   );
-  await holds(1_000);
+  await holds(phone, 1_000);
 
-  await commitLate(creator.collection('knowledge'), id);
+  const knowledge = creator.collection('knowledge');
+  const early = (await knowledge.doc(id).get()).data();
+  await knowledge.doc('late').set({
+    ...early,
+    updatedAt: Timestamp.fromMillis(early.updatedAt.toMillis() - 1_000),
+  });
   await seedOwned(world, creator, 'knowledge', [ENTRY]);
-  await holds(1_001);
+  await holds(phone, 1_001);
 
   const reread = () =>
     timers.mock.calls.findLast(
@@ -307,5 +294,5 @@ test('a write that commits late behind a burst arrives without a restart', async
     )?.[0];
   await expect.poll(reread, SOON).toBeDefined();
   reread()();
-  await holds(1_002);
+  await holds(phone, 1_002);
 });

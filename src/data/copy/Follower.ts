@@ -12,15 +12,24 @@ import {
 } from 'firebase/firestore';
 import { traitsOf } from '../../domain/records/collections';
 import { MINUTE_MS } from '../../domain/time';
+import { pause } from '../../utils/waiting';
 import type { Runtime } from '../runtime';
 import type { Run } from '../whileOnline';
 import type { Dated } from './Collection';
-import { FULL_PAGE, pagesOf, SHORT_PAGE, type PagedDocument } from './pages';
+import {
+  cursorOf,
+  FULL_PAGE,
+  pagesOf,
+  SHORT_PAGE,
+  type PagedDocument,
+} from './pages';
 import { readRecord, type Fetched } from './readRecord';
 import type { Replica } from './Replica';
 
 /** Timestamps are not commit order, so each listener starts this far back. */
 export const WATERMARK_MARGIN_MS = MINUTE_MS;
+/** A burst is over when it adds less than a short page in this time. */
+const BURST_GAP_MS = 2_000;
 
 export type Source = Pick<Runtime, 'db' | 'pagesDb'> & {
   userId: string;
@@ -40,20 +49,6 @@ function recordsQuery(
 
 const timeOf = (doc: Fetched): number => doc.get('updatedAt').toMillis();
 
-const isRecent = (doc: Fetched) =>
-  timeOf(doc) > Date.now() - WATERMARK_MARGIN_MS;
-
-/**
- * Firestore holds a listener's whole result and may send it all again, so a long one is left behind.
- * Recent changes then have to be reread, which only a full page of them is worth.
- */
-function endOfLongResult({ size, docs }: QuerySnapshot) {
-  const last = docs.at(-1);
-  return last && size >= (isRecent(last) ? FULL_PAGE : SHORT_PAGE)
-    ? last
-    : undefined;
-}
-
 /** Brings one replica up to date and keeps it so, for as long as one connection lasts. */
 export class Follower {
   isCaughtUp = false;
@@ -61,6 +56,9 @@ export class Follower {
   latestUpdate = 0;
   /** The times, in order, behind which it has stopped looking. A write can still commit behind a recent one. */
   readonly edges: number[] = [];
+  /** Changes are wanted from this time on, or from behind `last` once there is one. */
+  private from = 0;
+  private last?: Fetched;
   private unsubscribe?: () => void;
   /** In a full load, the records held from before that the server has not mentioned yet. */
   private readonly unconfirmedIds: Set<string>;
@@ -77,30 +75,27 @@ export class Follower {
 
   /** `startedAt` resolves to the server's time when this connection began. */
   async start(startedAt: Promise<number | undefined>): Promise<void> {
-    const { keep, personal } = traitsOf(this.replica.name);
-    let from = this.replica.watermark;
-    if (from === 0 && keep && !(await this.fill(keep))) {
-      from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
+    const { keep } = traitsOf(this.replica.name);
+    this.from = this.replica.watermark;
+    if (this.from === 0 && keep && !(await this.fill(keep))) {
+      this.from = ((await startedAt) ?? 0) - WATERMARK_MARGIN_MS;
     }
-    const changed = query(
-      recordsQuery(this.source, this.replica),
-      where('updatedAt', '>', Timestamp.fromMillis(from)),
-      orderBy('updatedAt'),
-      orderBy(documentId()),
-    );
-    // Looking for a backlog costs a read, so a collection that changes little does it only in a full load.
-    const mayHaveBacklog = keep ? from > 0 : from === 0 && !personal;
-    this.listen(
-      mayHaveBacklog ? await this.readBacklog(from, changed) : changed,
-    );
+    await this.readBacklog();
+    this.listen();
   }
 
   stop = (): void => this.unsubscribe?.();
 
-  private listen(changed: Query): void {
+  private listen(): void {
     if (this.run.isCurrent()) {
       this.unsubscribe = onSnapshot(
-        changed,
+        query(
+          recordsQuery(this.source, this.replica),
+          where('updatedAt', '>', Timestamp.fromMillis(this.from)),
+          orderBy('updatedAt'),
+          orderBy(documentId()),
+          ...(this.last ? [startAfter(...cursorOf(this.last, Timestamp))] : []),
+        ),
         { includeMetadataChanges: true },
         snapshot => this.onSnapshot(snapshot),
         this.run.restart,
@@ -108,31 +103,38 @@ export class Follower {
     }
   }
 
-  private moveBeyond(last: Fetched, changed: Query): Query {
-    this.edges.push(timeOf(last));
-    const { seconds, nanoseconds } = last.get('updatedAt');
-    return query(
-      changed,
-      startAfter(new Timestamp(seconds, nanoseconds), last.id),
-    );
+  private moveBeyond(docs: Fetched[]): void {
+    const last = docs.at(-1);
+    if (last) {
+      this.last = last;
+      this.edges.push(timeOf(last));
+    }
   }
 
-  /** A listener delivers all or nothing, so a long backlog is read in pages. Gives the query for the rest. */
-  private async readBacklog(from: number, changed: Query): Promise<Query> {
-    const pages = pagesOf(this.source, this.replica.name);
-    let rest = changed;
-    let last: PagedDocument | undefined;
-    for (let isFull = true; isFull; ) {
-      const docs = await pages.changedSince(from, last);
-      if (!this.run.isCurrent()) {
-        break;
+  /** False if too little was waiting to be read in pages. */
+  private async readBacklog(): Promise<boolean> {
+    const { name } = this.replica;
+    const before = this.last;
+    let hasMore = !!traitsOf(name).comesInBulk;
+    while (hasMore && this.run.isCurrent()) {
+      const docs = await pagesOf(this.source, name).changedSince(
+        this.from,
+        this.last,
+      );
+      if (this.run.isCurrent()) {
+        this.take(docs);
+        this.moveBeyond(docs);
       }
-      this.take(docs);
-      isFull = docs.length === FULL_PAGE;
-      last = docs.filter(doc => isFull || !isRecent(doc)).at(-1);
-      rest = last ? this.moveBeyond(last, rest) : rest;
+      hasMore = docs.length === FULL_PAGE;
     }
-    return rest;
+    return this.last !== before;
+  }
+
+  private async sitOutBurst(): Promise<void> {
+    do {
+      await pause(BURST_GAP_MS);
+    } while (await this.readBacklog());
+    this.listen();
   }
 
   /** Draws the newest page first and fills in behind it. True if that one page was everything. */
@@ -200,12 +202,13 @@ export class Follower {
       (latest, doc) => Math.max(latest, timeOf(doc)),
       this.latestUpdate,
     );
-    const last = endOfLongResult(snapshot);
-    this.isCaughtUp = !last;
+    this.isCaughtUp = snapshot.size < SHORT_PAGE;
     this.replica.collection.loadState.set('ready');
-    if (last) {
+    // Firestore holds a listener's whole result and may send it all again, so a long one is left behind.
+    if (!this.isCaughtUp) {
       this.stop();
-      this.listen(this.moveBeyond(last, snapshot.query));
+      this.moveBeyond(snapshot.docs);
+      this.sitOutBurst().catch(this.run.restart);
     }
   }
 }

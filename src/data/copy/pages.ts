@@ -18,6 +18,7 @@ import {
 import type { CollectionName } from '../../domain/records/collections';
 import { MINUTE_MS } from '../../domain/time';
 import { within } from '../../utils/waiting';
+import type { Fetched } from './readRecord';
 
 export const SHORT_PAGE = 50;
 export const FULL_PAGE = 1000;
@@ -25,6 +26,12 @@ export const FULL_PAGE = 1000;
 const PAGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export type PagedDocument = QueryDocumentSnapshot;
+
+/** A document's place among changes. Each client accepts only its own class of time. */
+export function cursorOf(doc: Fetched, Time: typeof Timestamp): unknown[] {
+  const { seconds, nanoseconds } = doc.get('updatedAt');
+  return [new Time(seconds, nanoseconds), doc.id];
+}
 
 async function read(page: Query): Promise<PagedDocument[]> {
   return (await within(PAGE_TIMEOUT_MS, getDocs(page))).docs;
@@ -54,13 +61,13 @@ export function pagesOf(
       ),
 
     /** Oldest change first. Empty if too few are waiting to be worth a request. */
-    async changedSince(time: number, last?: PagedDocument) {
+    async changedSince(time: number, last?: Fetched) {
       const page = query(
         all,
         where('updatedAt', '>', Timestamp.fromMillis(time)),
         orderBy('updatedAt'),
         orderBy(documentId()),
-        ...(last ? [startAfter(last)] : []),
+        ...(last ? [startAfter(...cursorOf(last, Timestamp))] : []),
         limit(FULL_PAGE),
       );
       const { count } = (await within(PAGE_TIMEOUT_MS, getCount(page))).data();

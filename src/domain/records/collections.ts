@@ -11,11 +11,13 @@ import { ReplySchema } from './reply';
 
 export type CollectionTraits = {
   schema: v.GenericSchema;
-  /** The phone stores only this many of the newest, and reads them in pages. Not with `personal`. */
+  /** The phone stores only this many of the newest. */
   keep?: number;
+  /** Worth a read at each connection to look for a backlog. */
+  comesInBulk?: boolean;
   /** No screen shows `updatedAt`, so the server's echo of an action needs no redraw. */
   hidesUpdateTime?: boolean;
-  /** Only a document's owner may read it. */
+  /** Only a document's owner may read it. Pages do not ask by owner, so it goes with neither `keep` nor `comesInBulk`. */
   personal?: boolean;
   /** When two phones write one field, the first stands and no copy is saved. */
   firstWriteWins?: boolean;
@@ -27,11 +29,16 @@ export type CollectionTraits = {
 export const COLLECTIONS = {
   members: { schema: MemberSchema },
   connections: { schema: ConnectionSchema },
-  items: { schema: InboxItemSchema, keep: 10_000, hidesUpdateTime: true },
-  replies: { schema: ReplySchema, keep: 10_000 },
-  snapshots: { schema: MetricSnapshotSchema, keep: 5_000 },
-  content: { schema: ContentItemSchema },
-  knowledge: { schema: KnowledgeEntrySchema },
+  items: {
+    schema: InboxItemSchema,
+    keep: 10_000,
+    comesInBulk: true,
+    hidesUpdateTime: true,
+  },
+  replies: { schema: ReplySchema, keep: 10_000, comesInBulk: true },
+  snapshots: { schema: MetricSnapshotSchema, keep: 5_000, comesInBulk: true },
+  content: { schema: ContentItemSchema, comesInBulk: true },
+  knowledge: { schema: KnowledgeEntrySchema, comesInBulk: true },
   missions: { schema: MissionSchema, personal: true, firstWriteWins: true },
   insights: { schema: InsightSchema },
   chats: { schema: ChatSchema, personal: true },
