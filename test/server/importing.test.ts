@@ -16,12 +16,20 @@ test('an import is shown in one step and in order, and reaches the server', asyn
 }) => {
   const phone = await openPhone(creator);
   const onChange = vi.fn();
-  phone.copy.collection('knowledge').subscribe(onChange);
+  const { subscribe, confirmed } = phone.copy.collection('knowledge');
+  subscribe(onChange);
   await addEntries(phone.copy, entries);
   expect(onChange).toHaveBeenCalledOnce();
   expect(phone.list('knowledge')).toMatchObject(entries.toReversed());
   await expect.poll(() => phone.outbox.actions.get(), SOON).toEqual([]);
   expect(await creator.stored('knowledge')).toHaveLength(8);
+  await expect
+    .poll(
+      () => [...confirmed.values()].filter(entry => entry.updatedAt > 0),
+      SOON,
+    )
+    .toHaveLength(8);
+  expect(onChange).toHaveBeenCalledOnce();
 });
 
 test('an import that only partly fits on the phone adds nothing', async ({

@@ -38,7 +38,11 @@ export const COLLECTIONS = {
   replies: { schema: ReplySchema, keep: 10_000, comesInBulk: true },
   snapshots: { schema: MetricSnapshotSchema, keep: 5_000, comesInBulk: true },
   content: { schema: ContentItemSchema, comesInBulk: true },
-  knowledge: { schema: KnowledgeEntrySchema, comesInBulk: true },
+  knowledge: {
+    schema: KnowledgeEntrySchema,
+    comesInBulk: true,
+    hidesUpdateTime: true,
+  },
   missions: { schema: MissionSchema, personal: true, firstWriteWins: true },
   insights: { schema: InsightSchema },
   chats: { schema: ChatSchema, personal: true },
