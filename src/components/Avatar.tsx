@@ -1,8 +1,6 @@
 import { Image } from 'expo-image';
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAppearance } from '../context/AppearanceContext';
-import { usePalette } from '../hooks/useStyles';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '../hooks/useStyles';
 import { RADIUS } from '../theme/measures';
 import { AVATAR_TINTS } from '../theme/palette';
 import { PlatformMark } from './PlatformMark';
@@ -12,7 +10,8 @@ type Props = {
   name: string;
   picture?: string | null;
   platformKey?: string;
-  size?: number;
+  size?: keyof typeof DISCS;
+  style?: StyleProp<ViewStyle>;
 };
 
 export function initialsOf(name: string): string {
@@ -24,35 +23,26 @@ export function initialsOf(name: string): string {
     .toUpperCase();
 }
 
-const CornerMark = memo(function Mark({
+export function Avatar({
+  name,
+  picture,
   platformKey,
-}: {
-  platformKey: string;
-}) {
-  const backgroundColor = usePalette().markGround;
-  return (
-    <View style={[styles.circle, styles.mark, { backgroundColor }]}>
-      <PlatformMark platformKey={platformKey} size={11} isOnWhite />
-    </View>
-  );
-});
-
-export function Avatar({ name, picture, platformKey, size = 42 }: Props) {
-  const tints = AVATAR_TINTS[useAppearance().scheme];
-  const [backgroundColor, color] =
+  size = 42,
+  style,
+}: Props) {
+  const styles = useStyles();
+  const tints = Object.values(useTints());
+  const tint =
     tints[
       Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0) %
         tints.length
-    ] ?? [];
+    ];
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, { width: size, height: size, backgroundColor }]}
-    >
+    <View aria-hidden style={[BOXES[size], style]}>
       <Text
         variant={size < 36 ? 'badge' : 'section'}
         allowFontScaling={false}
-        style={{ color }}
+        style={[DISCS[size], tint]}
       >
         {initialsOf(name)}
       </Text>
@@ -61,19 +51,50 @@ export function Avatar({ name, picture, platformKey, size = 42 }: Props) {
           source={picture}
           recyclingKey={picture}
           accessibilityLabel=""
-          style={[StyleSheet.absoluteFill, styles.circle]}
+          style={styles.picture}
         />
       )}
-      {platformKey && <CornerMark platformKey={platformKey} />}
+      {platformKey && (
+        <PlatformMark
+          platformKey={platformKey}
+          size={11}
+          isOnWhite
+          style={styles.mark}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
+const box = (size: number) => ({ width: size, height: size });
+/** A text that is its own circle, because every view of an inbox row slows scrolling. */
+const disc = (size: number) =>
+  ({
+    ...box(size),
+    lineHeight: size,
+    textAlign: 'center',
     borderRadius: RADIUS.capsule,
+  } as const);
+
+const BOXES = StyleSheet.create({ 32: box(32), 38: box(38), 42: box(42) });
+const DISCS = StyleSheet.create({ 32: disc(32), 38: disc(38), 42: disc(42) });
+
+const useTints = themedStyles((_, scheme) =>
+  Object.fromEntries(
+    AVATAR_TINTS[scheme].map(([backgroundColor, color]) => [
+      backgroundColor,
+      { backgroundColor, color },
+    ]),
+  ),
+);
+
+const useStyles = themedStyles(palette => ({
+  picture: { position: 'absolute', inset: 0, borderRadius: RADIUS.capsule },
+  mark: {
+    ...disc(20),
+    position: 'absolute',
+    end: -5,
+    bottom: -5,
+    backgroundColor: palette.markGround,
   },
-  mark: { position: 'absolute', end: -5, bottom: -5, width: 20, height: 20 },
-});
+}));

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette } from '../hooks/useStyles';
+import { themedStyles } from '../hooks/useStyles';
 import { layout, RADIUS } from '../theme/measures';
 import { TONES, type Tone } from '../theme/palette';
 import { Icon, type IconName } from './Icon';
@@ -20,38 +20,44 @@ export const Badge = memo(function Tag({
   icon,
   isBare,
 }: BadgeProps) {
-  const { color, fill } = TONES[tone];
-  const palette = usePalette();
-  return (
-    <View
-      style={[
-        styles.badge,
-        !isBare && [styles.filled, { backgroundColor: palette[fill] }],
-      ]}
+  const { color } = TONES[tone];
+  const fills = useFills();
+  const frame = [styles.badge, !isBare && [styles.filled, fills[tone]]];
+  const words = (
+    <Text
+      variant={isBare ? 'small' : 'badge'}
+      weight="semibold"
+      color={color}
+      style={icon ? layout.shrink : frame}
     >
-      {icon && <Icon name={icon} size={isBare ? 14 : 12} color={color} />}
-      <Text
-        variant={isBare ? 'small' : 'badge'}
-        weight="semibold"
-        color={color}
-        style={layout.shrink}
-      >
-        {label}
-      </Text>
+      {label}
+    </Text>
+  );
+  return icon ? (
+    <View style={[frame, styles.withIcon]}>
+      <Icon name={icon} size={isBare ? 14 : 12} color={color} />
+      {words}
     </View>
+  ) : (
+    words
   );
 });
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
-    maxWidth: '100%',
-  },
+  badge: { flexShrink: 0, maxWidth: '100%' },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   filled: {
     paddingVertical: 3,
     paddingHorizontal: 7,
     borderRadius: RADIUS.badge,
   },
 });
+
+const useFills = themedStyles(palette =>
+  Object.fromEntries(
+    Object.entries(TONES).map(([tone, { fill }]) => [
+      tone,
+      { backgroundColor: palette[fill] },
+    ]),
+  ),
+);

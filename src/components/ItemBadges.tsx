@@ -66,8 +66,8 @@ export function marksOf(
 export function ItemBadges({ reasons, assigneeId, state }: ItemMarks) {
   return (
     <>
-      {reasons?.map(reason => (
-        <Badge key={reason} tone="warning" label={REASON_LABELS[reason]} />
+      {reasons?.map((reason, place) => (
+        <Badge key={place} tone="warning" label={REASON_LABELS[reason]} />
       ))}
       {!!assigneeId && <AssigneeBadge userId={assigneeId} />}
       {state && <Badge {...state} isBare />}

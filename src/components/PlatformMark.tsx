@@ -1,17 +1,31 @@
 import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static';
 import brandGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_brand.json';
+import { memo } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import { usePlatform } from '../hooks/usePlatforms';
 import { usePalette } from '../hooks/useStyles';
 import { PALETTES } from '../theme/palette';
 import { Icon } from './Icon';
 
-type Props = { platformKey: string; size?: number; isOnWhite?: boolean };
+type Props = {
+  platformKey: string;
+  size?: number;
+  isOnWhite?: boolean;
+  style?: StyleProp<TextStyle>;
+};
 
-export function PlatformMark({ platformKey, size = 16, isOnWhite }: Props) {
+export const PlatformMark = memo(function Mark({
+  platformKey,
+  size = 16,
+  isOnWhite,
+  style,
+}: Props) {
   const { glyph, color } = usePlatform(platformKey).mark;
   const palette = usePalette();
   if (!(glyph in brandGlyphs)) {
-    return <Icon name="globe-outline" size={size} color="quiet" />;
+    return (
+      <Icon name="globe-outline" size={size} color="quiet" style={style} />
+    );
   }
   return (
     <FontAwesome6
@@ -20,6 +34,7 @@ export function PlatformMark({ platformKey, size = 16, isOnWhite }: Props) {
       name={glyph as keyof typeof brandGlyphs}
       size={size}
       color={color ?? (isOnWhite ? PALETTES.light : palette).heading}
+      style={style}
     />
   );
-}
+});

@@ -16,7 +16,7 @@ export function newestFirst(a: Dated, b: Dated): number {
 }
 
 /** Where `record` is, or belongs, in a newest-first list. */
-export function placeOf(list: readonly Dated[], record: Dated): number {
+function placeOf(list: readonly Dated[], record: Dated): number {
   let [low, high] = [0, list.length];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -8,7 +7,13 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { showProblem } from '../../components/Toast';
@@ -26,9 +31,9 @@ import { GUTTER, layout, RADIUS, READING_WIDTH } from '../../theme/measures';
 import { ageOf } from '../../utils/formatTime';
 import { BacklogOffer } from './BacklogOffer';
 import { EmptyInbox } from './EmptyInbox';
-import { InboxRow } from './InboxRow';
+import { EvenRows, type EvenRowsRef } from './evenRows/EvenRows';
+import { InboxRow, useRowHeight } from './InboxRow';
 import { SwipedRow, useSwipeToDone } from './swipe';
-import { useRowKeys } from './useRowKeys';
 import { useSteadyList } from './useSteadyList';
 
 type Props = {
@@ -41,10 +46,6 @@ type Props = {
   isRefreshing: boolean;
   onRefresh(): void;
 };
-
-/** The phone's default. A browser's is twice as far. */
-const DRAW_DISTANCE = 250;
-const NO_ANCHORING = { disabled: true };
 
 export function InboxList({
   items,
@@ -62,20 +63,29 @@ export function InboxList({
   const sponsorKeywords = useSponsorKeywords();
   const paddingBottom = useBottomSpace();
   const isWide = useWindowDimensions().width > READING_WIDTH;
-  const list = useRef<FlashListRef<InboxItem>>(null);
+  const rowHeight = useRowHeight();
+  const scroller = useRef<ScrollView>(null);
+  const rows = useRef<EvenRowsRef>(null);
+  const offerHeight = useRef(0);
   const { shown, heldCount, release, noteScroll, noteTouch } = useSteadyList(
     items,
     isRefreshing,
   );
-  const keyOf = useRowKeys(shown, JSON.stringify([filter, search]));
   const { gesture, onTouch, offset, swipedId } = useSwipeToDone();
   const older = useTask(() => loadOlderItems(copy), showProblem);
 
+  const follow = useCallback(
+    (scrolled: number) => {
+      noteScroll(scrolled);
+      rows.current?.follow(scrolled - offerHeight.current);
+    },
+    [noteScroll],
+  );
   const showNewest = useCallback(() => {
     release();
-    noteScroll(0);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [release, noteScroll]);
+    follow(0);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [release, follow]);
   useEffect(showNewest, [showNewest, filter, search]);
 
   const handlers = useMemo(
@@ -90,7 +100,7 @@ export function InboxList({
   );
 
   const drawRow = useCallback(
-    ({ item }: { item: InboxItem }) => {
+    (item: InboxItem) => {
       const row = (
         <InboxRow
           item={item}
@@ -120,24 +130,34 @@ export function InboxList({
         onTouchEnd={() => noteTouch(false)}
         onTouchCancel={() => noteTouch(false)}
       >
-        <FlashList
-          ref={list}
+        <ScrollView
+          ref={scroller}
           testID="inbox-list"
-          data={shown}
-          keyExtractor={keyOf}
-          drawDistance={DRAW_DISTANCE}
-          renderItem={drawRow}
-          refreshing={isRefreshing}
-          onRefresh={onRefresh}
-          onEndReached={older.run}
-          onScroll={event => noteScroll(event.nativeEvent.contentOffset.y)}
-          maintainVisibleContentPosition={NO_ANCHORING}
+          refreshControl={
+            <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+          }
+          onScroll={event => follow(event.nativeEvent.contentOffset.y)}
+          scrollEventThrottle={1}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{ paddingBottom }}
-          ListHeaderComponent={BacklogOffer}
-          ListEmptyComponent={<EmptyInbox isSearching={!!search} />}
-        />
+        >
+          <View
+            onLayout={event => {
+              offerHeight.current = event.nativeEvent.layout.height;
+            }}
+          >
+            <BacklogOffer />
+          </View>
+          <EvenRows
+            ref={rows}
+            items={shown}
+            rowHeight={rowHeight}
+            drawRow={drawRow}
+            onEndReached={older.run}
+          />
+          {shown.length === 0 && <EmptyInbox isSearching={!!search} />}
+        </ScrollView>
         {heldCount > 0 && (
           <Button
             size="small"

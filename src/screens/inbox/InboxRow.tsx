@@ -4,12 +4,14 @@ import { Avatar } from '../../components/Avatar';
 import { CheckRing } from '../../components/CheckRing';
 import { marksOf } from '../../components/ItemBadges';
 import { Text } from '../../components/Text';
-import { useIsCramped } from '../../components/TextScale';
+import { useIsCramped, useTextScale } from '../../components/TextScale';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
 import { ownWords } from '../../domain/priority';
 import type { InboxItem } from '../../domain/records/inboxItem';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
+import { TYPE } from '../../theme/typography';
 import { directionOf } from '../../utils/textDirection';
 import { FailedSend } from './FailedSend';
 import { originOf, RowFooter } from './RowFooter';
@@ -43,6 +45,19 @@ export function previewOf({
   );
 }
 
+const previewLinesOf = (isCramped: boolean) => (isCramped ? 3 : 2);
+/** The rule, the padding, the gaps and a badge's padding, which large text leaves as they are. */
+const FRAME_HEIGHT = 37;
+
+/** Room for a name, a full preview and one line of badges. */
+export function useRowHeight(): number {
+  const textHeight =
+    TYPE.row.lineHeight +
+    TYPE.text.lineHeight * previewLinesOf(useIsCramped()) +
+    TYPE.badge.lineHeight;
+  return FRAME_HEIGHT + Math.ceil(textHeight * useTextScale());
+}
+
 const UnreadDot = memo(function Dot() {
   return <View role="img" aria-label="New" style={useStyles().unread} />;
 });
@@ -58,6 +73,7 @@ export const InboxRow = memo(function Row({
 }: Props) {
   const styles = useStyles();
   const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const preview = previewOf(item);
   const isSelecting = isSelected !== undefined;
   const [open, select, touch] = [
@@ -65,14 +81,16 @@ export const InboxRow = memo(function Row({
     () => onSelect(item.id),
     () => onTouch(item),
   ];
+  const touches = { onTouchStart: touch, onPointerDown: touch };
   return (
-    <View style={styles.frame} onTouchStart={touch} onPointerDown={touch}>
+    <>
       <Pressable
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         testID="inbox-row"
         onPress={isSelecting ? select : open}
         onLongPress={select}
+        {...touches}
         style={({ pressed }) => [
           styles.row,
           (pressed || isSelected) && styles.pressed,
@@ -80,7 +98,7 @@ export const InboxRow = memo(function Row({
       >
         {item.state === 'new' && !item.done && <UnreadDot />}
         {isSelecting ? (
-          <View style={styles.tick}>
+          <View style={[styles.leading, styles.tick]}>
             <CheckRing isChecked={isSelected} />
           </View>
         ) : (
@@ -88,56 +106,57 @@ export const InboxRow = memo(function Row({
             name={item.authorName}
             picture={item.authorAvatar}
             platformKey={item.platformKey}
+            style={styles.leading}
           />
         )}
-        <View style={styles.content}>
-          <View style={styles.heading}>
-            <Text variant="row" numberOfLines={1} style={layout.shrink}>
-              {item.authorName}
-            </Text>
-            <Text
-              variant="caption"
-              color="quiet"
-              numberOfLines={1}
-              style={layout.fill}
-            >
-              {!isCramped && TYPE_LABELS[item.type]}
-            </Text>
-            <Text variant="small" color="quiet">
-              {age}
-            </Text>
-          </View>
-          <Text
-            color="supporting"
-            numberOfLines={isCramped ? 3 : 2}
-            style={directionOf(preview)}
-          >
-            {preview}
+        <View style={styles.heading}>
+          <Text variant="row" numberOfLines={1} style={layout.shrink}>
+            {item.authorName}
           </Text>
-          <RowFooter
-            origin={originOf(item)}
-            marks={marksOf(item, sponsorKeywords)}
-            isCramped={isCramped}
-          />
+          {!isNarrow && (
+            <Text variant="caption" color="quiet" style={styles.type}>
+              {TYPE_LABELS[item.type]}
+            </Text>
+          )}
+          <Text variant="small" color="quiet" style={styles.age}>
+            {age}
+          </Text>
         </View>
+        <Text
+          color="supporting"
+          numberOfLines={previewLinesOf(isCramped)}
+          style={directionOf(preview)}
+        >
+          {preview}
+        </Text>
+        <RowFooter
+          origin={originOf(item)}
+          marks={marksOf(item, sponsorKeywords)}
+          isCramped={isCramped}
+        />
       </Pressable>
-      {item.state === 'failed' && <FailedSend item={item} onReview={open} />}
-    </View>
+      {item.state === 'failed' && (
+        <View style={styles.ground} {...touches}>
+          <FailedSend item={item} onReview={open} />
+        </View>
+      )}
+    </>
   );
 });
 
 const useStyles = themedStyles(palette => ({
-  frame: {
+  row: {
+    flexGrow: 1,
+    gap: 2,
+    paddingVertical: 12,
+    paddingStart: 74,
+    paddingEnd: 18,
     borderTopWidth: 1,
     borderColor: palette.rule,
     backgroundColor: palette.card,
   },
-  row: {
-    flexDirection: 'row',
-    gap: 14,
-    paddingVertical: 12,
-    paddingHorizontal: 18,
-  },
+  ground: { backgroundColor: palette.card },
+  leading: { position: 'absolute', top: 12, start: 18 },
   pressed: { backgroundColor: palette.fill },
   unread: {
     position: 'absolute',
@@ -154,6 +173,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  content: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  type: { flexShrink: 0 },
+  age: { flexShrink: 0, marginStart: 'auto' },
 }));

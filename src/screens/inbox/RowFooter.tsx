@@ -31,32 +31,30 @@ export const RowFooter = memo(function Footer({
   marks,
   isCramped,
 }: Props) {
-  const labelStyle = isCramped ? styles.wideLabel : styles.label;
   return (
     <View style={[layout.tightRow, styles.footer]}>
-      {origin && <Icon name={origin.icon} size={15} color="quiet" />}
-      <Text
-        variant="caption"
-        color="quiet"
-        numberOfLines={1}
-        style={origin ? labelStyle : layout.fill}
-      >
-        {origin?.label}
-      </Text>
-      {marks && (
-        <View style={[layout.tightRow, styles.badges]}>
-          <ItemBadges {...marks} />
-        </View>
+      {origin && (
+        <>
+          <Icon name={origin.icon} size={15} color="quiet" />
+          <Text
+            variant="caption"
+            color="quiet"
+            numberOfLines={1}
+            style={isCramped ? styles.wideLabel : styles.label}
+          >
+            {origin.label}
+          </Text>
+        </>
       )}
+      {marks && <ItemBadges {...marks} />}
     </View>
   );
 },
 isEqual);
 
 const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap', marginTop: 2 },
+  footer: { flexWrap: 'wrap', justifyContent: 'flex-end', marginTop: 2 },
   // Badges drop to the next line before they squeeze it away.
   label: { flex: 1, minWidth: 48 },
   wideLabel: { flex: 1, minWidth: 96 },
-  badges: { flexShrink: 1, flexWrap: 'wrap' },
 });
