@@ -14,6 +14,7 @@ import {
   connectFirestoreEmulator as connectLiteEmulator,
   getFirestore as getLiteFirestore,
   type Firestore as LiteFirestore,
+  setLogLevel as setLiteLogLevel,
 } from 'firebase/firestore/lite';
 import { createApi, type Api } from '../api/client';
 import type { AppSetup } from '../device';
@@ -40,6 +41,7 @@ export function createRuntime(
 ): Runtime {
   // Being offline is ordinary here, and Firestore reports it as an error.
   setLogLevel('silent');
+  setLiteLogLevel('silent');
   keepSessionThroughAuthOutages();
   const app = initializeApp(settings.firebase, appName);
   const auth = initializeAuth(app, { persistence: device.authPersistence });

@@ -248,3 +248,18 @@ test('a refused change waits in the outbox until it is discarded', async ({
   await app.sheet('Discard this change?').button('Discard').click();
   await expect(app.text('Everything has gone through')).toBeVisible();
 });
+
+test('pages that the network drops are fetched again, and log no error', async ({
+  app,
+  page,
+  creator,
+}) => {
+  await creator.addAccount('youtube', [{ text: 'Which lens?' }]);
+  await page.route(/:runQuery/, route => route.abort(), { times: 4 });
+  const dropped = page.waitForEvent('requestfailed', request =>
+    request.url().includes(':runQuery'),
+  );
+  await app.openInbox(creator);
+  await dropped;
+  await expect(app.row('Which lens?')).toBeVisible();
+});
