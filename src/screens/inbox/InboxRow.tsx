@@ -8,7 +8,6 @@ import { useIsCramped, useTextScale } from '../../components/TextScale';
 import { TYPE_LABELS } from '../../domain/inboxFilter';
 import { ownWords } from '../../domain/priority';
 import type { InboxItem } from '../../domain/records/inboxItem';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { themedStyles } from '../../hooks/useStyles';
 import { layout, RADIUS } from '../../theme/measures';
 import { TYPE } from '../../theme/typography';
@@ -73,7 +72,6 @@ export const InboxRow = memo(function Row({
 }: Props) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const isNarrow = useIsNarrow();
   const preview = previewOf(item);
   const isSelecting = isSelected !== undefined;
   const [open, select, touch] = [
@@ -113,7 +111,7 @@ export const InboxRow = memo(function Row({
           <Text variant="row" numberOfLines={1} style={layout.shrink}>
             {item.authorName}
           </Text>
-          {!isNarrow && (
+          {!isCramped && (
             <Text variant="caption" color="quiet" style={styles.type}>
               {TYPE_LABELS[item.type]}
             </Text>
