@@ -97,7 +97,9 @@ for (const fontScale of [1, 2]) {
     ]) {
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(300);
-      await expectInSight({});
+      for (const distance of [0, 900, -170, -170, -170, -170]) {
+        await scrollBy(distance);
+      }
     }
 
     await app.choice(/^Unanswered/).click();

@@ -13,6 +13,7 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type NativeScrollEvent,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
@@ -74,18 +75,19 @@ export function InboxList({
   const { gesture, onTouch, offset, swipedId } = useSwipeToDone();
   const older = useTask(() => loadOlderItems(copy), showProblem);
 
-  const follow = useCallback(
-    (scrolled: number) => {
-      noteScroll(scrolled);
-      rows.current?.follow(scrolled - offerHeight.current);
-    },
-    [noteScroll],
-  );
+  function follow({
+    contentOffset: { y },
+    layoutMeasurement: { height },
+  }: NativeScrollEvent) {
+    noteScroll(y);
+    rows.current?.follow({ offset: y - offerHeight.current, height });
+  }
   const showNewest = useCallback(() => {
     release();
-    follow(0);
+    noteScroll(0);
+    rows.current?.follow({ offset: 0, height: 0 });
     scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [release, follow]);
+  }, [release, noteScroll]);
   useEffect(showNewest, [showNewest, filter, search]);
 
   const handlers = useMemo(
@@ -136,7 +138,7 @@ export function InboxList({
           refreshControl={
             <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
           }
-          onScroll={event => follow(event.nativeEvent.contentOffset.y)}
+          onScroll={event => follow(event.nativeEvent)}
           scrollEventThrottle={1}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

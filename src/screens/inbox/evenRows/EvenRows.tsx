@@ -15,9 +15,9 @@ import type { InboxItem } from '../../../domain/records/inboxItem';
 import { Cell } from './Cell';
 import { placesOf } from './places';
 import { refill, type Slot } from './slots';
-import { useDrawnRange } from './useDrawnRange';
+import { useDrawnRange, type Sight } from './useDrawnRange';
 
-export type EvenRowsRef = { follow(offset: number): void };
+export type EvenRowsRef = { follow(sight: Sight): void };
 
 type Props = {
   ref: Ref<EvenRowsRef>;
@@ -29,7 +29,7 @@ type Props = {
 
 /**
  * Draws the rows that its scroll view shows. Their height is known, so a row scrolling in costs one
- * redraw of that row. FlashList measures every row and redraws itself four to six times for it.
+ * redraw of that row. FlashList would measure every row and redraw itself several times.
  */
 export function EvenRows({
   ref,

@@ -10,21 +10,29 @@ import type { Places } from './places';
 
 /** Drawn past the screen's edges, mostly in the direction of travel. */
 const SPARE_ROWS = 4;
+/** The spare row above the first does not exist. */
+const AT_TOP = -1;
 
-/** Which rows to draw. `follow` takes each new scroll offset. */
+/** How far the rows have scrolled, and how much of them can be seen. */
+export type Sight = { offset: number; height: number };
+
+/** Which rows to draw. `follow` is told of each scroll. */
 export function useDrawnRange({ count, rowHeight, indexAt }: Places) {
-  const [first, setFirst] = useState(-1);
-  const reader = useRef({ offset: 0, index: 0 });
+  const size =
+    Math.round(useWindowDimensions().height / rowHeight) + SPARE_ROWS;
+  const [first, setFirst] = useState(AT_TOP);
+  const reader = useRef({ offset: 0, height: 0, index: 0 });
 
-  function follow(offset: number) {
+  function follow({ offset, height }: Sight) {
     const [was, index] = [reader.current, indexAt(offset)];
-    reader.current = { offset, index };
+    reader.current = { offset, height, index };
     if (index === was.index) {
       return;
     }
     const isFlung = Math.abs(offset - was.offset) > rowHeight / 2;
-    const ahead = isFlung ? SPARE_ROWS : SPARE_ROWS - 1;
-    const next = index - (index < was.index ? ahead : SPARE_ROWS - ahead);
+    const behind = isFlung ? 0 : 1;
+    const ahead = size - behind - (Math.ceil(height / rowHeight) + 1);
+    const next = Math.max(AT_TOP, index - (index < was.index ? ahead : behind));
     // While a spare row is left, drawing gives way to frames and touches.
     if (!isFlung && Math.abs(next - first) < ahead) {
       startTransition(() => setFirst(next));
@@ -33,11 +41,9 @@ export function useDrawnRange({ count, rowHeight, indexAt }: Places) {
     }
   }
   // The same offset shows other rows once a height above it has changed.
-  const refollow = useEffectEvent(() => follow(reader.current.offset));
+  const refollow = useEffectEvent(() => follow(reader.current));
   useEffect(() => refollow(), [indexAt]);
 
-  const size =
-    Math.round(useWindowDimensions().height / rowHeight) + SPARE_ROWS;
   const end = Math.min(count, first + size);
   return { start: Math.max(0, end - size), end, follow };
 }
