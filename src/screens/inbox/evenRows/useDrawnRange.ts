@@ -12,6 +12,8 @@ import type { Places } from './places';
 const SPARE_ROWS = 4;
 /** The spare row above the first does not exist. */
 const AT_TOP = -1;
+/** A device that keeps running out of spare rows draws about this many without delay. */
+const HURRIED_ROWS = 12;
 
 /** How far the rows have scrolled, and how much of them can be seen. */
 export type Sight = { offset: number; height: number };
@@ -22,6 +24,7 @@ export function useDrawnRange({ count, rowHeight, indexAt }: Places) {
     Math.round(useWindowDimensions().height / rowHeight) + SPARE_ROWS;
   const [first, setFirst] = useState(AT_TOP);
   const reader = useRef({ offset: 0, height: 0, index: 0 });
+  const debt = useRef(0);
 
   function follow({ offset, height }: Sight) {
     const [was, index] = [reader.current, indexAt(offset)];
@@ -33,11 +36,13 @@ export function useDrawnRange({ count, rowHeight, indexAt }: Places) {
     const behind = isFlung ? 0 : 1;
     const ahead = size - behind - (Math.ceil(height / rowHeight) + 1);
     const next = Math.max(AT_TOP, index - (index < was.index ? ahead : behind));
-    // While a spare row is left, drawing gives way to frames and touches.
-    if (!isFlung && Math.abs(next - first) < ahead) {
-      startTransition(() => setFirst(next));
-    } else {
+    const isLate = !isFlung && Math.abs(next - first) >= ahead;
+    debt.current = Math.max(0, debt.current + (isLate ? HURRIED_ROWS : -1));
+    if (isFlung || isLate || debt.current > HURRIED_ROWS) {
       setFirst(next);
+    } else {
+      // A spare row gives way to frames and touches.
+      startTransition(() => setFirst(next));
     }
   }
   // The same offset shows other rows once a height above it has changed.
