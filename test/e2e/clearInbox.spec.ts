@@ -22,10 +22,14 @@ async function expectUnanswered(app, count) {
 }
 
 async function swipeRight({ page }, row) {
-  const { x, y } = await row.boundingBox();
+  const { x, y, height } = await row.boundingBox();
   await page.mouse.move(x + 30, y + 70);
   await page.mouse.down();
   await page.mouse.move(x + 220, y + 70, { steps: 8 });
+  await expect
+    .poll(async () => (await row.boundingBox())?.x)
+    .toBeGreaterThan(x + 100);
+  expect(await row.boundingBox()).toMatchObject({ y, height });
   await page.mouse.up();
 }
 

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useCopy } from '../../context/WorkspaceContext';
 import type { InboxItem } from '../../domain/records/inboxItem';
 import { themedStyles } from '../../hooks/useStyles';
+import { layout } from '../../theme/measures';
 import { canBecome, markDone } from './markDone';
 
 const COMMIT_DISTANCE = 96;
@@ -73,7 +74,7 @@ export function SwipedRow({
     transform: [{ translateX: offset.value }],
   }));
   return (
-    <View>
+    <View style={layout.grow}>
       <View style={[StyleSheet.absoluteFill, styles.behind]}>
         <View style={styles.action}>
           <Icon
@@ -86,7 +87,7 @@ export function SwipedRow({
           </Text>
         </View>
       </View>
-      <Animated.View style={slide}>{children}</Animated.View>
+      <Animated.View style={[layout.grow, slide]}>{children}</Animated.View>
     </View>
   );
 }
